@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import type { Route } from '../api/contract';
+import { breaks } from '../api/validation';
+import { ownProfileSchema } from '../people/profile';
+import { asciiDigits } from '../text/characters';
+
+export const CODE_LENGTH = 6;
+
+export const emailField = z.string().trim().toLowerCase().max(254).check(z.email());
+
+const codeField = z
+  .string()
+  .max(40)
+  .overwrite((typed) => (typed.length > 40 ? typed : asciiDigits(typed)))
+  .refine((code) => code.length === CODE_LENGTH, breaks('code'));
+
+export const meSchema = z.object({
+  id: z.string(),
+  email: z.string(),
+  role: z.enum(['learner', 'moderator']),
+  status: z.enum(['active', 'suspended', 'deleting']),
+  suspendedUntil: z.string().nullable(),
+  profile: ownProfileSchema.nullable(),
+});
+
+export type Me = z.infer<typeof meSchema>;
+
+export const signedInSchema = z.object({ token: z.string(), onboarded: z.boolean() });
+
+export const accountRoutes = {
+  signInOptions: {
+    method: 'GET',
+    path: '/auth/options',
+    summary: 'How this server signs people in',
+    access: 'public',
+    response: z.object({ codeDelivery: z.enum(['mail', 'terminal']) }),
+  },
+  requestCode: {
+    method: 'POST',
+    path: '/auth/code',
+    summary: 'Mail a one-time code',
+    access: 'public',
+    body: z.object({ email: emailField }),
+  },
+  verifyCode: {
+    method: 'POST',
+    path: '/auth/verify',
+    summary: 'Exchange a code for a token',
+    access: 'public',
+    body: z.object({ email: emailField, code: codeField }),
+    response: signedInSchema,
+  },
+  signOut: { method: 'POST', path: '/auth/logout', summary: 'Revoke this token', access: 'signedIn' },
+  me: { method: 'GET', path: '/me', summary: 'Your account', access: 'signedIn', response: meSchema },
+} satisfies Record<string, Route>;
+
+export interface AccountServerEvents {
+  /** Something in `GET /me` changed, or the token was revoked. */
+  'account:changed': Record<string, never>;
+}

@@ -1,0 +1,29 @@
+import { accountRoutes, type AccountServerEvents } from '../accounts';
+import { catalogRoutes } from '../catalog';
+import { chatEvents, chatRoutes, type ChatServerEvents } from '../chat';
+import { discoverRoutes } from '../discover';
+import { expressionRoutes } from '../expressions';
+import { peopleEvents, peopleRoutes, type PeopleServerEvents } from '../people';
+import { practiceRoutes } from '../practice';
+
+export * from './contract';
+export * from './errors';
+export * from './fields';
+export * from './validation';
+
+/** Every REST route, by feature. The server, the app and the OpenAPI document all read these. */
+export const routes = {
+  accounts: accountRoutes,
+  catalog: catalogRoutes,
+  chat: chatRoutes,
+  discover: discoverRoutes,
+  expressions: expressionRoutes,
+  people: peopleRoutes,
+  practice: practiceRoutes,
+};
+
+/** Every event that the app sends, by feature. */
+export const events = { chat: chatEvents, people: peopleEvents };
+
+/** The payload of every event that the server sends, by its name. */
+export type ServerEvents = AccountServerEvents & ChatServerEvents & PeopleServerEvents;

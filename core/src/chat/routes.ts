@@ -1,0 +1,3 @@
+import type { Route } from '../api/contract';
+
+export const chatRoutes = {} satisfies Record<string, Route>;

@@ -1,0 +1,3 @@
+export * from './characters';
+export * from './direction';
+export * from './fold';
