@@ -1,0 +1,41 @@
+import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { moment } from '../../platform/db/columns';
+
+export const users = pgTable('users', {
+  id: uuid().primaryKey(),
+  /** Null for samples, which nobody can sign in to, and after erasure. */
+  email: text().unique(),
+  status: text({ enum: ['active', 'suspended', 'deleting'] })
+    .notNull()
+    .default('active'),
+  /** With the status `suspended`: when it ends, or null for never. */
+  suspendedUntil: moment(),
+  /** The UTC year from which they count as an adult. Null until onboarding is done. */
+  adultYear: integer(),
+  createdAt: moment().notNull(),
+});
+
+export const tokens = pgTable(
+  'tokens',
+  {
+    hash: text().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    lastUsedAt: moment().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+export const signInCodes = pgTable(
+  'sign_in_codes',
+  {
+    id: integer().primaryKey().generatedAlwaysAsIdentity(),
+    emailHash: text().notNull(),
+    codeHash: text().notNull(),
+    tries: integer().notNull().default(0),
+    used: boolean().notNull().default(false),
+    createdAt: moment().notNull(),
+  },
+  (table) => [index().on(table.emailHash)],
+);

@@ -1,0 +1,95 @@
+import { randomBytes } from 'node:crypto';
+import { DAY_MS, emailField } from '@sle/core';
+import { and, eq, gt, inArray, lte, ne, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Authenticator, Caller } from '../../platform/caller';
+import type { Context } from '../../platform/context';
+import { listSetting, readSettings, type Environment } from '../../platform/settings';
+import { profiles } from '../people/tables';
+import { inGoodStanding } from './standing';
+import { tokens, users } from './tables';
+
+type Services = Pick<Context, 'db' | 'clock' | 'hash'>;
+
+const LAPSES_AFTER_MS = 90 * DAY_MS;
+// Use is noted this coarsely so that reading does not become writing.
+const NOTE_USE_EVERY_MS = DAY_MS / 24;
+
+export function moderatorEmails(env: Environment): string[] {
+  return readSettings(z.object({ MODERATOR_EMAILS: listSetting(emailField) }), env).MODERATOR_EMAILS;
+}
+
+export async function issueToken({ db, clock, hash }: Services, userId: string): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await db.insert(tokens).values({ hash: hash('token', token), userId, lastUsedAt: clock.now() });
+  return token;
+}
+
+export async function revokeToken({ db, bus }: Context, caller: Caller): Promise<void> {
+  await db.delete(tokens).where(eq(tokens.hash, caller.tokenHash));
+  await bus.publish('user:changed', { userId: caller.userId });
+}
+
+export async function dropLapsedTokens({ db, clock }: Services): Promise<void> {
+  await db.delete(tokens).where(lte(tokens.lastUsedAt, new Date(clock.now().getTime() - LAPSES_AFTER_MS)));
+}
+
+/** Reads the database for every request, so that a revocation or suspension holds at once on every node. */
+export function createAuthenticator({
+  db,
+  clock,
+  hash,
+  env,
+}: Services & Pick<Context, 'env'>): Authenticator {
+  const moderators = new Set(moderatorEmails(env));
+  const callersQuery = db
+    .select({
+      tokenHash: tokens.hash,
+      lastUsedAt: tokens.lastUsedAt,
+      userId: users.id,
+      email: sql<string>`${users.email}`,
+      inGoodStanding: inGoodStanding(users, sql.placeholder('now')),
+      suspendedUntil: users.suspendedUntil,
+      adultYear: users.adultYear,
+      profile: { timezone: profiles.timezone, lastActiveAt: profiles.lastActiveAt },
+    })
+    .from(tokens)
+    .innerJoin(users, eq(users.id, tokens.userId))
+    .leftJoin(profiles, eq(profiles.userId, users.id))
+    .where(
+      and(
+        sql`${tokens.hash} = any(${sql.placeholder('hashes')}::text[])`,
+        gt(tokens.lastUsedAt, sql`${sql.placeholder('lapsedAt')}::timestamptz`),
+        ne(users.status, 'deleting'),
+      ),
+    )
+    .prepare('callers');
+
+  async function byTokenHashes(hashes: string[]): Promise<Caller[]> {
+    const now = clock.now();
+    const lapsedAt = new Date(now.getTime() - LAPSES_AFTER_MS).toISOString();
+    const rows = await callersQuery.execute({ hashes, now: now.toISOString(), lapsedAt });
+    const unnoted = rows.filter((row) => now.getTime() - row.lastUsedAt.getTime() > NOTE_USE_EVERY_MS);
+    if (unnoted.length > 0) {
+      await db
+        .update(tokens)
+        .set({ lastUsedAt: now })
+        .where(
+          inArray(
+            tokens.hash,
+            unnoted.map((row) => row.tokenHash),
+          ),
+        );
+    }
+    return rows.map(({ userId, tokenHash, email, adultYear, profile, ...row }) => ({
+      userId,
+      tokenHash,
+      email,
+      role: moderators.has(email) ? 'moderator' : 'learner',
+      suspension: row.inGoodStanding ? null : { until: row.suspendedUntil },
+      membership: profile && adultYear !== null ? { adultYear, ...profile } : null,
+    }));
+  }
+
+  return { byTokenHashes, byToken: async (token) => (await byTokenHashes([hash('token', token)]))[0] };
+}

@@ -1,0 +1,22 @@
+import type { Context } from '../platform/context';
+import { startAccounts } from './accounts';
+import { startChat } from './chat';
+import { startDiscover } from './discover';
+import { startExpressions } from './expressions';
+import { startOperations } from './operations';
+import { startPeople } from './people';
+import { startPractice } from './practice';
+
+const features: ((context: Context) => Promise<void> | void)[] = [
+  startOperations,
+  startAccounts,
+  startPeople,
+  startDiscover,
+  startPractice,
+  startChat,
+  startExpressions,
+];
+
+export async function startFeatures(context: Context): Promise<void> {
+  for (const start of features) await start(context);
+}

@@ -1,0 +1,30 @@
+import { interests, languages, routes } from '@sle/core';
+import type { Context } from '../../platform/context';
+import { notFound } from '../../platform/failures';
+import { block, listBlocks, unblock } from './blocks';
+import { confirmAdulthood, savePreferences, saveProfile } from './own-profile';
+import { readPublicProfiles } from './public-profiles';
+
+export function startPeople(context: Context): void {
+  const { router } = context;
+  const { people } = routes;
+
+  router.serve(routes.catalog.catalog, async () => ({
+    languages: [...languages],
+    interests: [...interests],
+  }));
+
+  router.serve(people.saveProfile, ({ caller, body }) => saveProfile(context, caller.userId, body));
+  router.serve(people.savePreferences, ({ caller, body }) => savePreferences(context, caller.userId, body));
+  router.serve(people.confirmAdulthood, ({ caller }) => confirmAdulthood(context, caller));
+
+  router.serve(people.user, async ({ caller, params }) => {
+    const profile = (await readPublicProfiles(context, caller.userId, [params.id])).get(params.id);
+    if (!profile) throw notFound('user');
+    return profile;
+  });
+
+  router.serve(people.block, ({ caller, body }) => block(context, caller.userId, body.userId));
+  router.serve(people.unblock, ({ caller, params }) => unblock(context, caller.userId, params.userId));
+  router.serve(people.blocks, ({ caller, query }) => listBlocks(context, caller.userId, query));
+}

@@ -1,0 +1,98 @@
+import {
+  ageGroupAt,
+  ageIn,
+  firstAdultYear,
+  mayConfirmAdulthood,
+  MINIMUM_AGE,
+  Refusal,
+  ruleMessages,
+  type OwnProfile,
+  type Preferences,
+  type ProfileInput,
+} from '@sle/core';
+import { eq } from 'drizzle-orm';
+import type { Member } from '../../platform/caller';
+import type { Context } from '../../platform/context';
+import { takeTurns } from '../../platform/db';
+import { notFound } from '../../platform/failures';
+import { users } from '../accounts/tables';
+import { profiles } from './tables';
+
+export async function readOwnProfile(
+  { db, clock }: Context,
+  userId: string,
+): Promise<OwnProfile | undefined> {
+  const [row] = await db
+    .select({ profile: profiles, adultYear: users.adultYear })
+    .from(profiles)
+    .innerJoin(users, eq(users.id, profiles.userId))
+    .where(eq(profiles.userId, userId));
+  if (!row?.adultYear) return undefined;
+  const now = clock.now();
+  return {
+    ...row.profile,
+    ageGroup: ageGroupAt(now, row.adultYear),
+    mayConfirmAdulthood: mayConfirmAdulthood(now, row.adultYear),
+  };
+}
+
+async function announce(context: Context, userId: string): Promise<OwnProfile> {
+  await context.bus.publish('user:changed', { userId });
+  const profile = await readOwnProfile(context, userId);
+  if (!profile) throw notFound('profile');
+  return profile;
+}
+
+export async function saveProfile(
+  context: Context,
+  userId: string,
+  input: ProfileInput,
+): Promise<OwnProfile> {
+  const now = context.clock.now();
+  const { birthYear, hadBirthday, bio, ...rest } = input;
+  const editable = { ...rest, bio: bio || null, lastActiveAt: now };
+
+  await context.db.transaction(async (tx) => {
+    await takeTurns(tx, `profile ${userId}`);
+    const [stored] = await tx.select().from(profiles).where(eq(profiles.userId, userId));
+    if (stored) {
+      if (stored.birthYear !== birthYear) throw new Refusal('invalid', 'birthYear: This cannot be changed');
+      await tx.update(profiles).set(editable).where(eq(profiles.userId, userId));
+      return;
+    }
+    const year = now.getUTCFullYear();
+    if (ageIn(year, input) < MINIMUM_AGE) {
+      throw new Refusal('invalid', `birthYear: ${ruleMessages.tooYoung}`, { reason: 'too_young' });
+    }
+    await tx
+      .update(users)
+      .set({ adultYear: firstAdultYear(input, year) })
+      .where(eq(users.id, userId));
+    await tx.insert(profiles).values({ userId, birthYear, hadBirthday, ...editable });
+  });
+  return announce(context, userId);
+}
+
+export async function savePreferences(
+  context: Context,
+  userId: string,
+  changes: Partial<Preferences>,
+): Promise<OwnProfile> {
+  await context.db
+    .update(profiles)
+    .set({ ...changes, lastActiveAt: context.clock.now() })
+    .where(eq(profiles.userId, userId));
+  return announce(context, userId);
+}
+
+export async function confirmAdulthood(
+  context: Context,
+  { userId, membership }: Member,
+): Promise<OwnProfile> {
+  const now = context.clock.now();
+  if (!mayConfirmAdulthood(now, membership.adultYear)) {
+    throw new Refusal('conflict', 'This can be confirmed only once, in the year you turn 18');
+  }
+  await context.db.update(users).set({ adultYear: now.getUTCFullYear() }).where(eq(users.id, userId));
+  return announce(context, userId);
+}

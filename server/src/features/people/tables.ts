@@ -1,0 +1,39 @@
+import type { ChatPolicy, CorrectionStyle, Interest, ProfileLanguage } from '@sle/core';
+import { boolean, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { moment } from '../../platform/db/columns';
+import { users } from '../accounts/tables';
+
+export const profiles = pgTable('profiles', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id),
+  displayName: text().notNull(),
+  birthYear: integer().notNull(),
+  hadBirthday: boolean(),
+  bio: text(),
+  avatarUrl: text(),
+  interests: jsonb().$type<Interest[]>().notNull(),
+  languages: jsonb().$type<ProfileLanguage[]>().notNull(),
+  timezone: text().notNull(),
+  dailyGoal: integer().notNull().default(1),
+  chatPolicy: text().$type<ChatPolicy>().notNull().default('everyone'),
+  hiddenFromDiscover: boolean().notNull().default(false),
+  hidesPresence: boolean().notNull().default(false),
+  correctionStyle: text().$type<CorrectionStyle>(),
+  sample: boolean().notNull().default(false),
+  lastActiveAt: moment().notNull(),
+});
+
+export const blocks = pgTable(
+  'blocks',
+  {
+    blockerId: uuid()
+      .notNull()
+      .references(() => users.id),
+    blockedId: uuid()
+      .notNull()
+      .references(() => users.id),
+    createdAt: moment().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.blockerId, table.blockedId] }), index().on(table.blockedId)],
+);

@@ -1,0 +1,85 @@
+import { addDays, localDateAt, streakFrom } from '@sle/core';
+import { sql } from 'drizzle-orm';
+import { arrayOf, type Database } from '../../platform/db';
+import { streaks } from './tables';
+
+export interface PracticeAction {
+  userId: string;
+  /** When it was done, which for work synced later is before now. */
+  at: Date;
+  utcOffsetMinutes: number;
+}
+
+const LATE_DAYS_ALLOWED = 7;
+
+async function rebuildStreaks(tx: Database, userIds: string[]): Promise<void> {
+  // Locking the rows first makes the read below see a day that another transaction has just met.
+  await tx
+    .insert(streaks)
+    .values(userIds.map((userId) => ({ userId, current: 0, longest: 0 })))
+    .onConflictDoUpdate({ target: streaks.userId, set: { current: sql`streaks.current` } });
+  const { rows } = await tx.execute<{ userId: string; days: string[] }>(sql`
+    select user_id as "userId", array_agg(local_date) as days from practice_days
+    where user_id = any(${arrayOf('uuid', userIds)}) and goal_met group by user_id`);
+  await tx
+    .insert(streaks)
+    .values(rows.map(({ userId, days }) => ({ userId, ...streakFrom(days) })))
+    .onConflictDoUpdate({
+      target: streaks.userId,
+      set: {
+        current: sql`excluded.current`,
+        longest: sql`excluded.longest`,
+        lastGoalDate: sql`excluded.last_goal_date`,
+      },
+    });
+}
+
+/**
+ * Counts practice actions of every kind. Call it in the transaction that first stores the work,
+ * so that it adds no commit and a retry, which stores nothing, counts nothing.
+ */
+export async function recordActions(
+  tx: Database,
+  actions: readonly PracticeAction[],
+  now: Date,
+): Promise<void> {
+  const counted = actions
+    .map(({ userId, at, utcOffsetMinutes }) => ({
+      userId,
+      day: localDateAt(at < now ? at : now, utcOffsetMinutes),
+      today: localDateAt(now, utcOffsetMinutes),
+    }))
+    .filter(({ day, today }) => day === today || day >= addDays(today, -LATE_DAYS_ALLOWED));
+  if (counted.length === 0) return;
+
+  const { rows: reached } = await tx.execute<{ userId: string; day: string }>(sql`
+    with days as (
+      insert into practice_days (user_id, local_date, actions)
+      select user_id, local_date, count(*)
+      from unnest(${arrayOf(
+        'uuid',
+        counted.map(({ userId }) => userId),
+      )}, ${arrayOf(
+        'text',
+        counted.map(({ day }) => day),
+      )})
+        as action (user_id, local_date)
+      group by 1, 2 order by 1, 2
+      on conflict (user_id, local_date) do update set actions = practice_days.actions + excluded.actions
+      returning *
+    )
+    select user_id as "userId", local_date as day from days
+    where not goal_met and actions >= (select daily_goal from profiles where profiles.user_id = days.user_id)
+    order by 1`);
+  if (reached.length === 0) return;
+
+  const userIds = reached.map(({ userId }) => userId);
+  await tx.execute(sql`
+    update practice_days set goal_met = true
+    where (user_id, local_date) in (
+      select * from unnest(${arrayOf('uuid', userIds)}, ${arrayOf(
+        'text',
+        reached.map(({ day }) => day),
+      )}))`);
+  await rebuildStreaks(tx, [...new Set(userIds)]);
+}

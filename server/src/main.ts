@@ -1,0 +1,42 @@
+import { parseArgs } from 'node:util';
+import { StartupError } from './platform/settings';
+
+const HELP = `Usage: social-language-exchange [command]
+
+Commands:
+  serve               Serve the API, the socket and the web app (the default)
+  seed --profiles N   Add N sample adult profiles, with the server stopped
+
+Settings are environment variables, such as PORT and DATA_DIR. docs/operating.md lists them all.`;
+
+function readArguments(): { command: string; help?: boolean; profiles?: string } {
+  try {
+    const { values, positionals } = parseArgs({
+      allowPositionals: true,
+      options: { help: { type: 'boolean', short: 'h' }, profiles: { type: 'string' } },
+    });
+    return { command: positionals.join(' ') || 'serve', ...values };
+  } catch (error) {
+    throw new StartupError(`${(error as Error).message}\n\n${HELP}`);
+  }
+}
+
+async function main(): Promise<unknown> {
+  const { command, help, profiles } = readArguments();
+  if (help) return console.log(HELP);
+  switch (command) {
+    case 'serve':
+      return (await import('./commands/serve')).serve(process.env);
+    case 'seed':
+      return (await import('./commands/seed')).seed(process.env, profiles);
+    default:
+      throw new StartupError(`There is no command "${command}".\n\n${HELP}`);
+  }
+}
+
+try {
+  await main();
+} catch (error) {
+  console.error(error instanceof StartupError ? error.message : error);
+  process.exit(1);
+}

@@ -1,0 +1,7 @@
+import { fileURLToPath } from 'node:url';
+
+// This file and the bundles built from it both sit one folder below `server/`.
+const inServer = (path: string): string => fileURLToPath(new URL(`../${path}`, import.meta.url));
+
+export const migrationsFolder = inServer('migrations');
+export const webBuildFolder = inServer('../app/dist');

@@ -1,0 +1,34 @@
+import type { FastifyInstance } from 'fastify';
+import type { Redis } from 'ioredis';
+import type { Bus } from './bus';
+import type { Clock } from './clock';
+import type { Config } from './config';
+import type { Database } from './db';
+import type { Jobs } from './jobs';
+import type { Log } from './log';
+import type { Mailer } from './mail';
+import type { Presence } from './presence';
+import type { Router } from './router';
+import type { Hasher } from './secret';
+import type { Environment } from './settings';
+import type { Sockets } from './sockets';
+
+/** What every feature is given. */
+export interface Context {
+  config: Config;
+  env: Environment;
+  clock: Clock;
+  log: Log;
+  db: Database;
+  redis: Redis | undefined;
+  hash: Hasher;
+  mailer: Mailer;
+  bus: Bus;
+  jobs: Jobs;
+  http: FastifyInstance;
+  router: Router;
+  sockets: Sockets;
+  presence: Presence;
+  /** Runs at shutdown, last registered first, while the database is still open. */
+  onClose(cleanUp: () => Promise<unknown> | void): void;
+}

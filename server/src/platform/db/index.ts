@@ -1,0 +1,12 @@
+import type { Config } from '../config';
+import type { Log } from '../log';
+import type { Store } from './types';
+
+export * from './columns';
+export type * from './types';
+
+/** Opens the configured database and brings its tables up to date. */
+export async function openStore(config: Config, log: Log): Promise<Store> {
+  if (config.DATABASE_URL) return (await import('./postgres')).openPostgres(config.DATABASE_URL, log);
+  return (await import('./embedded')).openEmbedded(config.DATA_DIR);
+}

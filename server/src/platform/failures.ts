@@ -1,0 +1,44 @@
+import { Refusal, type Problem } from '@sle/core';
+import type { z } from 'zod';
+import { rootCause, type Log } from './log';
+
+export function notFound(what: string): Refusal {
+  return new Refusal('not_found', `No such ${what}`);
+}
+
+export function rateLimited(message: string, waitMs: number, reason?: string): Refusal {
+  return new Refusal('rate_limited', message, { retryAfter: Math.max(1, Math.ceil(waitMs / 1000)), reason });
+}
+
+export function invalidInput(issues: readonly Pick<z.core.$ZodIssue, 'path' | 'message'>[]): Refusal {
+  const named = issues
+    .slice(0, 5)
+    .map(({ path, message }) => (path.length ? `${path.join('.')}: ${message}` : message));
+  return new Refusal('invalid', named.join('; '));
+}
+
+// Socket errors, and PostgreSQL's classes for lost connections, conflicts, exhaustion and shutdown.
+const OUTAGE_CODE = /^(ECONN|EPIPE|ETIMEDOUT|EHOST|ENET|ENOTFOUND|EAI_|08|40|53|57)/;
+// `pg` and `ioredis` give these no code.
+const OUTAGE_MESSAGE = /connection (terminated|is closed|error)|timeout|timed out|isn't writeable/i;
+
+function isOutage(error: unknown): boolean {
+  const cause = rootCause(error);
+  if (!(cause instanceof Error)) return false;
+  return ('code' in cause && OUTAGE_CODE.test(String(cause.code))) || OUTAGE_MESSAGE.test(cause.message);
+}
+
+/** What a caller is told about anything that was thrown while serving them. */
+export function problemFor(error: unknown, log: Log): Problem {
+  if (error instanceof Refusal) return error.problem;
+  if (isOutage(error)) {
+    log.warn({ err: error }, 'A service that the server needs is away');
+    return {
+      code: 'unavailable',
+      message: 'The server cannot do this right now. Try again shortly.',
+      retryAfter: 2,
+    };
+  }
+  log.error({ err: error }, 'Unexpected error');
+  return { code: 'internal', message: 'Something went wrong on the server' };
+}

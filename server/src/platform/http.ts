@@ -1,0 +1,69 @@
+import swagger from '@fastify/swagger';
+import { errorStatuses, Refusal, type Problem } from '@sle/core';
+import fastify, { type FastifyError, type FastifyInstance, type FastifyReply } from 'fastify';
+import {
+  hasZodFastifySchemaValidationErrors,
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import { version } from '../../../package.json';
+import { invalidInput, notFound, problemFor } from './failures';
+import type { Log } from './log';
+
+/** Fastify's own complaints about a request, as refusals. Anything else is returned as it is. */
+function asRefusal(error: FastifyError): unknown {
+  if (hasZodFastifySchemaValidationErrors(error)) {
+    if (error.validationContext === 'params') return notFound('item');
+    return invalidInput(
+      error.validation.map(({ instancePath, message = 'Invalid' }) => ({
+        path: instancePath.split('/').filter(Boolean),
+        message,
+      })),
+    );
+  }
+  if (error.statusCode === 413) return new Refusal('too_large', 'The request is too large');
+  if (error.statusCode && error.statusCode < 500) return new Refusal('invalid', error.message);
+  return error;
+}
+
+export function sendProblem(reply: FastifyReply, problem: Problem): FastifyReply {
+  if (problem.retryAfter) reply.header('retry-after', problem.retryAfter);
+  return reply.code(errorStatuses[problem.code]).type('application/json').send({ error: problem });
+}
+
+function acceptBodies(http: FastifyInstance): void {
+  const parseJson = http.getDefaultJsonParser('error', 'error');
+  // Many clients name JSON on every request, also those without a body.
+  http.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
+    if (body) void parseJson(request, body, done);
+    else done(null, undefined);
+  });
+  http.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, (_request, body, done) =>
+    done(null, body),
+  );
+}
+
+/** The HTTP server, without routes. Requests are not logged: their addresses can hold search text. */
+export async function createHttp(log: Log): Promise<FastifyInstance> {
+  const refuse = (error: FastifyError, _request: unknown, reply: FastifyReply): void =>
+    void sendProblem(reply, problemFor(asRefusal(error), log));
+
+  const http = fastify({ frameworkErrors: refuse, forceCloseConnections: 'idle', return503OnClosing: false });
+  http.setValidatorCompiler(validatorCompiler);
+  http.setSerializerCompiler(serializerCompiler);
+  http.setErrorHandler(refuse);
+  http.setNotFoundHandler((_request, reply) => sendProblem(reply, notFound('route').problem));
+  acceptBodies(http);
+
+  await http.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Social Language Exchange', version },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  http.get('/openapi.json', { schema: { hide: true } }, async () => http.swagger());
+  return http;
+}

@@ -1,0 +1,22 @@
+import { Redis } from 'ioredis';
+import type { Log } from './log';
+import { StartupError } from './settings';
+
+/** A connection whose commands fail at once while Redis is away, and which comes back by itself. */
+export async function connectRedis(url: string, log: Log): Promise<Redis> {
+  const redis = new Redis(url, {
+    lazyConnect: true,
+    enableOfflineQueue: false,
+    autoResendUnfulfilledCommands: false,
+    commandTimeout: 2000,
+    retryStrategy: (attempt) => Math.min(attempt * 100, 1000),
+  });
+  redis.on('error', (err) => log.warn({ err }, 'Redis is away'));
+  try {
+    await redis.connect();
+  } catch {
+    redis.disconnect();
+    throw new StartupError('REDIS_URL: Cannot connect to that server');
+  }
+  return redis;
+}

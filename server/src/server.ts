@@ -1,0 +1,106 @@
+import { MINUTE_MS } from '@sle/core';
+import type { DestinationStream } from 'pino';
+import { startFeatures } from './features';
+import { createAuthenticator } from './features/accounts/tokens';
+import { Bus } from './platform/bus';
+import { systemClock, type Clock } from './platform/clock';
+import { readConfig } from './platform/config';
+import type { Context } from './platform/context';
+import { openStore } from './platform/db';
+import { createHttp } from './platform/http';
+import { Jobs } from './platform/jobs';
+import { createLog } from './platform/log';
+import { createMailer, type Mailer } from './platform/mail';
+import { configureValidationMessages } from './platform/messages';
+import { Presence } from './platform/presence';
+import { connectRedis } from './platform/redis';
+import { Router } from './platform/router';
+import { createHasher } from './platform/secret';
+import type { Environment } from './platform/settings';
+import { Sockets } from './platform/sockets';
+import { serveWebBuild } from './platform/web';
+
+export interface ServerOptions {
+  env: Environment;
+  clock?: Clock;
+  mailer?: Mailer;
+  logDestination?: DestinationStream;
+}
+
+export interface BuiltServer {
+  context: Context;
+  /** Finishes the requests under way, then lets go of everything. */
+  close(): Promise<void>;
+}
+
+async function createContext(options: ServerOptions, onClose: Context['onClose']): Promise<Context> {
+  const { env, clock = systemClock } = options;
+  const config = readConfig(env);
+  const log = createLog(config, options.logDestination);
+  const mailer = options.mailer ?? createMailer(config);
+  const http = await createHttp(log);
+
+  const store = await openStore(config, log);
+  onClose(() => store.close());
+  const { db } = store;
+  const hash = createHasher(config);
+
+  const redis = config.REDIS_URL ? await connectRedis(config.REDIS_URL, log) : undefined;
+  onClose(() => redis?.disconnect());
+  const bus = new Bus(log, redis);
+  if (config.REDIS_URL) {
+    const subscriber = await connectRedis(config.REDIS_URL, log);
+    onClose(() => subscriber.disconnect());
+    await bus.listenOn(subscriber);
+  }
+
+  const jobs = new Jobs(store, log);
+  const authenticator = createAuthenticator({ env, db, clock, hash });
+  const router = new Router(http, authenticator);
+  const sockets = new Sockets(http.server, authenticator, bus, log);
+  const presence = new Presence(sockets, bus, jobs);
+  jobs.onEveryNode('recheck sockets', MINUTE_MS, () => sockets.recheck());
+  if (store.maintain) jobs.onEveryNode('maintain database', MINUTE_MS, store.maintain);
+
+  const services = {
+    config,
+    env,
+    clock,
+    log,
+    db,
+    redis,
+    hash,
+    mailer,
+    bus,
+    jobs,
+    http,
+    router,
+    sockets,
+    presence,
+  };
+  return { ...services, onClose };
+}
+
+/** Builds the whole server, ready to listen. */
+export async function buildServer(options: ServerOptions): Promise<BuiltServer> {
+  configureValidationMessages();
+  const cleanUps: (() => Promise<unknown> | void)[] = [];
+  const close = async (): Promise<void> => {
+    for (const cleanUp of cleanUps.splice(0).reverse()) await cleanUp();
+  };
+  try {
+    const context = await createContext(options, (cleanUp) => cleanUps.push(cleanUp));
+    await startFeatures(context);
+    await serveWebBuild(context.http);
+    await context.http.ready();
+    context.jobs.start();
+    context.onClose(async () => {
+      context.sockets.close();
+      await Promise.all([context.http.close(), context.jobs.stop()]);
+    });
+    return { context, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}
