@@ -1,0 +1,5 @@
+import 'intl-pluralrules';
+import { registerRootComponent } from 'expo';
+import { Root } from './src/Root';
+
+registerRootComponent(Root);

@@ -1,0 +1,52 @@
+import { directionOf } from '@sle/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { fontSize, useTheme, type Tone } from '../../lib/theme';
+
+export interface AppTextProps extends TextProps {
+  variant?: keyof typeof variants;
+  tone?: Tone | 'soft' | 'onFill';
+  bold?: boolean;
+  center?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  tone,
+  bold,
+  center,
+  style,
+  ...rest
+}: AppTextProps): ReactElement {
+  const { colors, tones } = useTheme();
+  const plain = { soft: colors.softText, onFill: colors.onFill };
+  const color =
+    tone === undefined ? colors.text : tone === 'soft' || tone === 'onFill' ? plain[tone] : tones[tone].text;
+  return (
+    <Text
+      style={[variants[variant], { color }, bold && styles.bold, center && styles.center, style]}
+      {...rest}
+    />
+  );
+}
+
+/** Text that a user wrote, in its own direction. Use it as a block; inside a sentence, interpolate with `t`. */
+export function UserText({ children, style, ...rest }: AppTextProps & { children: string }): ReactElement {
+  return (
+    <AppText style={[{ writingDirection: directionOf(children) }, style]} {...rest}>
+      {children}
+    </AppText>
+  );
+}
+
+const variants = StyleSheet.create({
+  display: { fontSize: fontSize.display, lineHeight: 38, fontWeight: '700' },
+  title: { fontSize: fontSize.xxl, lineHeight: 32, fontWeight: '700' },
+  subtitle: { fontSize: fontSize.xl, lineHeight: 28, fontWeight: '700' },
+  heading: { fontSize: fontSize.lg, lineHeight: 24, fontWeight: '700' },
+  body: { fontSize: fontSize.md, lineHeight: 23 },
+  small: { fontSize: fontSize.sm, lineHeight: 20 },
+  caption: { fontSize: fontSize.xs, lineHeight: 16 },
+});
+
+const styles = StyleSheet.create({ bold: { fontWeight: '600' }, center: { textAlign: 'center' } });

@@ -1,0 +1,3 @@
+export const account = {} as const;
+
+export const accountReasons = {} as const;

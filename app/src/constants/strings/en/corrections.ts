@@ -1,0 +1,3 @@
+export const corrections = {} as const;
+
+export const correctionsReasons = {} as const;

@@ -1,0 +1,3 @@
+export const discover = {} as const;
+
+export const discoverReasons = {} as const;

@@ -1,0 +1,3 @@
+export const expressions = {} as const;
+
+export const expressionsReasons = {} as const;

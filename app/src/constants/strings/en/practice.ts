@@ -1,0 +1,3 @@
+export const practice = {} as const;
+
+export const practiceReasons = {} as const;

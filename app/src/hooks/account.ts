@@ -1,0 +1,58 @@
+import { routes, type Me, type OwnProfile, type Preferences, type ProfileInput } from '@sle/core';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { createContext, useContext, useSyncExternalStore } from 'react';
+import type { OutboxEntry } from '../lib/outbox';
+import type { Session } from '../lib/session';
+import { adoptMe } from '../lib/session/lifecycle';
+
+/** Given by the root, so that a screen keeps its account until it is gone from the tree. */
+export const SignedIn = createContext<{ session: Session; me: Me } | null>(null);
+
+function useSignedIn(): { session: Session; me: Me } {
+  const signedIn = useContext(SignedIn);
+  if (!signedIn) throw new Error('This screen needs a signed-in account');
+  return signedIn;
+}
+
+export const useSession = (): Session => useSignedIn().session;
+export const useMe = (): Me => useSignedIn().me;
+
+export function useOwnProfile(): OwnProfile {
+  const { profile } = useMe();
+  if (!profile) throw new Error('This screen needs a finished profile');
+  return profile;
+}
+
+export function useConnected(): boolean {
+  const { link } = useSession();
+  return useSyncExternalStore(link.onConnection, () => link.connected);
+}
+
+export function useOutboxEntries(): readonly OutboxEntry[] {
+  const { outbox } = useSession();
+  return useSyncExternalStore(outbox.subscribe, outbox.entries);
+}
+
+/** A change that answers with the new profile, which every screen then shows. */
+export function useProfileChange<Input = void>(
+  change: (session: Session, input: Input) => Promise<OwnProfile>,
+): UseMutationResult<OwnProfile, Error, Input> {
+  const { session, me } = useSignedIn();
+  return useMutation({
+    mutationFn: (input: Input) => change(session, input),
+    async onSuccess(profile) {
+      await adoptMe(session, { ...me, profile });
+      void session.queries.invalidateQueries();
+    },
+  });
+}
+
+export function useSaveProfile(): UseMutationResult<OwnProfile, Error, ProfileInput> {
+  return useProfileChange(({ api }, body: ProfileInput) => api(routes.people.saveProfile, { body }));
+}
+
+export function useSavePreferences(): UseMutationResult<OwnProfile, Error, Partial<Preferences>> {
+  return useProfileChange(({ api }, body: Partial<Preferences>) =>
+    api(routes.people.savePreferences, { body }),
+  );
+}

@@ -1,0 +1,33 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { OUTBOX_PREFIX } from '../lib/outbox';
+import type { Session } from '../lib/session';
+import { refreshMe } from '../lib/session/lifecycle';
+import { watchNetwork } from '../services/network';
+import { watchOtherTabs } from '../services/other-tabs';
+
+/** Tells the session when the app or the network returns, and when another tab changes the outbox. */
+export function useDeviceSignals(session: Session): void {
+  useEffect(() => {
+    const follow = (foreground: boolean): void => {
+      focusManager.setFocused(foreground);
+      session.link.setForeground(foreground);
+      if (!foreground) return;
+      session.wake();
+      void refreshMe(session);
+    };
+    follow(AppState.currentState !== 'background');
+    const appState = AppState.addEventListener('change', (state) => follow(state !== 'background'));
+    const stops = [
+      () => appState.remove(),
+      session.link.onConnection((connected) => connected && void refreshMe(session)),
+      watchOtherTabs((key) => key.includes(OUTBOX_PREFIX) && void session.outbox.load()),
+      watchNetwork((online) => {
+        onlineManager.setOnline(online);
+        if (online) session.wake();
+      }),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [session]);
+}

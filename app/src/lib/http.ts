@@ -1,0 +1,71 @@
+import { problemSchema, Refusal, type InputOf, type Problem, type ResponseOf, type Route } from '@sle/core';
+import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
+import { noConnection } from './problems';
+
+type Part<R, Name extends keyof Route> =
+  R extends Record<Name, infer Schema> ? Record<Name, InputOf<Schema>> : unknown;
+
+export type RouteInput<R extends Route> = Part<R, 'params'> &
+  Part<R, 'query'> &
+  (R extends { upload: object } ? { body: ArrayBuffer } : Part<R, 'body'>);
+
+type CallOptions = Pick<AxiosRequestConfig, 'signal' | 'timeout' | 'responseType' | 'onUploadProgress'>;
+
+/** Calls one of `core`'s routes. Whatever goes wrong, it throws a `Refusal`. */
+export type Api = <R extends Route, Result = ResponseOf<R>>(
+  route: R,
+  ...input: unknown extends RouteInput<R> ? [input?: CallOptions] : [input: RouteInput<R> & CallOptions]
+) => Promise<NoInfer<Result>>;
+
+interface ApiOptions {
+  serverUrl: string;
+  token?: string;
+  onRefusal?: (problem: Problem) => void;
+}
+
+const TIMEOUT_MS = 15_000;
+
+/** An answer that is not the server's own, such as a proxy's or a captive portal's, counts as no answer. */
+function refusalFor(error: unknown): Refusal {
+  const answer = isAxiosError<{ error?: unknown }>(error)
+    ? problemSchema.safeParse(error.response?.data?.error)
+    : undefined;
+  return answer?.success ? Refusal.from(answer.data) : noConnection();
+}
+
+export function createApi({ serverUrl, token, onRefusal }: ApiOptions): Api {
+  const http = axios.create({
+    baseURL: serverUrl,
+    timeout: TIMEOUT_MS,
+    headers: token ? { Authorization: `Bearer ${token}` } : {},
+  });
+
+  async function call(
+    route: Route,
+    {
+      params,
+      query,
+      body,
+      ...options
+    }: CallOptions & { params?: Record<string, string>; query?: object; body?: unknown } = {},
+  ): Promise<unknown> {
+    try {
+      const { data, status } = await http.request<unknown>({
+        method: route.method,
+        url: route.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params?.[name] ?? '')),
+        params: query,
+        data: body,
+        headers: { 'Content-Type': route.upload ? 'application/octet-stream' : 'application/json' },
+        ...options,
+      });
+      const isOurs = status === 204 || typeof data === 'object' || options.responseType !== undefined;
+      if (!isOurs) throw noConnection();
+      return data;
+    } catch (error) {
+      const refusal = refusalFor(error);
+      onRefusal?.(refusal.problem);
+      throw refusal;
+    }
+  }
+  return call as Api;
+}

@@ -1,0 +1,90 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { createApi, type Api } from '../http';
+import { Link } from '../link';
+import { Listeners } from '../listeners';
+import { Outbox } from '../outbox';
+import { createPersister, createQueryClient, type QueryPersister } from '../queries';
+import { AccountStorage, type DeviceStorage } from '../storage';
+
+interface SessionOptions {
+  serverUrl: string;
+  token: string;
+  userId: string;
+  device: DeviceStorage;
+  now: () => number;
+  newId: () => string;
+  /** The account may have been suspended, deleted, signed out or edited elsewhere. */
+  onAccountInDoubt: () => void;
+}
+
+/**
+ * Everything that belongs to one sign-in. Nothing outlives it or is shared with the next, so one
+ * account's work can never be shown or sent as another's. It has no React in it and runs in Node.
+ */
+export interface Session extends Pick<SessionOptions, 'serverUrl' | 'token' | 'userId' | 'now' | 'newId'> {
+  api: Api;
+  link: Link;
+  storage: AccountStorage;
+  outbox: Outbox;
+  queries: QueryClient;
+  persister: QueryPersister;
+  /** Call when the network or the app returns. */
+  wake(): void;
+  onEnd(cleanUp: () => void): void;
+  end(): void;
+}
+
+/** The socket stays closed until `link.open()`. */
+export async function openSession({
+  device,
+  onAccountInDoubt,
+  ...identity
+}: SessionOptions): Promise<Session> {
+  const { serverUrl, token, userId, now } = identity;
+  const storage = new AccountStorage(device, userId);
+  const outbox = new Outbox(storage.kept, now);
+  await outbox.load();
+
+  const link = new Link({ serverUrl, token, onTurnedAway: onAccountInDoubt });
+  link.on('account:changed', onAccountInDoubt);
+  link.onConnection((connected) => connected && outbox.wake());
+  const api = createApi({
+    serverUrl,
+    token,
+    onRefusal: ({ code }) => (code === 'unauthenticated' || code === 'suspended') && onAccountInDoubt(),
+  });
+  const queries = createQueryClient();
+  const ending = new Listeners();
+
+  return {
+    ...identity,
+    api,
+    link,
+    storage,
+    outbox,
+    queries,
+    persister: createPersister(storage.cache),
+    wake() {
+      link.wake();
+      outbox.wake();
+    },
+    onEnd: ending.add,
+    end() {
+      ending.emit();
+      outbox.stop();
+      link.close();
+      storage.close();
+      queries.clear();
+    },
+  };
+}
+
+/** Makes a getter for something of which each session has one, built on first use. */
+export function perSession<Value>(build: (session: Session) => Value): (session: Session) => Value {
+  const built = new WeakMap<Session, Value>();
+  return (session) => {
+    const value = built.get(session) ?? build(session);
+    built.set(session, value);
+    return value;
+  };
+}

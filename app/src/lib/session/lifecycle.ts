@@ -1,0 +1,100 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { routes, type Me } from '@sle/core';
+import { randomUUID } from 'expo-crypto';
+import { readServerUrl } from '../../services/server-address';
+import { forgetToken, readToken, saveToken } from '../../services/token-store';
+import { useAccountStore } from '../../stores/account';
+import { createApi } from '../http';
+import { problemOf } from '../problems';
+import { openSession, type Session } from '.';
+
+/** The last answer to `GET /me` for the stored token, so that the app opens offline. */
+const ME_KEY = 'me';
+
+const { getState, setState } = useAccountStore;
+
+/** Takes a newer answer to `GET /me`, unless its session has ended. */
+export async function adoptMe(session: Session, me: Me): Promise<void> {
+  if (getState().session !== session) return;
+  setState({ me });
+  if (me.profile && me.status === 'active') session.link.open();
+  else session.link.close();
+  await AsyncStorage.setItem(ME_KEY, JSON.stringify(me));
+}
+
+async function begin(token: string, me: Me): Promise<void> {
+  const { serverUrl } = getState();
+  const session: Session = await openSession({
+    serverUrl,
+    token,
+    userId: me.id,
+    device: AsyncStorage,
+    now: Date.now,
+    newId: randomUUID,
+    onAccountInDoubt: () => void refreshMe(session),
+  });
+  getState().session?.end();
+  setState({ phase: 'signedIn', session, me });
+  await adoptMe(session, me);
+}
+
+async function leave(session: Session, unsentWork: 'keep' | 'wipe'): Promise<void> {
+  if (getState().session !== session) return;
+  session.end();
+  await AsyncStorage.removeItem(ME_KEY);
+  await forgetToken();
+  await session.storage.cache.clear();
+  if (unsentWork === 'wipe') await session.storage.kept.clear();
+  setState({ phase: 'signedOut', session: undefined, me: undefined });
+}
+
+/** Asks the server about the account. A 401 signs out, keeping unsent work for this account's return. */
+export async function refreshMe(session: Session): Promise<void> {
+  try {
+    await adoptMe(
+      session,
+      await createApi({ serverUrl: session.serverUrl, token: session.token })(routes.accounts.me),
+    );
+  } catch (error) {
+    if (problemOf(error).code === 'unauthenticated') await leave(session, 'keep');
+  }
+}
+
+/** Opens the stored sign-in, if there is one. Call it at start, and when another tab changes it. */
+export async function restoreSession(): Promise<void> {
+  const [serverUrl, token, stored] = await Promise.all([
+    readServerUrl(),
+    readToken(),
+    AsyncStorage.getItem(ME_KEY),
+  ]);
+  if (token && token === getState().session?.token) return;
+  getState().session?.end();
+  setState({ phase: token ? 'starting' : 'signedOut', serverUrl, session: undefined, me: undefined });
+  if (!token) return;
+  try {
+    await begin(
+      token,
+      stored ? (JSON.parse(stored) as Me) : await createApi({ serverUrl, token })(routes.accounts.me),
+    );
+  } catch (error) {
+    const revoked = problemOf(error).code === 'unauthenticated';
+    if (revoked) await forgetToken();
+    setState({ phase: revoked ? 'signedOut' : 'unreachable' });
+  }
+}
+
+/** Signs in with a token that the server has just issued. */
+export async function signInWith(token: string): Promise<void> {
+  await AsyncStorage.removeItem(ME_KEY);
+  await saveToken(token);
+  await restoreSession();
+}
+
+/** Wipes this account's data from the device, unsent work included, and revokes its token. */
+export async function signOut(session: Session): Promise<void> {
+  await leave(session, 'wipe');
+  // Offline the token cannot be revoked, but it is gone from the device and lapses unused.
+  await createApi({ serverUrl: session.serverUrl, token: session.token })(routes.accounts.signOut).catch(
+    () => undefined,
+  );
+}

@@ -1,0 +1,66 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, type IconName } from '../components/ui';
+import { fontSize, useTheme } from '../lib/theme';
+import { useTabBadgeStore } from '../stores/tab-badges';
+import { features } from './features';
+import type { TabName, TabParams } from './routes';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+const TABS: { name: TabName; icon: IconName; focusedIcon: IconName }[] = [
+  { name: 'Discover', icon: 'compass-outline', focusedIcon: 'compass' },
+  { name: 'Chats', icon: 'chatbubbles-outline', focusedIcon: 'chatbubbles' },
+  { name: 'Practice', icon: 'school-outline', focusedIcon: 'school' },
+  { name: 'Settings', icon: 'settings-outline', focusedIcon: 'settings' },
+];
+
+const BAR_HEIGHT = 58;
+
+function badgeFor(count = 0): string | undefined {
+  if (count === 0) return undefined;
+  return count > 99 ? '99+' : String(count);
+}
+
+export function MainTabs(): ReactElement {
+  const { t } = useTranslation();
+  const { colors, tones } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const badges = useTabBadgeStore();
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        headerTitleAlign: 'left',
+        headerTitleStyle: { fontSize: fontSize.xxl, fontWeight: '700' },
+        tabBarActiveTintColor: tones.brand.text,
+        tabBarInactiveTintColor: colors.softText,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: { fontSize: 11, lineHeight: 16, fontWeight: '600' },
+        tabBarStyle: { height: BAR_HEIGHT + bottom },
+        tabBarBadgeStyle: { backgroundColor: colors.dangerFill, color: colors.onFill, fontSize: 11 },
+      }}
+    >
+      {TABS.map(({ name, icon, focusedIcon }) => {
+        const component = features.find((feature) => feature.tabs?.[name])?.tabs?.[name];
+        return (
+          component && (
+            <Tabs.Screen
+              key={name}
+              name={name}
+              component={component}
+              options={{
+                title: t(`tabs.${name}`),
+                tabBarBadge: badgeFor(badges[name]),
+                tabBarIcon: ({ focused, color }) => (
+                  <Icon name={focused ? focusedIcon : icon} color={color} size={24} />
+                ),
+              }}
+            />
+          )
+        );
+      })}
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,48 @@
+import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useTheme, type Theme } from '../lib/theme';
+import { features, screens } from './features';
+import { linking } from './linking';
+import { MainTabs } from './MainTabs';
+import type { StackParams } from './routes';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+function navigationTheme({ dark, colors, tones }: Theme): NavigationTheme {
+  const { page: background, surface: card, text, border, dangerFill: notification } = colors;
+  return {
+    ...DefaultTheme,
+    dark,
+    colors: { primary: tones.brand.text, background, card, text, border, notification },
+  };
+}
+
+/** The app as a signed-in member sees it: the tabs, and every feature's screens above them. */
+export function MemberStack(): ReactElement {
+  const { t, i18n } = useTranslation();
+  const theme = useTheme();
+  return (
+    <NavigationContainer linking={linking} theme={navigationTheme(theme)} direction={i18n.dir()}>
+      <Stack.Navigator
+        screenOptions={{ headerBackButtonDisplayMode: 'minimal', headerTitleStyle: { fontWeight: '700' } }}
+      >
+        <Stack.Screen
+          name="Tabs"
+          component={MainTabs}
+          options={{ headerShown: false, title: t('common.appName') }}
+        />
+        {screens.map(([name, { component, title }]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component as ComponentType}
+            options={{ title: t(title) }}
+          />
+        ))}
+      </Stack.Navigator>
+      {features.map(({ Background }, index) => Background && <Background key={index} />)}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,23 @@
+import { discoverFeature } from '../screens/discover';
+import { correctionsFeature } from '../screens/corrections';
+import { chatFeature } from '../screens/chat';
+import { practiceFeature } from '../screens/practice';
+import { expressionsFeature } from '../screens/expressions';
+import { accountFeature } from '../screens/account';
+import type { Feature } from './feature';
+import type { Screens } from './routes';
+
+export const features: Feature[] = [
+  discoverFeature,
+  chatFeature,
+  correctionsFeature,
+  practiceFeature,
+  expressionsFeature,
+  accountFeature,
+];
+
+type ScreenEntry = NonNullable<NonNullable<Feature['screens']>[keyof Screens]>;
+
+export const screens = features.flatMap(
+  (feature) => Object.entries(feature.screens ?? {}) as [keyof Screens, ScreenEntry][],
+);

@@ -1,0 +1,4 @@
+/** Reports the storage keys that another tab changes. A phone app has no other tabs. */
+export function watchOtherTabs(_listener: (key: string) => void): () => void {
+  return () => undefined;
+}

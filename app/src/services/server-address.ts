@@ -1,0 +1,3 @@
+export async function readServerUrl(): Promise<string> {
+  return process.env.EXPO_PUBLIC_SERVER_URL ?? '';
+}

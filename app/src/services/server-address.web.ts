@@ -1,0 +1,3 @@
+export async function readServerUrl(): Promise<string> {
+  return location.origin;
+}
