@@ -1,0 +1,60 @@
+import { join } from 'node:path';
+import { chromium } from 'playwright-core';
+import { programs } from '../../scripts/programs.js';
+import { root } from '../../scripts/workspace.js';
+
+const QUIET = [
+  '--disable-gpu',
+  '--disable-quic',
+  '--disable-background-networking',
+  '--disable-component-update',
+];
+
+/** Chromium, whose `open` gives a phone-sized page in a profile of its own. */
+export async function startBrowser(args: string[] = []) {
+  const browser = await chromium.launch({ executablePath: programs.chromium, args: [...QUIET, ...args] });
+  const crashes: string[] = [];
+
+  /** Opens `/app/<path>`, signed in if a user is given. Other options go to Playwright's context. */
+  async function open(server, { user = undefined, path = '', ...options } = {}) {
+    const origins = user
+      ? [{ origin: server.url, localStorage: [{ name: 'token', value: user.token }] }]
+      : [];
+    const context = await browser.newContext({
+      viewport: { width: 390, height: 844 },
+      hasTouch: true,
+      locale: 'en-US',
+      timezoneId: 'UTC',
+      storageState: { cookies: [], origins },
+      ...options,
+    });
+    context.setDefaultTimeout(30_000);
+    context.on('weberror', (event) => crashes.push(event.error().stack));
+    const page = await context.newPage();
+    await page.goto(`${server.url}/app/${path}`);
+    return page;
+  }
+
+  return {
+    open,
+    closePages: () => Promise.all(browser.contexts().map((context) => context.close())),
+    /** Fails if any page threw an uncaught error. */
+    async stop() {
+      await browser.close();
+      if (crashes.length > 0) throw new Error(`Uncaught in a page:\n${crashes.join('\n')}`);
+    },
+  };
+}
+
+/** Text on the screen in front; the screens behind it stay in the page, hidden. */
+export const shown = (page, text: string | RegExp) =>
+  page.getByText(text, { exact: true }).filter({ visible: true });
+
+export const button = (page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+
+/** With `SCREENSHOTS=1`, saves `e2e/screenshots/<name>.png`. */
+export async function screenshot(page, name: string) {
+  if (!process.env.SCREENSHOTS) return;
+  await page.waitForTimeout(500);
+  await page.screenshot({ path: join(root, 'e2e/screenshots', `${name}.png`) });
+}

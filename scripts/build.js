@@ -1,0 +1,4 @@
+import { buildServer, buildWeb } from './builds.js';
+
+await buildServer();
+await buildWeb();

@@ -1,0 +1,54 @@
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { expoEnv, filesIn, root, runTool, whenStale } from './workspace.js';
+
+const sharedInputs = ['core/src', 'package.json', 'package-lock.json', 'scripts/builds.js'];
+
+/** Bundles `core` into the server. */
+export async function buildServer() {
+  await whenStale({ stamp: 'server/dist/.built', inputs: [...sharedInputs, 'server/src'] }, async () => {
+    const { build } = await import('esbuild');
+    const { dependencies } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8'));
+    rmSync(join(root, 'server/dist'), { recursive: true, force: true });
+    await build({
+      absWorkingDir: root,
+      entryPoints: ['server/src/main.ts'],
+      outdir: 'server/dist',
+      external: Object.keys(dependencies),
+      bundle: true,
+      splitting: true,
+      platform: 'node',
+      target: 'node20',
+      format: 'esm',
+    });
+  });
+}
+
+function compressWebBuild() {
+  for (const file of filesIn('app/dist').filter((name) => /\.(js|css|ttf)$/.test(name))) {
+    const content = readFileSync(join(root, file));
+    const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+    writeFileSync(join(root, `${file}.br`), brotliCompressSync(content, { params }));
+    writeFileSync(join(root, `${file}.gz`), gzipSync(content));
+  }
+}
+
+export async function buildWeb() {
+  const inputs = [
+    ...sharedInputs,
+    'app/src',
+    'app/assets',
+    'app/public',
+    'app/index.ts',
+    'app/app.config.js',
+  ];
+  await whenStale({ stamp: 'app/dist/.built', inputs }, async () => {
+    console.log('Building the web app…');
+    runTool('expo/bin/cli', ['export', '--platform', 'web', '--output-dir', 'dist'], {
+      cwd: 'app',
+      env: { ...expoEnv, WEB_BASE_PATH: '/app' },
+    });
+    compressWebBuild();
+  });
+}
