@@ -1,2 +1,4 @@
-export * from './routes';
 export * from './events';
+export * from './limits';
+export * from './routes';
+export * from './schemas';
