@@ -1,1 +1,4 @@
+export * from './expression';
+export * from './review-log';
 export * from './routes';
+export * from './sm2';
