@@ -1,3 +1,33 @@
-import type { Environment } from '../platform/settings';
+import { sql } from 'drizzle-orm';
+import { addSampleProfiles } from '../features/discover/samples';
+import { systemClock } from '../platform/clock';
+import { readConfig } from '../platform/config';
+import { openStore } from '../platform/db';
+import { createLog } from '../platform/log';
+import { countSetting, StartupError, type Environment } from '../platform/settings';
 
-export async function seed(_env: Environment, _profiles: string | undefined): Promise<void> {}
+// The embedded database's log grows until `maintain` runs, so it runs after each step.
+const STEP = 50_000;
+
+/** Migrates the configured database and adds that many adult sample profiles. */
+export async function seed(env: Environment, profiles: string | undefined): Promise<void> {
+  const config = readConfig(env);
+  if (config.NODE_ENV === 'production') {
+    throw new StartupError('NODE_ENV: Sample profiles cannot be added in production');
+  }
+  const { data: total } = countSetting.safeParse(profiles);
+  if (!total) throw new StartupError('--profiles: Give a whole number from 1 up, such as --profiles 200');
+
+  const store = await openStore(config, createLog(config));
+  try {
+    for (let added = 0; added < total; added += STEP) {
+      const count = Math.min(STEP, total - added);
+      await addSampleProfiles(store.db, { count, ageGroup: 'adult' }, systemClock.now());
+      await store.maintain?.();
+      console.log(`Added ${added + count} of ${total} sample profiles`);
+    }
+    await store.db.execute(sql`analyze users, profiles`);
+  } finally {
+    await store.close();
+  }
+}

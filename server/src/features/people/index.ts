@@ -1,6 +1,7 @@
 import { interests, languages, routes } from '@sle/core';
 import type { Context } from '../../platform/context';
 import { notFound } from '../../platform/failures';
+import { trackActivity } from './activity';
 import { block, listBlocks, unblock } from './blocks';
 import { confirmAdulthood, savePreferences, saveProfile } from './own-profile';
 import { readPublicProfiles } from './public-profiles';
@@ -8,6 +9,8 @@ import { readPublicProfiles } from './public-profiles';
 export function startPeople(context: Context): void {
   const { router } = context;
   const { people } = routes;
+
+  trackActivity(context);
 
   router.serve(routes.catalog.catalog, async () => ({
     languages: [...languages],

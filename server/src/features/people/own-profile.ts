@@ -1,7 +1,9 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
   ageGroupAt,
   ageIn,
   firstAdultYear,
+  matchTermsOf,
   mayConfirmAdulthood,
   MINIMUM_AGE,
   Refusal,
@@ -57,7 +59,11 @@ export async function saveProfile(
     const [stored] = await tx.select().from(profiles).where(eq(profiles.userId, userId));
     if (stored) {
       if (stored.birthYear !== birthYear) throw new Refusal('invalid', 'birthYear: This cannot be changed');
-      await tx.update(profiles).set(editable).where(eq(profiles.userId, userId));
+      const rankEditedAt = isDeepStrictEqual(matchTermsOf(stored), matchTermsOf(input)) ? undefined : now;
+      await tx
+        .update(profiles)
+        .set({ ...editable, rankEditedAt })
+        .where(eq(profiles.userId, userId));
       return;
     }
     const year = now.getUTCFullYear();
@@ -78,9 +84,10 @@ export async function savePreferences(
   userId: string,
   changes: Partial<Preferences>,
 ): Promise<OwnProfile> {
+  const now = context.clock.now();
   await context.db
     .update(profiles)
-    .set({ ...changes, lastActiveAt: context.clock.now() })
+    .set({ ...changes, lastActiveAt: now, rankEditedAt: changes.hidesPresence ? now : undefined })
     .where(eq(profiles.userId, userId));
   return announce(context, userId);
 }

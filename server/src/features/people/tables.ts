@@ -22,6 +22,8 @@ export const profiles = pgTable('profiles', {
   correctionStyle: text().$type<CorrectionStyle>(),
   sample: boolean().notNull().default(false),
   lastActiveAt: moment().notNull(),
+  /** The last edit that could move them down in Discover. A scroll that began before it leaves them out. */
+  rankEditedAt: moment(),
 });
 
 export const blocks = pgTable(
