@@ -83,7 +83,8 @@ CREATE TABLE "profiles" (
 	"hides_presence" boolean DEFAULT false NOT NULL,
 	"correction_style" text,
 	"sample" boolean DEFAULT false NOT NULL,
-	"last_active_at" timestamp (3) with time zone NOT NULL
+	"last_active_at" timestamp (3) with time zone NOT NULL,
+	"rank_edited_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "practice_days" (
