@@ -5,9 +5,18 @@ import { SignedIn } from '../hooks/account';
 import { useDeviceSignals } from '../hooks/device-signals';
 import type { Session } from '../lib/session';
 import { restoreSession } from '../lib/session/lifecycle';
+import { SuspendedScreen, UnreachableScreen } from '../screens/account/NoticeScreens';
+import { OnboardingScreen } from '../screens/account/OnboardingScreen';
+import { SignInScreen } from '../screens/account/SignInScreen';
+import { watchOtherTabs } from '../services/other-tabs';
 import { useAccountStore } from '../stores/account';
 import { clearOverlays } from '../stores/overlays';
 import { MemberStack } from './MemberStack';
+
+function screenFor({ status, profile }: Me): ReactElement {
+  if (status !== 'active') return <SuspendedScreen />;
+  return profile ? <MemberStack /> : <OnboardingScreen />;
+}
 
 function SignedInApp({ session, me }: { session: Session; me: Me }): ReactElement {
   useDeviceSignals(session);
@@ -15,14 +24,20 @@ function SignedInApp({ session, me }: { session: Session; me: Me }): ReactElemen
   const signedIn = useMemo(() => ({ session, me }), [session, me]);
   return (
     <SignedIn value={signedIn}>
-      <QueryClientProvider client={session.queries}>{me.profile && <MemberStack />}</QueryClientProvider>
+      <QueryClientProvider client={session.queries}>{screenFor(me)}</QueryClientProvider>
     </SignedIn>
   );
 }
 
 /** Chooses what to show from the state of the account. */
 export function AccountGate(): ReactElement | null {
-  const { session, me } = useAccountStore();
-  useEffect(() => void restoreSession(), []);
-  return session ? <SignedInApp key={session.token} session={session} me={me} /> : null;
+  const { phase, session, me } = useAccountStore();
+  useEffect(() => {
+    void restoreSession();
+    // Another tab signed in or out.
+    return watchOtherTabs((key) => key === 'token' && void restoreSession());
+  }, []);
+  if (session) return <SignedInApp key={session.token} session={session} me={me} />;
+  if (phase === 'starting') return null;
+  return phase === 'unreachable' ? <UnreachableScreen /> : <SignInScreen />;
 }

@@ -1,0 +1,45 @@
+import { asciiDigits, CODE_LENGTH } from '@sle/core';
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
+import { fontSize, radius, space, themed, useTheme } from '../../lib/theme';
+
+/** Calls `onComplete` once for each full code, however it was typed, pasted or filled in. */
+export function CodeInput({ onComplete }: { onComplete: (code: string) => void }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const input = useRef<OtpInputRef>(null);
+  const latest = useRef('');
+
+  // The library refuses or cuts off text with spaces or other scripts' digits, so it is cleaned first.
+  const onChangeText = (typed: string): void => {
+    const code = asciiDigits(typed).slice(0, CODE_LENGTH);
+    input.current?.setValue(code);
+    if (code.length === CODE_LENGTH && code !== latest.current) onComplete(code);
+    latest.current = code;
+  };
+
+  return (
+    <OtpInput
+      ref={input}
+      numberOfDigits={CODE_LENGTH}
+      focusColor={colors.brand}
+      textInputProps={{ onChangeText, maxLength: undefined, accessibilityLabel: t('account.code') }}
+      theme={{
+        containerStyle: styles.row,
+        pinCodeContainerStyle: styles.cell,
+        pinCodeTextStyle: styles.digit,
+      }}
+    />
+  );
+}
+
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    row: { gap: space.sm },
+    cell: { flex: 1, height: 56, borderRadius: radius.md, borderColor: colors.inputBorder },
+    digit: { fontSize: fontSize.xxl, fontWeight: '600', color: colors.text },
+  }),
+);

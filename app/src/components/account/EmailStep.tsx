@@ -1,0 +1,37 @@
+import { routes } from '@sle/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSchemaForm } from '../../hooks/forms';
+import { useRequestCode, type SentCode } from '../../hooks/sign-in';
+import { Button, ErrorBanner, FormInput } from '../ui';
+import { WelcomePage } from './WelcomePage';
+
+interface EmailStepProps {
+  initialEmail: string;
+  onSent: (sent: SentCode) => void;
+}
+
+export function EmailStep({ initialEmail, onSent }: EmailStepProps): ReactElement {
+  const { t } = useTranslation();
+  const form = useSchemaForm(routes.accounts.requestCode.body, { email: initialEmail });
+  const request = useRequestCode(onSent);
+  const submit = (): void => void form.handleSubmit(({ email }) => request.mutate(email))();
+  return (
+    <WelcomePage title={t('account.welcome')}>
+      <ErrorBanner error={request.error} onRetry={submit} />
+      <FormInput
+        control={form.control}
+        name="email"
+        label={t('account.email')}
+        hint={t('account.emailHint')}
+        icon="mail-outline"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        onSubmitEditing={submit}
+      />
+      <Button label={t('account.sendCode')} busy={request.isPending} onPress={submit} />
+    </WelcomePage>
+  );
+}

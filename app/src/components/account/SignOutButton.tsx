@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '../../hooks/account';
+import { signOut } from '../../lib/session/lifecycle';
+import { confirm } from '../../stores/overlays';
+import { Button } from '../ui';
+
+export function SignOutButton({ variant = 'outline' }: { variant?: 'outline' | 'ghost' }): ReactElement {
+  const { t } = useTranslation();
+  const session = useSession();
+  const leave = async (): Promise<void> => {
+    const count = session.outbox.entries().length;
+    const warning = {
+      title: t('account.signOutTitle'),
+      message: t('account.unsent', { count }),
+      action: t('account.signOut'),
+    };
+    if (count === 0 || (await confirm({ ...warning, destructive: true }))) await signOut(session);
+  };
+  return <Button variant={variant} label={t('account.signOut')} onPress={() => void leave()} />;
+}

@@ -1,0 +1,33 @@
+import { routes } from '@sle/core';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { createApi, type Api } from '../lib/http';
+import { signInWith } from '../lib/session/lifecycle';
+import { useAccountStore } from '../stores/account';
+
+export interface SentCode {
+  email: string;
+  codeDelivery: 'mail' | 'terminal';
+}
+
+const anonymousApi = (): Api => createApi({ serverUrl: useAccountStore.getState().serverUrl });
+
+export function useRequestCode(onSent: (sent: SentCode) => void): UseMutationResult<SentCode, Error, string> {
+  return useMutation({
+    async mutationFn(email: string) {
+      const api = anonymousApi();
+      const { codeDelivery } = await api(routes.accounts.signInOptions);
+      await api(routes.accounts.requestCode, { body: { email } });
+      return { email, codeDelivery };
+    },
+    onSuccess: onSent,
+  });
+}
+
+export function useVerifyCode(email: string): UseMutationResult<void, Error, string> {
+  return useMutation({
+    async mutationFn(code: string) {
+      const { token } = await anonymousApi()(routes.accounts.verifyCode, { body: { email, code } });
+      await signInWith(token);
+    },
+  });
+}

@@ -1,0 +1,100 @@
+import type { ProfileInput } from '@sle/core';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { BirthFields } from '../../components/account/BirthFields';
+import { InterestFields } from '../../components/account/InterestFields';
+import { LanguageFields } from '../../components/account/LanguageFields';
+import { NameField } from '../../components/account/NameField';
+import { SignOutButton } from '../../components/account/SignOutButton';
+import { AppText, Button, Card, Column, ErrorBanner, Page, ProgressBar, Row } from '../../components/ui';
+import { useSaveProfile } from '../../hooks/account';
+import { ageProblem, firstProblem, useProfileForm } from '../../hooks/profile-form';
+import { space, themed } from '../../lib/theme';
+
+const STEPS = [
+  { title: 'account.aboutTitle', fields: ['displayName', 'birthYear'] },
+  { title: 'account.languagesTitle', fields: ['languages'] },
+  { title: 'account.interestsTitle', fields: ['interests', 'bio'] },
+] as const;
+
+export function OnboardingScreen(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [index, setIndex] = useState(0);
+  const { control, handleSubmit } = useProfileForm();
+  const values = useWatch({ control }) as ProfileInput;
+  const save = useSaveProfile();
+
+  useEffect(() => {
+    if (index === 0 || Platform.OS !== 'android') return;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      setIndex(index - 1);
+      return true;
+    });
+    return () => back.remove();
+  }, [index]);
+
+  const { title, fields } = STEPS[index] ?? STEPS[0];
+  const isLast = index === STEPS.length - 1;
+  const incomplete = firstProblem(values, fields);
+  const problem = incomplete ?? ageProblem(values);
+  // The first step's fields show their own errors.
+  const hint = index === 0 && incomplete ? undefined : problem;
+  const progress = t('account.step', { step: index + 1, steps: STEPS.length });
+  const finish = (): void => void handleSubmit((profile) => save.mutate(profile))();
+
+  return (
+    <SafeAreaView style={styles.window}>
+      <Page key={index}>
+        <ProgressBar fraction={(index + 1) / STEPS.length} label={progress} />
+        <AppText center variant="small" tone="soft">
+          {progress}
+        </AppText>
+        <AppText center role="heading" variant="display">
+          {t(title)}
+        </AppText>
+        {index === 0 && (
+          <Card>
+            <NameField control={control} />
+            <BirthFields control={control} />
+          </Card>
+        )}
+        {index === 1 && <LanguageFields control={control} />}
+        {index === 2 && <InterestFields control={control} />}
+      </Page>
+      <Column style={styles.footer}>
+        <ErrorBanner error={save.error} onRetry={finish} />
+        {hint !== undefined && (
+          <AppText center role="status" variant="small" tone="soft">
+            {hint}
+          </AppText>
+        )}
+        <Row style={styles.buttons}>
+          {index === 0 ? (
+            <SignOutButton variant="ghost" />
+          ) : (
+            <Button variant="ghost" label={t('common.back')} onPress={() => setIndex(index - 1)} />
+          )}
+          <Button
+            size="pill"
+            label={t(isLast ? 'account.finish' : 'common.next')}
+            disabled={problem !== undefined}
+            busy={save.isPending}
+            onPress={isLast ? finish : () => setIndex(index + 1)}
+          />
+        </Row>
+      </Column>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    window: { flex: 1, backgroundColor: colors.welcomePage },
+    footer: { padding: space.md, borderTopWidth: 1, borderColor: colors.border },
+    buttons: { justifyContent: 'space-between' },
+  }),
+);
