@@ -45,7 +45,7 @@ export function SettingsScreen(): ReactElement {
         <SignOutButton />
       </Card>
       <AppText center variant="caption" tone="soft">
-        {t('account.version', { version: Constants.expoConfig?.version })}
+        {t('account.version', { version: Constants.expoConfig?.version ?? '' })}
       </AppText>
     </Page>
   );
