@@ -6,7 +6,7 @@ const tests = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**', 'bench/**'];
 
 const forbidImports = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 const otherWorkspace = (...names) => ({
-  group: names.flatMap((name) => [`@sle/${name}`, `**/${name}/src/**`]),
+  group: names.flatMap((name) => [`@sle/${name}`, `**/${name}/src/**`]).concat('**/core/src/**'),
   message: '`app` and `server` import `@sle/core`, and never each other.',
 });
 
@@ -73,7 +73,7 @@ export default defineConfig(
   {
     files: ['server/src/**'],
     ignores: [...tests, 'server/src/platform/clock.ts'],
-    rules: { ...forbidImports(otherWorkspace('app', 'core')), 'no-restricted-syntax': ['error', ...noClock] },
+    rules: { ...forbidImports(otherWorkspace('app')), 'no-restricted-syntax': ['error', ...noClock] },
   },
   {
     files: ['server/src/platform/**'],
