@@ -1,3 +1,10 @@
+import { ChatBackground } from '../../components/chat/ChatBackground';
 import type { Feature } from '../../navigation/feature';
+import { ChatScreen } from './ChatScreen';
+import { ChatsScreen } from './ChatsScreen';
 
-export const chatFeature: Feature = {};
+export const chatFeature: Feature = {
+  tabs: { Chats: ChatsScreen },
+  screens: { Chat: { component: ChatScreen, title: 'chat.title', path: 'chats/:conversationId' } },
+  Background: ChatBackground,
+};

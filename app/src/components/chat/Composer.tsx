@@ -1,0 +1,91 @@
+import { chatLimits, directionOf } from '@sle/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, TextInput, type TextInputKeyPressEvent } from 'react-native';
+import { useComposer } from '../../hooks/chat/composer';
+import { fontSize, size, space, themed, useTheme } from '../../lib/theme';
+import { AppText, Column, IconButton, Row } from '../ui';
+
+interface ComposerProps {
+  conversationId: string;
+  onQueued: () => void;
+}
+
+const ON_WEB = Platform.OS === 'web';
+// Safari ends a composition before it reports the key, and marks that key only by this code.
+const IME_KEY_CODE = 229;
+
+/** Enter sends in a browser, unless it has Shift or confirms a word in an input method. */
+function isSendKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
+  const { key, shiftKey, isComposing, keyCode } = nativeEvent as Partial<KeyboardEvent>;
+  return ON_WEB && key === 'Enter' && !shiftKey && !isComposing && keyCode !== IME_KEY_CODE;
+}
+
+export function Composer({ conversationId, onQueued }: ComposerProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [focused, setFocused] = useState(false);
+  const { text, setText, used, error, canSend, send } = useComposer(conversationId, onQueued);
+  return (
+    <Column gap="xs">
+      {(used !== undefined || error !== undefined) && (
+        <Row>
+          <AppText role="alert" variant="small" tone="red" style={styles.error}>
+            {error}
+          </AppText>
+          {used !== undefined && (
+            <AppText variant="small" tone={error ? 'red' : 'soft'}>
+              {t('common.counter', { used, max: chatLimits.message })}
+            </AppText>
+          )}
+        </Row>
+      )}
+      <Row style={styles.line}>
+        <TextInput
+          multiline
+          aria-label={t('chat.message')}
+          placeholder={t('chat.message')}
+          placeholderTextColor={colors.softText}
+          value={text}
+          onChangeText={setText}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          onKeyPress={(event) => {
+            if (!isSendKey(event)) return;
+            event.preventDefault();
+            void send();
+          }}
+          style={[styles.input, focused && styles.focused, { writingDirection: directionOf(text) }]}
+        />
+        <IconButton icon="send" variant="primary" label={t('chat.send')} disabled={!canSend} onPress={() => void send()} />
+      </Row>
+    </Column>
+  );
+}
+
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    line: { alignItems: 'flex-end' },
+    error: { flex: 1 },
+    input: {
+      flex: 1,
+      minHeight: size.target,
+      maxHeight: 132,
+      paddingHorizontal: space.md,
+      paddingVertical: 10,
+      borderRadius: size.target / 2,
+      borderWidth: 1,
+      borderColor: colors.inputBorder,
+      backgroundColor: colors.page,
+      color: colors.text,
+      fontSize: fontSize.md,
+      lineHeight: 22,
+      outlineStyle: 'solid',
+      outlineWidth: 0,
+      // A phone's field grows with its text; a browser's has to be told to.
+      ...(ON_WEB && { fieldSizing: 'content' }),
+    },
+    focused: { borderColor: colors.brand, boxShadow: `0 0 0 1px ${colors.brand}` },
+  }),
+);

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Conversation } from '@sle/core';
+import { isToday } from 'date-fns/isToday';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useOutboxEntries, useSession } from '../../hooks/account';
+import { unsentIn } from '../../lib/chat/outbox';
+import { formatDay, formatTime } from '../../lib/dates';
+import { radius, space, themed } from '../../lib/theme';
+import { Avatar } from '../people/Avatar';
+import { AppText, Card, Column, Row, UserText } from '../ui';
+import { DeliveryState } from './DeliveryState';
+
+export function ConversationCard({ conversation }: { conversation: Conversation }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { userId } = useSession();
+  const { id, partner, lastMessage, unread } = conversation;
+  const unsent = unsentIn(useOutboxEntries(), id, 'message').at(-1);
+  const time = unsent?.queuedAt ?? lastMessage?.createdAt;
+
+  function preview(): string {
+    if (unsent) return t('chat.ownPreview', { text: unsent.payload.text });
+    if (!lastMessage) return t('chat.noMessages');
+    const own = lastMessage.senderId === userId;
+    if (lastMessage.state === 'hidden' || (!own && !partner)) return t('chat.removed');
+    return own ? t('chat.ownPreview', { text: lastMessage.text }) : lastMessage.text;
+  }
+
+  return (
+    <Card testID="conversation" style={styles.card} onPress={() => navigation.navigate('Chat', { conversationId: id })}>
+      <Avatar person={partner} />
+      <Column grow gap="xs">
+        <Row>
+          <UserText bold numberOfLines={1} style={styles.grow}>
+            {partner?.displayName ?? t('common.deletedUser')}
+          </UserText>
+          {time !== undefined && (
+            <AppText variant="caption" tone={unread > 0 ? 'brand' : 'soft'}>
+              {isToday(time) ? formatTime(time) : formatDay(time)}
+            </AppText>
+          )}
+        </Row>
+        <Row>
+          <UserText variant="small" tone={unread > 0 ? undefined : 'soft'} numberOfLines={1} style={styles.grow}>
+            {preview()}
+          </UserText>
+          {unsent && <DeliveryState state={unsent.state} />}
+          {unread > 0 && (
+            <View role="img" aria-label={t('chat.unread', { count: unread })} style={styles.unread}>
+              <AppText bold center variant="caption" tone="onFill">
+                {unread}
+              </AppText>
+            </View>
+          )}
+        </Row>
+      </Column>
+    </Card>
+  );
+}
+
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    card: { flexDirection: 'row', alignItems: 'center', marginBottom: space.sm, padding: 12 },
+    grow: { flex: 1 },
+    unread: {
+      minWidth: 20,
+      paddingHorizontal: 6,
+      paddingVertical: 2,
+      borderRadius: radius.full,
+      backgroundColor: colors.brandFill,
+    },
+  }),
+);

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Conversation } from '@sle/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { size, space } from '../../lib/theme';
+import { Avatar } from '../people/Avatar';
+import { AppText, Tappable, UserText } from '../ui';
+
+const BESIDE_TITLE = 96;
+
+/** The chat's header, which leads to the partner's profile while they are within reach. */
+export function PartnerTitle({ conversation }: { conversation: Conversation }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { width } = useWindowDimensions();
+  const { partner, readOnly } = conversation;
+  const name = partner?.displayName ?? t('common.deletedUser');
+  return (
+    <Tappable
+      aria-label={t('chat.viewProfile', { name })}
+      disabled={!partner || readOnly}
+      onPress={() => partner && navigation.navigate('Profile', { userId: partner.userId })}
+      style={[styles.title, { maxWidth: Math.min(width, size.column) - BESIDE_TITLE }]}
+    >
+      <Avatar person={partner} size={38} />
+      <View style={styles.words}>
+        <UserText variant="heading" numberOfLines={1}>
+          {name}
+        </UserText>
+        {partner?.online && (
+          <AppText variant="caption" tone="green">
+            {t('chat.online')}
+          </AppText>
+        )}
+      </View>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  words: { flexShrink: 1 },
+});

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSession } from '../../hooks/account';
+import { describeProblem } from '../../lib/i18n';
+import type { OutboxEntry } from '../../lib/outbox';
+import { confirm, toast } from '../../stores/overlays';
+import { AppText, Button, Column, Row } from '../ui';
+
+/** Why a message or correction failed, with Retry and Delete. Shows nothing while it is still pending. */
+export function UnsentNotice({ entry }: { entry: OutboxEntry }): ReactElement | null {
+  const { t } = useTranslation();
+  const { outbox } = useSession();
+  if (!entry.problem) return null;
+
+  const retry = (): void => void outbox.retry(entry.id).catch(() => toast(t('common.notStored')));
+  const remove = async (): Promise<void> => {
+    const agreed = await confirm({
+      title: t('chat.deleteUnsentTitle'),
+      message: t('chat.deleteUnsentMessage'),
+      action: t('common.delete'),
+      destructive: true,
+    });
+    if (agreed) await outbox.remove(entry.id);
+  };
+
+  return (
+    <Column gap="none" style={styles.notice}>
+      <AppText role="alert" variant="small" tone="red">
+        {describeProblem(entry.problem)}
+      </AppText>
+      <Row gap="none">
+        <Button size="small" variant="ghost" icon="refresh" label={t('common.retry')} onPress={retry} />
+        <Button
+          size="small"
+          variant="ghost"
+          icon="trash-outline"
+          label={t('common.delete')}
+          onPress={() => void remove()}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ notice: { alignItems: 'flex-end' } });

@@ -1,0 +1,52 @@
+import { chatLimits, countCharacters, messageInputSchema } from '@sle/core';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { queueMessage } from '../../lib/chat/outbox';
+import { toast } from '../../stores/overlays';
+import { useSession } from '../account';
+import { useDraft } from './draft';
+
+interface Composer {
+  text: string;
+  setText: (text: string) => void;
+  /** The length, once it is near the limit. */
+  used?: number;
+  error?: string;
+  canSend: boolean;
+  send: () => Promise<void>;
+}
+
+const COUNTER_FROM = chatLimits.message * 0.9;
+
+export function useComposer(conversationId: string, onQueued: () => void): Composer {
+  const { t } = useTranslation();
+  const session = useSession();
+  const [text, setText] = useDraft(conversationId);
+  const storing = useRef(false);
+  const used = countCharacters(text);
+  const checked = messageInputSchema.shape.text.safeParse(text);
+
+  async function send(): Promise<void> {
+    if (!checked.success || storing.current) return;
+    storing.current = true;
+    try {
+      await queueMessage(session, conversationId, text);
+      // Whatever was typed while the message was being stored stays.
+      setText((typed) => (typed.startsWith(text) ? typed.slice(text.length) : typed));
+      onQueued();
+    } catch {
+      toast(t('common.notStored'));
+    } finally {
+      storing.current = false;
+    }
+  }
+
+  return {
+    text,
+    setText,
+    used: used >= COUNTER_FROM ? used : undefined,
+    error: used > 0 ? checked.error?.issues[0]?.message : undefined,
+    canSend: checked.success,
+    send,
+  };
+}

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ConversationCard } from '../../components/chat/ConversationCard';
+import { EmptyState, ErrorBanner, Loaded, usePullToRefresh } from '../../components/ui';
+import { useConversations } from '../../hooks/chat/conversations';
+import { space } from '../../lib/theme';
+
+export function ChatsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = useConversations();
+  const pull = usePullToRefresh(query.refetch);
+  const discover = (): void => navigation.navigate('Tabs', { screen: 'Discover' });
+  return (
+    <FlashList
+      {...pull}
+      data={query.data?.pages.flatMap(({ items }) => items)}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <ConversationCard conversation={item} />}
+      // A chat that moves to the top must come into view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={query.data && <ErrorBanner error={query.error} onRetry={query.refetch} />}
+      ListHeaderComponentStyle={query.isError && styles.error}
+      ListEmptyComponent={
+        <Loaded query={query}>
+          {() => (
+            <EmptyState
+              icon="chatbubbles-outline"
+              title={t('chat.noChatsTitle')}
+              message={t('chat.noChatsMessage')}
+              action={{ label: t('chat.findPartner'), onPress: discover }}
+            />
+          )}
+        </Loaded>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { padding: space.md }, error: { marginBottom: space.sm } });
