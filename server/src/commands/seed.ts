@@ -6,7 +6,7 @@ import { openStore } from '../platform/db';
 import { createLog } from '../platform/log';
 import { countSetting, StartupError, type Environment } from '../platform/settings';
 
-// The embedded database's log grows until `maintain` runs, so it runs after each step.
+// How often progress is printed.
 const STEP = 50_000;
 
 /** Migrates the configured database and adds that many adult sample profiles. */
@@ -23,7 +23,6 @@ export async function seed(env: Environment, profiles: string | undefined): Prom
     for (let added = 0; added < total; added += STEP) {
       const count = Math.min(STEP, total - added);
       await addSampleProfiles(store.db, { count, ageGroup: 'adult' }, systemClock.now());
-      await store.maintain?.();
       console.log(`Added ${added + count} of ${total} sample profiles`);
     }
     await store.db.execute(sql`analyze users, profiles`);

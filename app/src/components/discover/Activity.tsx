@@ -1,0 +1,20 @@
+import type { PublicProfile } from '@sle/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatAgo } from '../../lib/dates';
+import { AppText } from '../ui';
+
+/** "Online now" or when they were last active; nothing for someone who hides that. */
+export function Activity({
+  profile: { online, lastActiveAt },
+}: {
+  profile: PublicProfile;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  if (lastActiveAt === null) return null;
+  return (
+    <AppText variant="small" tone={online ? 'green' : 'soft'}>
+      {online ? t('discover.onlineNow') : t('discover.activeAgo', { ago: formatAgo(lastActiveAt) })}
+    </AppText>
+  );
+}

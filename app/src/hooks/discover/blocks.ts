@@ -1,0 +1,59 @@
+import { routes, type Block, type Match, type PublicProfile } from '@sle/core';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { confirm, toast } from '../../stores/overlays';
+import { useSession } from '../account';
+import { peopleKeys } from './keys';
+import { dropFromPages, usePaged, type PagedQuery } from './paged';
+import type { Action } from './profile';
+
+export function useBlocks(): PagedQuery<Block> {
+  const { api } = useSession();
+  return usePaged(peopleKeys.blocks, (cursor, signal) =>
+    api(routes.people.blocks, { query: { cursor }, signal }),
+  );
+}
+
+/** Asks first. Afterwards it returns to the tabs, since a chat with them may lie in between. */
+export function useBlock({
+  userId,
+  displayName: name,
+}: Pick<PublicProfile, 'userId' | 'displayName'>): Action {
+  const { t } = useTranslation();
+  const { api, queries } = useSession();
+  const navigation = useNavigation();
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: () => api(routes.people.block, { body: { userId } }),
+    onSuccess() {
+      dropFromPages<Match>(queries, peopleKeys.matches, ({ profile }) => profile.userId === userId);
+      void queries.invalidateQueries();
+      toast(t('discover.blocked', { name }));
+    },
+  });
+
+  async function askThenBlock(): Promise<void> {
+    const goAhead = await confirm({
+      title: t('discover.blockTitle', { name }),
+      message: t('discover.blockMessage'),
+      action: t('discover.block'),
+      destructive: true,
+    });
+    if (goAhead) mutate(undefined, { onSuccess: () => navigation.dispatch(StackActions.popToTop()) });
+  }
+  return { run: () => void askThenBlock(), busy: isPending, error };
+}
+
+export function useUnblock(userId: string, name: string): Action {
+  const { t } = useTranslation();
+  const { api, queries } = useSession();
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: () => api(routes.people.unblock, { params: { userId } }),
+    onSuccess() {
+      dropFromPages<Block>(queries, peopleKeys.blocks, (block) => block.userId === userId);
+      void queries.invalidateQueries();
+      toast(t('discover.unblocked', { name }));
+    },
+  });
+  return { run: () => mutate(), busy: isPending, error };
+}

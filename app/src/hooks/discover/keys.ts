@@ -1,0 +1,5 @@
+export const peopleKeys = {
+  matches: ['people', 'matches'],
+  blocks: ['people', 'blocks'],
+  profile: (userId: string) => ['people', 'profile', userId],
+} as const;

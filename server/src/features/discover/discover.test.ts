@@ -1,0 +1,91 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@sle/core';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { encodeCursor } from '../../platform/cursor';
+import { profileInput } from '../../testing/clients';
+import { startTestServer } from '../../testing/server';
+import { ACTIVITY_JOB } from '../people/activity';
+import { addSampleProfiles } from './samples';
+
+let server;
+beforeAll(async () => {
+  server = await startTestServer();
+  server.clock.set('2030-12-01T12:00:00Z');
+});
+afterAll(() => server.stop());
+
+const idsIn = ({ body }) => body.items.map(({ profile }) => profile.userId);
+const listedFor = async (user, query) => idsIn(await user.get(`/discover?${query}`));
+
+test('nobody is listed twice when profiles are edited and a day passes during a scroll', async () => {
+  const viewer = await server.signUp({ learning: ['fi'] });
+  const best = await server.signUp({ speaks: ['fi'], learning: ['en'] });
+  const second = await server.signUp({ speaks: ['fi'] });
+  const last = await server.signUp({ speaks: ['fi'], interests: ['art'] });
+  const first = await viewer.get('/discover?lang=fi&limit=2');
+  expect(idsIn(first)).toEqual([best.id, second.id]);
+
+  server.clock.advance(DAY_MS + HOUR_MS);
+  await best.put('/me/profile', profileInput({ speaks: ['fi'], interests: ['chess'] }));
+  await viewer.put('/me/profile', profileInput({ learning: ['ko'] }));
+  expect(await listedFor(viewer, `lang=fi&cursor=${first.body.nextCursor}`)).toEqual([last.id]);
+  expect(await listedFor(viewer, 'lang=fi')).toContain(best.id);
+});
+
+test('online keeps those in the foreground who show it', async () => {
+  const [viewer, here, away, hiding] = await Promise.all([1, 2, 3, 4].map(() => server.signUp()));
+  await hiding.patch('/me/preferences', { hidesPresence: true });
+  const sockets = await Promise.all([here, away, hiding].map((user) => user.connect()));
+  await sockets[1].emitWithAck('presence', { state: 'background' });
+  expect(await listedFor(viewer, 'online=true')).toEqual([here.id]);
+  expect(await listedFor(viewer, 'online=false')).toEqual(
+    expect.arrayContaining([here.id, away.id, hiding.id]),
+  );
+  for (const socket of sockets) socket.close();
+});
+
+test('requests and foreground sockets count as activity, and background sockets do not', async () => {
+  const [viewer, asking, watching, idle] = await Promise.all([1, 2, 3, 4].map(() => server.signUp()));
+  const sockets = await Promise.all([watching, idle].map((user) => user.connect()));
+  await sockets[1].emitWithAck('presence', { state: 'background' });
+  await server.context.jobs.run(ACTIVITY_JOB);
+  const before = server.clock.now().toISOString();
+
+  server.clock.advance(4 * MINUTE_MS);
+  await asking.get('/me');
+  await server.context.jobs.run(ACTIVITY_JOB);
+  const lastActive = async ({ id }) => (await viewer.get(`/users/${id}`)).body.lastActiveAt;
+  const now = server.clock.now().toISOString();
+  expect(await Promise.all([asking, watching, idle].map(lastActive))).toEqual([now, now, before]);
+  for (const socket of sockets) socket.close();
+});
+
+test.each([
+  ['cursor', 'nonsense'],
+  ['cursor', encodeCursor({ asOf: 'yesterday' })],
+  ['lang', 'zz-top'],
+  ['lang', '%00'],
+  ['online', 'maybe'],
+  ['limit', '101'],
+])('a bad %s (%s) gets a 400 that names it', async (name, value) => {
+  const { status, body } = await (await server.signUp()).get(`/discover?${name}=${value}`);
+  expect([status, body.error.message]).toEqual([400, expect.stringContaining(name)]);
+});
+
+test('samples are marked, and stay in their age group', async () => {
+  const teen = await server.signUp({ birthYear: 2015 });
+  await addSampleProfiles(server.context.db, { count: 30, ageGroup: 'teen' }, server.clock.now());
+  await addSampleProfiles(server.context.db, { count: 7, ageGroup: 'adult' }, server.clock.now());
+  const samplesFor = async (user) =>
+    (await user.get('/discover?limit=100')).body.items.filter(({ profile }) => profile.sample);
+  expect(await samplesFor(teen)).toHaveLength(30);
+  expect(await samplesFor(await server.signUp())).toHaveLength(7);
+});
+
+test('a teen joins the adults with the new year', async () => {
+  const adult = await server.signUp();
+  const teen = await server.signUp({ birthYear: 2012, hadBirthday: false });
+  const sees = async (viewer, other) => (await listedFor(viewer, 'limit=100')).includes(other.id);
+  expect([await sees(adult, teen), await sees(teen, adult)]).toEqual([false, false]);
+  server.clock.set('2031-01-01T00:00:00Z');
+  expect([await sees(adult, teen), await sees(teen, adult)]).toEqual([true, true]);
+});
