@@ -1,3 +1,11 @@
+import { routes } from '@sle/core';
 import type { Context } from '../../platform/context';
+import { recheckTodaysGoal } from './goal';
+import { readSummary } from './summary';
 
-export function startPractice(_context: Context): void {}
+export function startPractice(context: Context): void {
+  context.router.serve(routes.practice.summary, ({ caller }) => readSummary(context, caller));
+  context.bus.subscribe('user:changed', async ({ userId }, { local }) => {
+    if (local) await recheckTodaysGoal(context, userId);
+  });
+}

@@ -12,7 +12,7 @@ export interface PracticeAction {
 
 const LATE_DAYS_ALLOWED = 7;
 
-async function rebuildStreaks(tx: Database, userIds: string[]): Promise<void> {
+export async function rebuildStreaks(tx: Database, userIds: string[]): Promise<void> {
   // Locking the rows first makes the read below see a day that another transaction has just met.
   await tx
     .insert(streaks)
