@@ -2,7 +2,7 @@
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 export const root = fileURLToPath(new URL('..', import.meta.url));
@@ -17,7 +17,7 @@ export const expoEnv = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
  */
 export function run(program, args, { cwd = '.', env, shell } = {}) {
   const { status } = spawnSync(program, args, {
-    cwd: join(root, cwd),
+    cwd: resolve(root, cwd),
     env: { ...process.env, ...env },
     stdio: 'inherit',
     shell,

@@ -6,6 +6,7 @@ const HELP = `Usage: social-language-exchange [command]
 Commands:
   serve               Serve the API, the socket and the web app (the default)
   seed --profiles N   Add N sample adult profiles, with the server stopped
+  demo                Serve with sample profiles, from a data folder of its own
 
 Settings are environment variables, such as PORT and DATA_DIR. docs/operating.md lists them all.`;
 
@@ -27,6 +28,8 @@ async function main(): Promise<unknown> {
   switch (command) {
     case 'serve':
       return (await import('./commands/serve')).serve(process.env);
+    case 'demo':
+      return (await import('./commands/demo')).demo(process.env);
     case 'seed':
       return (await import('./commands/seed')).seed(process.env, profiles);
     default:

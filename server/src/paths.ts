@@ -5,3 +5,4 @@ const inServer = (path: string): string => fileURLToPath(new URL(`../${path}`, i
 
 export const migrationsFolder = inServer('migrations');
 export const webBuildFolder = inServer('../app/dist');
+export const demoFolder = inServer('../.demo');

@@ -38,7 +38,7 @@ async function createContext(options: ServerOptions, onClose: Context['onClose']
   const config = readConfig(env);
   const log = createLog(config, options.logDestination);
   const mailer = options.mailer ?? createMailer(config);
-  const http = await createHttp(log);
+  const http = await createHttp(config, log);
 
   const store = await openStore(config, log);
   onClose(() => store.close());
@@ -55,7 +55,7 @@ async function createContext(options: ServerOptions, onClose: Context['onClose']
   }
 
   const jobs = new Jobs(store, log);
-  const authenticator = createAuthenticator({ env, db, clock, hash });
+  const authenticator = createAuthenticator({ config, db, clock, hash });
   const router = new Router(http, authenticator);
   const sockets = new Sockets(http.server, authenticator, bus, log);
   const presence = new Presence(sockets, bus, jobs);

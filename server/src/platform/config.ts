@@ -1,5 +1,18 @@
+import { emailField } from '@sle/core';
 import { z } from 'zod';
-import { portSetting, readSettings, urlSetting, type Environment } from './settings';
+import {
+  listSetting,
+  portSetting,
+  readSettings,
+  StartupError,
+  urlSetting,
+  type Environment,
+} from './settings';
+
+const proxySetting = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'uniquelocal'])],
+  'Name each proxy by its IP address or range, or as loopback or uniquelocal',
+);
 
 const configSchema = z.object({
   NODE_ENV: z.string().optional(),
@@ -11,12 +24,37 @@ const configSchema = z.object({
   APP_SECRET: z.string().optional(),
   SMTP_URL: urlSetting('smtp', 'smtps').optional(),
   MAIL_FROM: z.string().default('Social Language Exchange <no-reply@localhost>'),
+  MODERATOR_EMAILS: listSetting(emailField),
+  TLS_CERT_FILE: z.string().optional(),
+  TLS_KEY_FILE: z.string().optional(),
+  TRUST_PROXY: listSetting(proxySetting),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
 /** The settings that every feature shares. A feature reads its own with `readSettings`. */
 export type Config = z.infer<typeof configSchema>;
 
+function mismatches({ TLS_CERT_FILE, TLS_KEY_FILE, REDIS_URL, DATABASE_URL }: Config): string[] {
+  return [
+    TLS_CERT_FILE && !TLS_KEY_FILE ? 'TLS_KEY_FILE: Set it together with TLS_CERT_FILE' : [],
+    TLS_KEY_FILE && !TLS_CERT_FILE ? 'TLS_CERT_FILE: Set it together with TLS_KEY_FILE' : [],
+    REDIS_URL && !DATABASE_URL ? 'DATABASE_URL: Nodes that share REDIS_URL must share PostgreSQL too' : [],
+  ].flat();
+}
+
+function productionGaps({ TLS_CERT_FILE, TRUST_PROXY, SMTP_URL, MODERATOR_EMAILS }: Config): string[] {
+  return [
+    TLS_CERT_FILE || TRUST_PROXY.length > 0
+      ? []
+      : 'TLS_CERT_FILE, TLS_KEY_FILE: Production needs TLS. Set both, or name the proxy that provides it in TRUST_PROXY',
+    SMTP_URL ? [] : 'SMTP_URL: Production needs a mail server for sign-in codes',
+    MODERATOR_EMAILS.length > 0 ? [] : 'MODERATOR_EMAILS: Production needs at least one moderator',
+  ].flat();
+}
+
 export function readConfig(env: Environment): Config {
-  return readSettings(configSchema, env);
+  const config = readSettings(configSchema, env);
+  const faults = [...mismatches(config), ...(config.NODE_ENV === 'production' ? productionGaps(config) : [])];
+  if (faults.length > 0) throw new StartupError(faults.join('\n'));
+  return config;
 }

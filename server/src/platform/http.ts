@@ -8,8 +8,10 @@ import {
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 import { version } from '../../../package.json';
+import type { Config } from './config';
 import { invalidInput, notFound, problemFor } from './failures';
 import type { Log } from './log';
+import { readTlsFiles } from './tls';
 
 /** Fastify's own complaints about a request, as refusals. Anything else is returned as it is. */
 function asRefusal(error: FastifyError): unknown {
@@ -45,11 +47,17 @@ function acceptBodies(http: FastifyInstance): void {
 }
 
 /** The HTTP server, without routes. Requests are not logged: their addresses can hold search text. */
-export async function createHttp(log: Log): Promise<FastifyInstance> {
+export async function createHttp(config: Config, log: Log): Promise<FastifyInstance> {
   const refuse = (error: FastifyError, _request: unknown, reply: FastifyReply): void =>
     void sendProblem(reply, problemFor(asRefusal(error), log));
 
-  const http = fastify({ frameworkErrors: refuse, forceCloseConnections: 'idle', return503OnClosing: false });
+  const http = fastify({
+    https: readTlsFiles(config),
+    trustProxy: config.TRUST_PROXY.length > 0 && config.TRUST_PROXY,
+    frameworkErrors: refuse,
+    forceCloseConnections: 'idle',
+    return503OnClosing: false,
+  });
   http.setValidatorCompiler(validatorCompiler);
   http.setSerializerCompiler(serializerCompiler);
   http.setErrorHandler(refuse);

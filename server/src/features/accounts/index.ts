@@ -6,12 +6,14 @@ import { countSetting, readSettings } from '../../platform/settings';
 import { readOwnProfile } from '../people/own-profile';
 import { dropOldCodes, redeemCode, sendCode } from './codes';
 import { signIn } from './sign-in';
+import { readSignUpPolicy } from './sign-up-policy';
 import { dropLapsedTokens, revokeToken } from './tokens';
 
 const settingsSchema = z.object({ AUTH_CODES_PER_IP_PER_HOUR: countSetting.default(60) });
 
 export function startAccounts(context: Context): void {
   const { router, jobs, mailer } = context;
+  const maySignUp = readSignUpPolicy(context.env);
   const limitByAddress = createLimiter(context.redis, {
     name: 'codes',
     count: readSettings(settingsSchema, context.env).AUTH_CODES_PER_IP_PER_HOUR,
@@ -28,7 +30,7 @@ export function startAccounts(context: Context): void {
 
   router.serve(routes.accounts.verifyCode, async ({ body }) => {
     await redeemCode(context, body.email, body.code);
-    return signIn(context, body.email);
+    return signIn(context, body.email, maySignUp);
   });
 
   router.serve(routes.accounts.signOut, ({ caller }) => revokeToken(context, caller));

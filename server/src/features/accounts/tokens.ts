@@ -1,10 +1,8 @@
 import { randomBytes } from 'node:crypto';
-import { DAY_MS, emailField } from '@sle/core';
+import { DAY_MS, HOUR_MS } from '@sle/core';
 import { and, eq, gt, inArray, lte, ne, sql } from 'drizzle-orm';
-import { z } from 'zod';
 import type { Authenticator, Caller } from '../../platform/caller';
 import type { Context } from '../../platform/context';
-import { listSetting, readSettings, type Environment } from '../../platform/settings';
 import { profiles } from '../people/tables';
 import { inGoodStanding } from './standing';
 import { tokens, users } from './tables';
@@ -13,11 +11,7 @@ type Services = Pick<Context, 'db' | 'clock' | 'hash'>;
 
 const LAPSES_AFTER_MS = 90 * DAY_MS;
 // Use is noted this coarsely so that reading does not become writing.
-const NOTE_USE_EVERY_MS = DAY_MS / 24;
-
-export function moderatorEmails(env: Environment): string[] {
-  return readSettings(z.object({ MODERATOR_EMAILS: listSetting(emailField) }), env).MODERATOR_EMAILS;
-}
+const NOTE_USE_EVERY_MS = HOUR_MS;
 
 export async function issueToken({ db, clock, hash }: Services, userId: string): Promise<string> {
   const token = randomBytes(32).toString('base64url');
@@ -39,9 +33,9 @@ export function createAuthenticator({
   db,
   clock,
   hash,
-  env,
-}: Services & Pick<Context, 'env'>): Authenticator {
-  const moderators = new Set(moderatorEmails(env));
+  config,
+}: Services & Pick<Context, 'config'>): Authenticator {
+  const moderators = new Set(config.MODERATOR_EMAILS);
   const callersQuery = db
     .select({
       tokenHash: tokens.hash,
