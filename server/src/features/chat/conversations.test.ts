@@ -1,0 +1,176 @@
+import { randomUUID } from 'node:crypto';
+import { DAY_MS, HOUR_MS } from '@sle/core';
+import { eq } from 'drizzle-orm';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { chatAs, everyItem, startChatting } from '../../testing/chat';
+import { startTestServer } from '../../testing/server';
+import { users } from '../accounts/tables';
+import { messages } from './tables';
+
+let server;
+beforeAll(async () => {
+  server = await startTestServer();
+  server.clock.set('2027-03-10T12:00:00Z');
+});
+afterAll(() => server.stop());
+
+const open = (user, other) => user.post('/conversations', { userId: other.id });
+const upTo = (count) => Array.from({ length: count }, (_, index) => index + 1);
+
+describe('opening', () => {
+  test('a pair has one conversation, even when both say hi at once', async () => {
+    const [a, b] = await Promise.all([server.signUp(), server.signUp()]);
+    const answers = await Promise.all([open(a, b), open(b, a), open(a, b), open(b, a)]);
+    expect(answers.map(({ status }) => status)).toEqual([200, 200, 200, 200]);
+    expect(new Set(answers.map(({ body }) => body.id)).size).toBe(1);
+    for (const user of [a, b]) expect((await user.get('/conversations')).body.items).toHaveLength(1);
+  });
+
+  test('an empty conversation is listed only for whoever opened it', async () => {
+    const { a, b, id } = await startChatting(server, {}, { displayName: 'Partner' });
+    expect((await a.list()).items).toMatchObject([
+      {
+        id,
+        partner: { userId: b.id, displayName: 'Partner', online: true },
+        lastMessage: null,
+        unread: 0,
+        readOnly: false,
+      },
+    ]);
+    expect((await b.list()).items).toEqual([]);
+    await a.send('Hola');
+    expect((await b.list()).items).toMatchObject([{ id, lastMessage: { text: 'Hola' }, unread: 1 }]);
+  });
+
+  test('exactly 20 new ones in 24 hours, and existing ones are free', async () => {
+    const user = await server.signUp();
+    const others = await Promise.all(upTo(22).map(() => server.signUp()));
+    const answers = await Promise.all(others.map((other) => open(user, other)));
+    const refused = others.filter((_, index) => answers[index].status === 429);
+    expect(refused).toHaveLength(2);
+    expect(await everyItem(user, '/conversations?limit=7')).toHaveLength(20);
+    await open(refused[0], user);
+    expect((await open(user, refused[0])).status).toBe(200);
+    server.clock.advance(23 * HOUR_MS);
+    expect((await open(user, refused[1])).headers.get('retry-after')).toBe('3600');
+    server.clock.advance(HOUR_MS);
+    expect((await open(user, refused[1])).status).toBe(200);
+  });
+
+  test('someone out of reach looks like someone who does not exist', async () => {
+    const [user, teen, blocker] = await Promise.all([
+      server.signUp(),
+      server.signUp({ birthYear: 2012 }),
+      server.signUp(),
+    ]);
+    await blocker.post('/blocks', { userId: user.id });
+    for (const other of [teen, blocker, { id: randomUUID() }]) {
+      expect((await open(user, other)).body).toEqual({
+        error: { code: 'not_found', message: 'No such user' },
+      });
+    }
+    expect((await open(user, user)).status).toBe(400);
+  });
+
+  test('the chat policy governs new conversations only', async () => {
+    const [user, match, oneWay, late] = await Promise.all([
+      server.signUp({ speaks: ['en'], learning: ['pt'] }),
+      server.signUp({ speaks: ['pt-BR'], learning: ['en'] }),
+      server.signUp({ speaks: ['pt'], learning: ['de'] }),
+      server.signUp({ speaks: ['pt'], learning: ['en'] }),
+    ]);
+    await user.patch('/me/preferences', { chatPolicy: 'exchange' });
+    expect((await open(match, user)).status).toBe(200);
+    expect((await open(oneWay, user)).body.error).toMatchObject({ code: 'forbidden', reason: 'chat_policy' });
+    await user.patch('/me/preferences', { chatPolicy: 'nobody' });
+    expect((await open(late, user)).status).toBe(403);
+    expect((await open(match, user)).status).toBe(200);
+  });
+
+  test('the most recently active comes first', async () => {
+    const { a, b, id } = await startChatting(server);
+    server.clock.advance(1000);
+    const newer = (await open(a, await server.signUp())).body.id;
+    expect((await a.list()).items.map((item) => item.id)).toEqual([newer, id]);
+    server.clock.advance(1000);
+    await b.send('Hi');
+    expect((await a.list()).items.map((item) => item.id)).toEqual([id, newer]);
+  });
+
+  test('someone else can neither read nor write in it', async () => {
+    const { a, id } = await startChatting(server);
+    const sent = await a.send('Private');
+    const stranger = await chatAs(await server.signUp(), id);
+    for (const part of ['', '/messages', '/changes'])
+      expect((await stranger.get(`/conversations/${id}${part}`)).status).toBe(404);
+    expect((await stranger.read(1)).error.code).toBe('not_found');
+    expect(await stranger.send('Hi')).toMatchObject({ state: 'failed', error: { code: 'not_found' } });
+    expect((await stranger.correct(sent.id, 'Public')).status).toBe(404);
+  });
+});
+
+describe('unread', () => {
+  test("counts the partner's messages after a mark that only moves forward", async () => {
+    const { a, b, id } = await startChatting(server);
+    for (const text of ['one', 'two', 'three']) await a.send(text);
+    expect(await a.list()).toMatchObject({ totalUnread: 0 });
+    expect(await b.list()).toMatchObject({ totalUnread: 3 });
+    expect(await b.read(2)).toMatchObject({ unread: 1, readSeq: 2 });
+    expect(await b.read(1)).toMatchObject({ unread: 1, readSeq: 2 });
+    expect(await b.read(Number.MAX_SAFE_INTEGER)).toMatchObject({ unread: 0, readSeq: 3 });
+    await a.send('four');
+    expect(await b.conversation()).toMatchObject({ unread: 1 });
+    await b.caughtUp();
+    expect(b.socket.received('conversation:changed')).toEqual([
+      { conversationId: id },
+      { conversationId: id },
+    ]);
+  });
+
+  test('a block takes the chat from the list and badge, and leaves the other side read-only', async () => {
+    const { a, b, id } = await startChatting(server);
+    await a.send('one');
+    await a.send('two');
+    await b.post('/blocks', { userId: a.id });
+    expect(await b.list()).toMatchObject({ items: [], totalUnread: 0 });
+    expect(await b.history()).toHaveLength(2);
+    expect((await a.list()).items).toMatchObject([{ readOnly: true, partner: { online: false } }]);
+    await a.caughtUp();
+    expect(a.socket.received('conversation:changed')).toEqual([{ conversationId: id }]);
+    await b.delete(`/blocks/${a.id}`);
+    expect(await b.list()).toMatchObject({ items: [{ readOnly: false }], totalUnread: 2 });
+  });
+
+  test('the chat opens and the badge clears when the sender is being deleted', async () => {
+    const { a, b } = await startChatting(server);
+    await a.send('Goodbye');
+    await server.context.db.update(users).set({ status: 'deleting' }).where(eq(users.id, a.id));
+    expect(await b.history()).toHaveLength(1);
+    expect(await b.read(1)).toMatchObject({ partner: null, readOnly: true, unread: 0 });
+  });
+
+  test('a hidden message shows no text and is not unread', async () => {
+    const { a, b } = await startChatting(server);
+    const sent = await a.send('Rude');
+    await b.correct(sent.id, 'Rude!');
+    await server.context.db.update(messages).set({ state: 'hidden' }).where(eq(messages.id, sent.id));
+    expect(await b.conversation()).toMatchObject({
+      unread: 0,
+      lastMessage: { state: 'hidden', text: '', corrections: [] },
+    });
+  });
+});
+
+test('a chat is read-only while its members are in different age groups', async () => {
+  const year = server.clock.now().getUTCFullYear();
+  const { a, b } = await startChatting(
+    server,
+    { birthYear: year - 18, hadBirthday: false },
+    { birthYear: year - 18, hadBirthday: false },
+  );
+  await a.post('/me/adulthood');
+  expect(await b.send('Hi')).toMatchObject({ state: 'failed', error: { code: 'unreachable' } });
+  server.clock.advance(DAY_MS);
+  await b.post('/me/adulthood');
+  expect(await b.send('Hi')).toMatchObject({ state: 'sent', seq: 1 });
+});

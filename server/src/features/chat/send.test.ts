@@ -1,0 +1,147 @@
+import { DAY_MS } from '@sle/core';
+import { eq } from 'drizzle-orm';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { chatAs, everyItem, startChatting } from '../../testing/chat';
+import { startTestServer } from '../../testing/server';
+import { encodeCursor } from '../../platform/cursor';
+import { practiceDays } from '../practice/tables';
+import { messageLimit } from './limits';
+import { sendMessage } from './send';
+
+let server;
+beforeAll(async () => {
+  server = await startTestServer();
+  server.clock.set('2027-03-10T12:00:00Z');
+});
+afterAll(() => server.stop());
+
+const upTo = (count) => Array.from({ length: count }, (_, index) => index + 1);
+
+test('a message reaches every device of both members, as typed', async () => {
+  const { a, b, id } = await startChatting(server);
+  const tablet = await chatAs(a, id);
+  const ack = await a.send('  cafe\u0301\nمرحبا 👩‍👩‍👧 ', { clientId: 'first' });
+  expect(ack).toMatchObject({
+    state: 'sent',
+    seq: 1,
+    message: { id: ack.id, senderId: a.id, clientId: 'first', text: 'cafe\u0301\nمرحبا 👩‍👩‍👧' },
+  });
+  for (const device of [a, tablet, b]) {
+    await device.caughtUp();
+    expect(device.socket.received('message:new')).toEqual([ack.message]);
+  }
+  expect(await b.history()).toEqual([ack.message]);
+});
+
+test("bursts from both sides are numbered without gaps, each in its sender's order", async () => {
+  const { a, b, id } = await startChatting(server);
+  await Promise.all(upTo(12).flatMap((n) => [a.send(`${n}`), b.send(`${n}`)]));
+  const oldestFirst = (await everyItem(a, `/conversations/${id}/messages?limit=5`)).reverse();
+  expect(oldestFirst.map(({ seq }) => seq)).toEqual(upTo(24));
+  for (const user of [a, b]) {
+    expect(
+      oldestFirst.filter(({ senderId }) => senderId === user.id).map(({ text }) => Number(text)),
+    ).toEqual(upTo(12));
+  }
+});
+
+test('one clientId sent four times is one message, one unread and one practice action', async () => {
+  const { a, b } = await startChatting(server);
+  const acks = await Promise.all(upTo(4).map((n) => a.send(`try ${n}`, { clientId: 'same' })));
+  expect(acks).toEqual(upTo(4).map(() => acks[0]));
+  expect(await b.conversation()).toMatchObject({ unread: 1, rev: 1 });
+  expect(await a.actions()).toBe(1);
+  await b.caughtUp();
+  expect(b.socket.received('message:new')).toHaveLength(1);
+  expect(await b.send('Mine', { clientId: 'same' })).toMatchObject({ state: 'sent', seq: 2 });
+});
+
+test('a message whose acknowledgement was lost is stored once', async () => {
+  const { a, b, id } = await startChatting(server);
+  a.socket.emit('message:send', { clientId: 'lost', conversationId: id, text: 'Hi' });
+  await expect.poll(() => b.socket.received('message:new')).toHaveLength(1);
+  a.socket.disconnect();
+  expect(await (await chatAs(a, id)).send('Hi', { clientId: 'lost' })).toMatchObject({
+    state: 'sent',
+    seq: 1,
+  });
+  expect(await b.history()).toHaveLength(1);
+});
+
+test('a block stops new messages both ways, but a repeat still gets its first result', async () => {
+  const { a, b } = await startChatting(server);
+  const first = await a.send('Hi', { clientId: 'before' });
+  await b.post('/blocks', { userId: a.id });
+  expect(await a.send('Hi', { clientId: 'before' })).toEqual(first);
+  for (const user of [a, b])
+    expect(await user.send('More')).toMatchObject({ state: 'failed', error: { code: 'unreachable' } });
+});
+
+test('exactly 30 in any 60 seconds; repeats and refusals cost nothing', async () => {
+  const { a } = await startChatting(server);
+  await a.send('first', { clientId: 'first' });
+  await a.send(' ');
+  server.clock.advance(45_000);
+  const acks = await Promise.all(upTo(31).map((n) => a.send(`${n}`)));
+  expect(acks.filter(({ state }) => state === 'sent')).toHaveLength(29);
+  expect(acks.at(-1)).toMatchObject({ state: 'pending', error: { code: 'rate_limited', retryAfter: 15 } });
+  expect(await a.send('first', { clientId: 'first' })).toMatchObject({ state: 'sent', seq: 1 });
+  server.clock.advance(15_000);
+  expect(await a.send('room for one')).toMatchObject({ state: 'sent', seq: 31 });
+  expect(await a.send('but not two')).toMatchObject({ state: 'pending', error: { retryAfter: 45 } });
+});
+
+test('the limit and clientId hold for writes that overlap, as those of several nodes do', async () => {
+  const { a, id } = await startChatting(server);
+  const [{ caller }] = server.context.sockets.devicesOf(a.id);
+  const send = (clientId) =>
+    sendMessage(server.context, messageLimit(3), caller, { clientId, conversationId: id, text: 'Hi' });
+  const repeats = await Promise.all(upTo(4).map(() => send('same')));
+  expect(repeats.map(({ seq }) => seq)).toEqual([1, 1, 1, 1]);
+  const results = await Promise.allSettled(upTo(6).map((n) => send(`${n}`)));
+  expect(results.filter(({ status }) => status === 'fulfilled')).toHaveLength(2);
+});
+
+test('MESSAGES_PER_MINUTE sets the limit', async ({ onTestFinished }) => {
+  const strict = await startTestServer({ MESSAGES_PER_MINUTE: '1' });
+  onTestFinished(() => strict.stop());
+  const { a } = await startChatting(strict);
+  expect([(await a.send('one')).state, (await a.send('two')).state]).toEqual(['sent', 'pending']);
+});
+
+test('bad input fails at once, and the longest message passes', async () => {
+  const { a, id } = await startChatting(server);
+  const changes = [
+    { text: '' },
+    { text: 'a'.repeat(2001) },
+    { text: 'a\0' },
+    { text: 7 },
+    { clientId: '' },
+    { conversationId: 'x' },
+    { queuedAt: 'soon' },
+  ];
+  for (const change of changes)
+    expect(await a.send('Hi', change)).toMatchObject({ state: 'failed', error: { code: 'invalid' } });
+  expect(await a.send('👩‍👩‍👧'.repeat(2000))).toMatchObject({ state: 'sent', seq: 1 });
+  for (const path of ['/conversations', `/conversations/${id}/messages`, `/conversations/${id}/changes`]) {
+    expect((await a.get(`${path}?cursor=${encodeCursor(2 ** 40)}`)).status).toBe(400);
+  }
+  expect((await a.get(`/conversations/${id}/changes?since=${2 ** 40}`)).body.items).toEqual([]);
+});
+
+test('a queued message counts on the day it was written, but takes the time of the server', async () => {
+  const { a } = await startChatting(server);
+  const now = server.clock.now();
+  const { message } = await a.send('Late', { queuedAt: new Date(now - DAY_MS).toISOString() });
+  await a.send('From a fast clock', { queuedAt: '2999-01-01T00:00:00Z' });
+  expect(message.createdAt).toBe(now.toISOString());
+  const days = await server.context.db
+    .select()
+    .from(practiceDays)
+    .where(eq(practiceDays.userId, a.id))
+    .orderBy(practiceDays.localDate);
+  expect(days).toMatchObject([
+    { localDate: '2027-03-09', actions: 1 },
+    { localDate: '2027-03-10', actions: 1 },
+  ]);
+});
