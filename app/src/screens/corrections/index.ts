@@ -1,3 +1,12 @@
 import type { Feature } from '../../navigation/feature';
+import { CorrectionEditorScreen } from './CorrectionEditorScreen';
 
-export const correctionsFeature: Feature = {};
+export const correctionsFeature: Feature = {
+  screens: {
+    CorrectionEditor: {
+      component: CorrectionEditorScreen,
+      title: 'corrections.title',
+      path: 'chats/:conversationId/correct/:messageId',
+    },
+  },
+};
