@@ -1,3 +1,18 @@
+import { ReviewBackground } from '../../components/expressions/ReviewBackground';
 import type { Feature } from '../../navigation/feature';
+import { ExpressionEditorScreen } from './ExpressionEditorScreen';
+import { ExpressionsScreen } from './ExpressionsScreen';
+import { ReviewScreen } from './ReviewScreen';
 
-export const expressionsFeature: Feature = {};
+export const expressionsFeature: Feature = {
+  screens: {
+    Expressions: { component: ExpressionsScreen, title: 'expressions.title', path: 'expressions' },
+    ExpressionEditor: {
+      component: ExpressionEditorScreen,
+      title: 'expressions.editor.addTitle',
+      path: 'expressions/edit/:expressionId?',
+    },
+    Review: { component: ReviewScreen, title: 'expressions.review.title', path: 'review' },
+  },
+  Background: ReviewBackground,
+};

@@ -1,3 +1,4 @@
 import type { Feature } from '../../navigation/feature';
+import { PracticeScreen } from './PracticeScreen';
 
-export const practiceFeature: Feature = {};
+export const practiceFeature: Feature = { tabs: { Practice: PracticeScreen } };

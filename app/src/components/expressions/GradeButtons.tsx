@@ -1,0 +1,60 @@
+import { grades, applyGrade, type Expression, type Grade } from '@sle/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { radius, space, useTheme, type Tone } from '../../lib/theme';
+import { AppText, Column, Row, Tappable } from '../ui';
+
+interface GradeButtonsProps {
+  card: Expression['card'];
+  disabled: boolean;
+  onGrade: (grade: Grade) => void;
+}
+
+const TONES: Record<Grade, Tone> = { again: 'red', hard: 'amber', good: 'green', easy: 'blue' };
+
+export function GradeButtons({ card, disabled, onGrade }: GradeButtonsProps): ReactElement {
+  const { t } = useTranslation();
+  const { tones } = useTheme();
+  return (
+    <Column>
+      <AppText center variant="small" tone="soft">
+        {t('expressions.review.question')}
+      </AppText>
+      <Row wrap>
+        {grades.map((grade) => {
+          const tone = TONES[grade];
+          const name = t(`expressions.review.grades.${grade}`);
+          const interval = t('expressions.review.days', { count: applyGrade(card, grade).intervalDays });
+          return (
+            <Tappable
+              key={grade}
+              aria-label={`${name}, ${interval}`}
+              disabled={disabled}
+              style={[styles.grade, { backgroundColor: tones[tone].tint }]}
+              onPress={() => onGrade(grade)}
+            >
+              <AppText bold center tone={tone}>
+                {name}
+              </AppText>
+              <AppText center variant="caption" tone={tone}>
+                {interval}
+              </AppText>
+            </Tappable>
+          );
+        })}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  grade: {
+    flexGrow: 1,
+    minWidth: 64,
+    minHeight: 64,
+    justifyContent: 'center',
+    padding: space.xs,
+    borderRadius: radius.md,
+  },
+});

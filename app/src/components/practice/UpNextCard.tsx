@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { radius, space, themed } from '../../lib/theme';
+import { AppText, Button, Card, Column, ListRow } from '../ui';
+
+interface UpNextCardProps {
+  dueCount: number;
+  nextDueText: string | undefined;
+}
+
+export function UpNextCard({ dueCount, nextDueText }: UpNextCardProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { navigate } = useNavigation();
+  const anyDue = dueCount > 0;
+  return (
+    <Card icon="play-circle" title={t('practice.upNext')}>
+      <Column gap="md" style={styles.block}>
+        <Column gap="xs">
+          <AppText variant="heading" tone="onFill">
+            {anyDue ? t('practice.cardsDue', { count: dueCount }) : t('practice.nothingDue')}
+          </AppText>
+          <AppText variant="small" style={styles.detail}>
+            {anyDue ? t('practice.reviewHint') : nextDueText}
+          </AppText>
+        </Column>
+        {anyDue ? (
+          <Button variant="inverse" label={t('practice.startReview')} onPress={() => navigate('Review')} />
+        ) : (
+          <Button
+            variant="inverse"
+            label={t('expressions.add')}
+            onPress={() => navigate('ExpressionEditor')}
+          />
+        )}
+      </Column>
+      <ListRow
+        icon="bookmarks-outline"
+        aria-label={t('expressions.title')}
+        label={t('expressions.title')}
+        detail={t('practice.expressionsHint')}
+        onPress={() => navigate('Expressions')}
+      />
+    </Card>
+  );
+}
+
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    block: { padding: space.md, borderRadius: radius.md, backgroundColor: colors.brandFill },
+    detail: { color: colors.softOnFill },
+  }),
+);

@@ -1,0 +1,16 @@
+import { routes, type PracticeSummary } from '@sle/core';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { expressionKeys } from '../../lib/expressions/keys';
+import { storedAnswer } from '../../lib/expressions/stored';
+import { useSession } from '../account';
+import { useRefetchOnReturn } from './refetch-on-return';
+
+export function usePracticeSummary(): UseQueryResult<PracticeSummary> {
+  const session = useSession();
+  useRefetchOnReturn(expressionKeys.practice);
+  return useQuery({
+    queryKey: expressionKeys.practice,
+    queryFn: ({ signal }) => session.api(routes.practice.summary, { signal }),
+    persister: storedAnswer<PracticeSummary>(session),
+  });
+}

@@ -1,0 +1,23 @@
+import { useLayoutEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ExpressionForm } from '../../components/expressions/ExpressionForm';
+import { Loaded, Page } from '../../components/ui';
+import { useExpression } from '../../hooks/expressions/expressions';
+import type { ScreenProps } from '../../navigation/routes';
+
+function SavedExpressionForm({ id }: { id: string }): ReactElement {
+  return (
+    <Loaded query={useExpression(id)}>{(expression) => <ExpressionForm expression={expression} />}</Loaded>
+  );
+}
+
+export function ExpressionEditorScreen({ navigation, route }: ScreenProps<'ExpressionEditor'>): ReactElement {
+  const { t } = useTranslation();
+  const { expressionId, seed } = route.params ?? {};
+  useLayoutEffect(() => {
+    if (expressionId) navigation.setOptions({ title: t('expressions.editor.editTitle') });
+  }, [expressionId, navigation, t]);
+  return (
+    <Page>{expressionId ? <SavedExpressionForm id={expressionId} /> : <ExpressionForm seed={seed} />}</Page>
+  );
+}

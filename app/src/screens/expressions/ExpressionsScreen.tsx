@@ -1,0 +1,94 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { ExpressionCard } from '../../components/expressions/ExpressionCard';
+import { LanguageFilter } from '../../components/expressions/LanguageFilter';
+import {
+  Column,
+  EmptyState,
+  ErrorBanner,
+  IconButton,
+  Input,
+  Loaded,
+  Row,
+  useBottomPadding,
+  usePullToRefresh,
+} from '../../components/ui';
+import { useExpressions } from '../../hooks/expressions/expressions';
+import { space } from '../../lib/theme';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function ExpressionsScreen({ navigation }: ScreenProps<'Expressions'>): ReactElement {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const [lang, setLang] = useState<string>();
+  const query = useExpressions(typed, lang);
+  const pull = usePullToRefresh(query.refetch);
+  const paddingBottom = useBottomPadding();
+
+  const empty =
+    typed.trim() || lang ? (
+      <EmptyState
+        icon="search"
+        title={t('expressions.noMatchTitle')}
+        message={t('expressions.noMatchMessage')}
+      />
+    ) : (
+      <EmptyState
+        icon="bookmarks-outline"
+        title={t('expressions.emptyTitle')}
+        message={t('expressions.emptyMessage')}
+      />
+    );
+
+  return (
+    <Column grow>
+      <Column style={styles.filters}>
+        <Row>
+          <Column grow>
+            <Input
+              labelHidden
+              icon="search"
+              label={t('expressions.search')}
+              placeholder={t('expressions.search')}
+              returnKeyType="search"
+              autoCapitalize="none"
+              autoCorrect={false}
+              value={typed}
+              onChangeText={setTyped}
+            />
+          </Column>
+          <IconButton
+            variant="primary"
+            icon="add"
+            label={t('expressions.add')}
+            onPress={() => navigation.navigate('ExpressionEditor')}
+          />
+        </Row>
+        <LanguageFilter value={lang} onChange={setLang} />
+        {query.data && <ErrorBanner error={query.error} onRetry={query.refetch} />}
+      </Column>
+      <FlatList
+        {...pull}
+        data={query.data}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={[styles.list, { paddingBottom }]}
+        ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
+        onEndReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
+        renderItem={({ item }) => (
+          <ExpressionCard
+            expression={item}
+            onEdit={() => navigation.navigate('ExpressionEditor', { expressionId: item.id })}
+          />
+        )}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { paddingHorizontal: space.md, paddingTop: space.md },
+  list: { paddingHorizontal: space.md },
+});
