@@ -183,7 +183,6 @@ test.each([
 
 test.each([
   '/expressions?q=%00',
-  '/expressions/%00',
   '/expressions?cursor=nonsense',
   `/expressions?cursor=${encodeCursor(1e30)}`,
   `/cards/due?cursor=${encodeCursor([true, 'soon', 1])}`,
@@ -191,3 +190,10 @@ test.each([
 ])('%s is refused', async (path) => {
   expect((await user.get(path)).status).toBe(400);
 });
+
+test.each(['unknown', '%00', randomUUID()])(
+  'no expression has an unknown or malformed id (%#)',
+  async (id) => {
+    expect((await user.get(`/expressions/${id}`)).body.error.code).toBe('not_found');
+  },
+);
