@@ -2,6 +2,7 @@ import { routes, type Partner } from '@sle/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Session } from '../../lib/session';
 import { useSession } from '../account';
+import { useThread } from '../chat/thread';
 
 async function findOriginal(
   { api, userId }: Session,
@@ -39,11 +40,5 @@ export function useOriginal(
 
 /** Whoever is being corrected, once known. The editor works without them. */
 export function useCorrectedPartner(conversationId: string): Partner | undefined {
-  const { api, persister } = useSession();
-  const { data } = useQuery({
-    queryKey: ['corrections', 'conversation', conversationId],
-    queryFn: () => api(routes.chat.conversation, { params: { id: conversationId } }),
-    persister: persister.persisterFn,
-  });
-  return data?.partner ?? undefined;
+  return useThread(conversationId).data?.conversation.partner ?? undefined;
 }
