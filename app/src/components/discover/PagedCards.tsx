@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PagedQuery } from '../../hooks/discover/paged';
 import { space } from '../../lib/theme';
-import { ErrorBanner, Loaded, Skeleton, useBottomPadding, usePullToRefresh } from '../ui';
+import { ErrorBanner, ListCell, Loaded, Skeleton, useBottomPadding, usePullToRefresh } from '../ui';
 
 interface PagedCardsProps<Item> {
   query: PagedQuery<Item>;
@@ -50,6 +50,7 @@ export function PagedCards<Item>({ query, keyOf, renderCard, empty }: PagedCards
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={() => query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false })}
         onEndReachedThreshold={1}
+        CellRendererComponent={ListCell}
         ItemSeparatorComponent={Gap}
         ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
         ListFooterComponent={<NextPage query={query} />}

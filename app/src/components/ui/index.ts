@@ -6,6 +6,7 @@ export * from './Chip';
 export * from './EmptyState';
 export * from './Icon';
 export * from './Input';
+export * from './ListCell';
 export * from './ListRow';
 export * from './Loaded';
 export * from './NumberTile';
