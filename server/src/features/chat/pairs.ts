@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { acceptsNewChat, Refusal } from '@sle/core';
+import { acceptsNewChat, matchReasons, matchTermsOf, Refusal } from '@sle/core';
 import { eq, inArray } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { takeTurns, type Database } from '../../platform/db';
@@ -21,20 +21,21 @@ export async function conversationBetween(db: Database, a: string, b: string): P
   return row?.id;
 }
 
-async function requireWelcome(tx: Database, openerId: string, partnerId: string): Promise<void> {
+async function requireWelcome(tx: Database, openerId: string, partnerId: string, now: Date): Promise<void> {
   const both = await tx
     .select()
     .from(profiles)
     .where(inArray(profiles.userId, [openerId, partnerId]));
   const [opener, partner] = [openerId, partnerId].map((id) => both.find(({ userId }) => userId === id));
   if (!opener || !partner) throw notFound('user');
-  if (!acceptsNewChat(partner, opener.languages)) {
+  const match = matchReasons(matchTermsOf(opener), { ...partner, lastActiveAt: null }, now);
+  if (!acceptsNewChat(partner.chatPolicy, match)) {
     throw new Refusal('forbidden', 'This person is not taking new chats from you', { reason: 'chat_policy' });
   }
 }
 
 async function create(tx: Database, openerId: string, partnerId: string, now: Date): Promise<string> {
-  await requireWelcome(tx, openerId, partnerId);
+  await requireWelcome(tx, openerId, partnerId, now);
   await enforce(tx, conversationLimit, openerId, now);
   const id = randomUUID();
   await tx
