@@ -1,7 +1,8 @@
 import { createHmac, randomBytes, randomUUID } from 'node:crypto';
-import { existsSync, linkSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, linkSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Config } from './config';
+import { ensureDataDir } from './data-dir';
 
 /** A keyed hash. Each purpose has its own, so that one kind of hash cannot stand in for another. */
 export type Hasher = (purpose: string, value: string) => string;
@@ -9,7 +10,7 @@ export type Hasher = (purpose: string, value: string) => string;
 function storedSecret(dataDir: string): string {
   const file = join(dataDir, 'secret');
   if (!existsSync(file)) {
-    mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+    ensureDataDir(dataDir);
     // A link appears whole or not at all, and never replaces another node's.
     const draft = `${file}.${randomUUID()}`;
     writeFileSync(draft, randomBytes(32).toString('base64url'), { mode: 0o600, flush: true });
