@@ -39,3 +39,5 @@ export async function onboard(page, { name, speaks, learns }) {
   await screenshot(page, 'onboarding-interests');
   await button(page, 'Finish').click();
 }
+
+export const openTab = (page, name: string) => page.getByRole('tab', { name: new RegExp(name) }).click();

@@ -49,4 +49,6 @@ export const account = {
   suspendedUntil: 'Your account is suspended until {{date}}.',
 } as const;
 
-export const accountReasons = {} as const;
+export const accountReasons = {
+  sign_up_closed: 'This server does not accept new accounts with that address.',
+} as const;
