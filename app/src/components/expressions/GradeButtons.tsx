@@ -2,6 +2,7 @@ import { grades, applyGrade, type Expression, type Grade } from '@sle/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useShortcuts } from '../../hooks/expressions/shortcuts';
 import { radius, space, useTheme, type Tone } from '../../lib/theme';
 import { AppText, Column, Row, Tappable } from '../ui';
 
@@ -11,11 +12,12 @@ interface GradeButtonsProps {
   onGrade: (grade: Grade) => void;
 }
 
-const TONES: Record<Grade, Tone> = { again: 'red', hard: 'amber', good: 'green', easy: 'blue' };
+export const GRADE_TONES: Record<Grade, Tone> = { again: 'red', hard: 'amber', good: 'green', easy: 'blue' };
 
 export function GradeButtons({ card, disabled, onGrade }: GradeButtonsProps): ReactElement {
   const { t } = useTranslation();
   const { tones } = useTheme();
+  useShortcuts(Object.fromEntries(grades.map((grade, index) => [index + 1, () => onGrade(grade)])));
   return (
     <Column>
       <AppText center variant="small" tone="soft">
@@ -23,7 +25,7 @@ export function GradeButtons({ card, disabled, onGrade }: GradeButtonsProps): Re
       </AppText>
       <Row wrap>
         {grades.map((grade) => {
-          const tone = TONES[grade];
+          const tone = GRADE_TONES[grade];
           const name = t(`expressions.review.grades.${grade}`);
           const interval = t('expressions.review.days', { count: applyGrade(card, grade).intervalDays });
           return (

@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRound, type ReviewQueue } from '../../hooks/expressions/review';
-import { AppText, Column, EmptyState, ProgressBar, Row } from '../ui';
+import type { ReviewQueue } from '../../hooks/expressions/review';
+import { useRound } from '../../hooks/expressions/round';
+import { AppText, Banner, Button, Column, EmptyState, ProgressBar, Row } from '../ui';
+import { GradeButtons } from './GradeButtons';
 import { ReviewStep } from './ReviewStep';
+import { RoundSummary } from './RoundSummary';
 
 interface ReviewRoundProps {
   queue: ReviewQueue;
@@ -12,48 +15,60 @@ interface ReviewRoundProps {
 
 export function ReviewRound({ queue, onLoadMore, onLeave }: ReviewRoundProps): ReactElement {
   const { t } = useTranslation();
-  const { current, done, total, busy, grade, startNext } = useRound(queue);
+  const { current, secondLook, given, total, busy, grade, finishSecondLook, startNext } = useRound(
+    queue.items,
+  );
 
-  if (queue.dueCount === 0)
+  if (current)
     return (
-      <EmptyState
-        icon="checkmark-done"
-        tone="green"
-        title={t('expressions.review.caughtUp')}
-        message={queue.nextDueText}
-        action={{ label: t('common.done'), onPress: onLeave }}
-      />
+      <>
+        <Row gap="md">
+          <Column grow>
+            <ProgressBar fraction={given.length / total} label={t('expressions.review.progress')} />
+          </Column>
+          <AppText bold variant="small" tone="soft">
+            {t('expressions.review.position', { position: given.length + 1, total })}
+          </AppText>
+        </Row>
+        <ReviewStep key={current.id} expression={current}>
+          <GradeButtons card={current.card} disabled={busy} onGrade={(chosen) => grade(current, chosen)} />
+        </ReviewStep>
+      </>
     );
-  if (!current) {
-    const keepGoing = (): void => {
-      startNext();
-      onLoadMore();
-    };
+
+  if (secondLook)
     return (
-      <EmptyState
-        icon="trophy-outline"
-        title={t('expressions.review.roundDone')}
-        message={t('expressions.review.stillDue', { count: queue.dueCount })}
-        action={{ label: t('expressions.review.keepGoing'), onPress: keepGoing }}
-      />
+      <>
+        <Banner icon="refresh" message={t('expressions.review.secondLook')} />
+        <ReviewStep key={`again ${secondLook.id}`} expression={secondLook}>
+          <Button size="pill" label={t('common.next')} onPress={finishSecondLook} />
+        </ReviewStep>
+      </>
     );
-  }
+
+  const keepGoing = (): void => {
+    startNext();
+    onLoadMore();
+  };
   return (
     <>
-      <Row gap="md">
-        <Column grow>
-          <ProgressBar fraction={done / total} label={t('expressions.review.progress')} />
-        </Column>
-        <AppText bold variant="small" tone="soft">
-          {t('expressions.review.position', { position: done + 1, total })}
-        </AppText>
-      </Row>
-      <ReviewStep
-        key={current.id}
-        expression={current}
-        busy={busy}
-        onGrade={(given) => grade(current.card.id, given)}
-      />
+      {queue.dueCount === 0 ? (
+        <EmptyState
+          icon="checkmark-done"
+          tone="green"
+          title={t('expressions.review.caughtUp')}
+          message={queue.nextDueText}
+          action={{ label: t('common.done'), onPress: onLeave }}
+        />
+      ) : (
+        <EmptyState
+          icon="trophy-outline"
+          title={t('expressions.review.roundDone')}
+          message={t('expressions.review.stillDue', { count: queue.dueCount })}
+          action={{ label: t('expressions.review.keepGoing'), onPress: keepGoing }}
+        />
+      )}
+      {given.length > 0 && <RoundSummary given={given} />}
     </>
   );
 }

@@ -1,22 +1,22 @@
-import type { Expression, Grade } from '@sle/core';
-import { useState, type ReactElement } from 'react';
+import type { Expression } from '@sle/core';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useShortcuts } from '../../hooks/expressions/shortcuts';
 import { Button } from '../ui';
 import { FlipCard } from './FlipCard';
-import { GradeButtons } from './GradeButtons';
 
 interface ReviewStepProps {
   expression: Expression;
-  busy: boolean;
-  onGrade: (grade: Grade) => void;
+  /** The ways to go on, shown once the answer has been seen. */
+  children: ReactNode;
 }
 
-/** One card of a round. It can be graded once its answer has been seen. */
-export function ReviewStep({ expression, busy, onGrade }: ReviewStepProps): ReactElement {
+export function ReviewStep({ expression, children }: ReviewStepProps): ReactElement {
   const { t } = useTranslation();
   const [flips, setFlips] = useState(0);
   const flip = (): void => setFlips(flips + 1);
+  useShortcuts({ ' ': flip });
   return (
     <>
       <FlipCard expression={expression} flipped={flips % 2 === 1} onFlip={flip} />
@@ -24,7 +24,7 @@ export function ReviewStep({ expression, busy, onGrade }: ReviewStepProps): Reac
         {flips === 0 ? (
           <Button size="pill" label={t('expressions.review.showAnswer')} onPress={flip} />
         ) : (
-          <GradeButtons card={expression.card} disabled={busy} onGrade={onGrade} />
+          children
         )}
       </View>
     </>

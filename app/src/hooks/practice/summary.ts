@@ -8,9 +8,9 @@ import { useRefetchOnReturn } from './refetch-on-return';
 export function usePracticeSummary(): UseQueryResult<PracticeSummary> {
   const session = useSession();
   useRefetchOnReturn(expressionKeys.practice);
-  return useQuery({
+  return useQuery<PracticeSummary>({
     queryKey: expressionKeys.practice,
     queryFn: ({ signal }) => session.api(routes.practice.summary, { signal }),
-    persister: storedAnswer<PracticeSummary>(session),
+    persister: storedAnswer(session),
   });
 }

@@ -1,0 +1,2 @@
+/** Phones have no keyboard shortcuts; the web twin of this file does. */
+export function useShortcuts(_actionsByKey: Record<string, () => void>): void {}
