@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { diffTexts, Refusal, ruleMessages, type Correction, type CorrectionInput } from '@sle/core';
+import {
+  changesNothing,
+  diffTexts,
+  Refusal,
+  ruleMessages,
+  type Correction,
+  type CorrectionInput,
+} from '@sle/core';
 import { and, eq } from 'drizzle-orm';
 import type { Member } from '../../platform/caller';
 import type { Context } from '../../platform/context';
@@ -49,7 +56,7 @@ export async function postCorrection(
 
     const { conversationId, original } = await findTarget(tx, authorId, input);
     const partnerId = await reachablePartner(tx, authorId, conversationId, now);
-    if (original.normalize() === corrected.normalize()) {
+    if (changesNothing(original, corrected)) {
       throw new Refusal('invalid', `corrected: ${ruleMessages.unchanged}`, { reason: 'unchanged' });
     }
     await enforce(tx, correctionLimit, authorId, now);
