@@ -27,7 +27,7 @@ export const account = {
   removeLanguage: 'Remove {{language}}',
   levelsHint: 'A1 is a beginner, B1 can hold a conversation, C2 is close to native.',
   interests: 'Interests',
-  interestsChosen: '{{chosen}} of up to {{max}} chosen',
+  interestsChosen: 'Interests: {{chosen}} of up to {{max}}',
   bio: 'About you (optional)',
   finish: 'Finish',
   profile: 'Your profile',
