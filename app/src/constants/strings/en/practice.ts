@@ -17,7 +17,7 @@ export const practice = {
   nothingDue: 'Nothing to review right now',
   reviewHint: 'Recall each meaning, then grade yourself.',
   startReview: 'Start review',
-  expressionsHint: 'Search, listen to and edit what you saved',
+  expressionsHint: 'Search, listen and edit',
 } as const;
 
 export const practiceReasons = {} as const;
