@@ -76,6 +76,40 @@ test('blocking takes someone out of Discover, and unblocking brings them back', 
   await card(page, 'Beatriz').waitFor();
 });
 
+test('filters are remembered', async () => {
+  const page = await browser.open(server, { user: alex });
+  await button(page, 'Filters').click();
+  await page.getByRole('checkbox', { name: 'Chess' }).click();
+  await screenshot(page, 'discover-filters');
+  await card(page, 'Beatriz').waitFor({ state: 'hidden' });
+  await page.reload();
+  await button(page, 'Filters (1)').waitFor();
+  await card(page, 'Chris').waitFor();
+  expect(await card(page, 'Beatriz').count()).toBe(0);
+});
+
+test('Say hi opens a chat, unless the other person takes no new ones', async () => {
+  const [settings, page] = await Promise.all([
+    browser.open(server, { user: bea, path: 'settings' }),
+    browser.open(server, { user: alex, path: `users/${bea.id}` }),
+  ]);
+  const choose = async (name) => {
+    await settings.getByRole('radio', { name }).click();
+    await settings.getByRole('radio', { name, checked: true }).waitFor();
+  };
+  await choose('Nobody');
+  await choose('Main mistakes');
+  await screenshot(settings, 'chat-preferences');
+  await button(page, 'Say hi').click();
+  await shown(page, 'This person limits who can start a chat with them.').waitFor();
+  await choose('Two-way matches');
+  await button(page, 'Say hi').click();
+  await page.getByRole('textbox').waitFor();
+  expect((await alex.get('/conversations')).body.items).toMatchObject([
+    { partner: { userId: bea.id, correctionStyle: 'main' } },
+  ]);
+});
+
 test('scrolling reaches the last page', async () => {
   const viewer = await server.signUp({ displayName: 'Dana', speaks: ['de'], learning: ['fr'] });
   await addSampleProfiles(server.context.db, { count: 22, ageGroup: 'adult' }, server.clock.now());

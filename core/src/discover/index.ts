@@ -1,2 +1,3 @@
 export * from './match';
 export * from './routes';
+export * from './waking-hours';

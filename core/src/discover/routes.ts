@@ -1,19 +1,42 @@
 import { z } from 'zod';
 import type { Route } from '../api/contract';
 import { pageOf, pageQuery } from '../api/fields';
+import { interestField } from '../catalog/interests';
 import { languageField } from '../catalog/languages';
-import { publicProfileSchema } from '../people/profile';
+import { learningLevels, publicProfileSchema } from '../people/profile';
 import { matchReasonsSchema } from './match';
 
-const matchSchema = z.object({ profile: publicProfileSchema, score: z.int(), reasons: matchReasonsSchema });
+const matchSchema = z.object({
+  profile: publicProfileSchema,
+  score: z.int(),
+  reasons: matchReasonsSchema,
+  chatting: z.boolean().describe('Whether your conversation with them has a message'),
+});
 export type Match = z.infer<typeof matchSchema>;
+
+const flagField = z.enum(['true', 'false', '']).optional();
+
+function listField<Item extends string>(
+  item: z.ZodType<Item, string>,
+): z.ZodType<Item[] | undefined, string | undefined> {
+  return z
+    .string()
+    .transform((list) => list.split(',').filter(Boolean))
+    .pipe(z.array(item))
+    .optional();
+}
 
 const discoverQuery = pageQuery.extend({
   lang: z
     .union([languageField, z.literal('')])
     .optional()
     .describe('Keeps people who speak this language'),
-  online: z.enum(['true', 'false', '']).optional().describe('`true` keeps people who are online now'),
+  online: flagField.describe('`true` keeps people who are online now'),
+  learnsMine: flagField.describe('`true` keeps people who are learning a language that you speak'),
+  levels: listField(z.enum(learningLevels)).describe(
+    'Comma-separated. Keeps people who are learning at one of these levels; with `learnsMine`, in your language',
+  ),
+  interests: listField(interestField).describe('Comma-separated. Keeps people with any of these interests'),
 });
 export type DiscoverQuery = z.infer<typeof discoverQuery>;
 

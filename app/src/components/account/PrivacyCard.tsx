@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOwnProfile, useProfileChange, useSavePreferences } from '../../hooks/account';
 import { confirm } from '../../stores/overlays';
+import { ChatPreferences } from '../discover/ChatPreferences';
 import { Card, ErrorBanner, ListRow, SwitchRow } from '../ui';
 
 export function PrivacyCard(): ReactElement {
@@ -24,6 +25,7 @@ export function PrivacyCard(): ReactElement {
   };
   return (
     <Card icon="shield-checkmark-outline" title={t('account.privacy')}>
+      <ChatPreferences />
       <SwitchRow
         label={t('account.hideFromDiscover')}
         value={profile.hiddenFromDiscover}

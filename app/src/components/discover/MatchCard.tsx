@@ -8,6 +8,7 @@ import { Avatar } from '../people/Avatar';
 import { AppText, Card, Column, Icon, Pill, Row, UserText } from '../ui';
 import { Activity } from './Activity';
 import { LanguageLines } from './LanguageLines';
+import { LocalTime } from './LocalTime';
 
 function WhyMatched({ reasons }: { reasons: MatchReasons }): ReactElement | null {
   const { t } = useTranslation();
@@ -38,7 +39,7 @@ function WhyMatched({ reasons }: { reasons: MatchReasons }): ReactElement | null
 }
 
 export function MatchCard({
-  match: { profile, reasons },
+  match: { profile, reasons, chatting },
   onPress,
 }: {
   match: Match;
@@ -56,6 +57,7 @@ export function MatchCard({
           </UserText>
           <Activity profile={profile} />
         </Column>
+        {chatting && <Pill tone="blue" icon="chatbubble" label={t('discover.chatting')} />}
         {profile.sample && <Pill tone="amber" label={t('discover.sample')} />}
       </Row>
       {profile.bio !== null && (
@@ -64,6 +66,7 @@ export function MatchCard({
         </UserText>
       )}
       <LanguageLines languages={profile.languages} />
+      <LocalTime profile={profile} />
       <WhyMatched reasons={reasons} />
     </Card>
   );

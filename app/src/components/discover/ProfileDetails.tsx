@@ -10,6 +10,7 @@ import { Avatar } from '../people/Avatar';
 import { AppText, Banner, Button, Card, Column, ErrorBanner, ListRow, Pill, Row, UserText } from '../ui';
 import { Activity } from './Activity';
 import { LanguageLines } from './LanguageLines';
+import { LocalTime } from './LocalTime';
 
 interface ProfileProps {
   profile: PublicProfile;
@@ -26,6 +27,7 @@ function Introduction({ profile }: ProfileProps): ReactElement {
           {profile.displayName}
         </UserText>
         <Activity profile={profile} />
+        <LocalTime profile={profile} />
         <Row wrap>
           <Pill
             icon="flame"

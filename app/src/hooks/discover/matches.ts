@@ -1,16 +1,20 @@
 import { routes, type Match } from '@sle/core';
 import { useSession } from '../account';
+import type { MatchFilters } from './filters';
 import { peopleKeys } from './keys';
 import { usePaged, type PagedQuery } from './paged';
 
-export interface MatchFilters {
-  lang?: string;
-  online?: boolean;
-}
+const flag = (on?: boolean): 'true' | undefined => (on ? 'true' : undefined);
 
-export function useMatches({ lang, online }: MatchFilters): PagedQuery<Match> {
+export function useMatches({ lang, online, learnsMine, levels, interests }: MatchFilters): PagedQuery<Match> {
   const { api } = useSession();
-  const filters = { lang, online: online ? ('true' as const) : undefined };
+  const filters = {
+    lang,
+    online: flag(online),
+    learnsMine: flag(learnsMine),
+    levels: levels?.join(),
+    interests: interests?.join(),
+  };
   return usePaged([...peopleKeys.matches, filters], (cursor, signal) =>
     api(routes.discover.matches, { query: { ...filters, cursor }, signal }),
   );

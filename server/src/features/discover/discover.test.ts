@@ -43,6 +43,40 @@ test('online keeps those in the foreground who show it', async () => {
   for (const socket of sockets) socket.close();
 });
 
+test('the level, interest and learns-my-language filters combine', async () => {
+  const learner = (interests, levels) =>
+    server.signUp({
+      interests,
+      languages: [
+        { langCode: 'hu', kind: 'speaks', level: 'native' },
+        ...Object.entries(levels).map(([langCode, level]) => ({ langCode, kind: 'learning', level })),
+      ],
+    });
+  const viewer = await server.signUp({ speaks: ['pt-PT'] });
+  const beginner = await learner(['art', 'travel'], { 'pt-BR': 'A1', ja: 'C1' });
+  const advanced = await learner(['chess'], { pt: 'C1' });
+  const other = await learner(['yoga'], { ja: 'A2' });
+  const found = (query) => listedFor(viewer, `lang=hu&${query}`);
+
+  expect(await found('learnsMine=&levels=&interests=')).toEqual([beginner.id, advanced.id, other.id]);
+  expect(await found('learnsMine=true')).toEqual([beginner.id, advanced.id]);
+  expect(await found('levels=A1,A2')).toEqual([beginner.id, other.id]);
+  expect(await found('levels=C1')).toEqual([beginner.id, advanced.id]);
+  expect(await found('levels=C1&learnsMine=true')).toEqual([advanced.id]);
+  expect(await found('interests=yoga,chess')).toEqual([advanced.id, other.id]);
+});
+
+test('a match counts as chatting from the first message', async () => {
+  const [viewer, partner] = await Promise.all([server.signUp(), server.signUp({ speaks: ['cs'] })]);
+  const chatting = async () => (await viewer.get('/discover?lang=cs')).body.items[0].chatting;
+  const { body } = await partner.post('/conversations', { userId: viewer.id });
+  expect(await chatting()).toBe(false);
+  const socket = await partner.connect();
+  await socket.emitWithAck('message:send', { clientId: 'first', conversationId: body.id, text: 'Ahoj' });
+  socket.close();
+  expect(await chatting()).toBe(true);
+});
+
 test('requests and foreground sockets count as activity, and background sockets do not', async () => {
   const [viewer, asking, watching, idle] = await Promise.all([1, 2, 3, 4].map(() => server.signUp()));
   const sockets = await Promise.all([watching, idle].map((user) => user.connect()));
@@ -66,6 +100,9 @@ test.each([
   ['lang', '%00'],
   ['online', 'maybe'],
   ['limit', '101'],
+  ['learnsMine', 'yes'],
+  ['levels', 'A1,Z9'],
+  ['interests', 'music,naps'],
 ])('a bad %s (%s) gets a 400 that names it', async (name, value) => {
   const { status, body } = await (await server.signUp()).get(`/discover?${name}=${value}`);
   expect([status, body.error.message]).toEqual([400, expect.stringContaining(name)]);

@@ -4,7 +4,6 @@ import {
   languageField,
   matchReasons,
   matchTermsOf,
-  primaryLanguage,
   profileLimits,
   timeField,
   type DiscoverQuery,
@@ -12,10 +11,12 @@ import {
   type MatchTerms,
   type Page,
 } from '@sle/core';
+import { and, eq, gt, inArray } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../platform/context';
 import { decodeCursor, pageFrom } from '../../platform/cursor';
 import { notFound } from '../../platform/failures';
+import { conversationMembers, conversations } from '../chat/tables';
 import { readOwnProfile } from '../people/own-profile';
 import { readPublicProfiles } from '../people/public-profiles';
 import { rankPeople } from './ranking';
@@ -43,10 +44,25 @@ async function readTerms(context: Context, userId: string): Promise<MatchTerms> 
   return matchTermsOf(profile);
 }
 
+async function chatPartnersAmong({ db }: Context, viewerId: string, userIds: string[]): Promise<Set<string>> {
+  const rows = await db
+    .select({ partnerId: conversationMembers.partnerId })
+    .from(conversationMembers)
+    .innerJoin(conversations, eq(conversations.id, conversationMembers.conversationId))
+    .where(
+      and(
+        eq(conversationMembers.userId, viewerId),
+        inArray(conversationMembers.partnerId, userIds),
+        gt(conversations.lastSeq, 0),
+      ),
+    );
+  return new Set(rows.map(({ partnerId }) => partnerId));
+}
+
 export async function listMatches(
   context: Context,
   viewerId: string,
-  { cursor, limit, lang, online }: DiscoverQuery,
+  { cursor, limit, online, ...filters }: DiscoverQuery,
 ): Promise<Page<Match>> {
   const now = context.clock.now();
   const scroll = decodeCursor(cursorSchema, cursor);
@@ -58,7 +74,7 @@ export async function listMatches(
     terms,
     asOf,
     now,
-    speaking: lang && primaryLanguage(lang),
+    filters,
     online: online === 'true' ? [...context.presence.everyoneOnline()] : undefined,
     after: scroll?.after,
     limit: limit + 1,
@@ -67,11 +83,14 @@ export async function listMatches(
 
   const userIds = items.map(({ userId }) => userId);
   const shown = await readPublicProfiles(context, viewerId, userIds);
+  const partners = await chatPartnersAmong(context, viewerId, userIds);
   return {
     nextCursor,
     items: items.flatMap(({ userId, score }) => {
       const profile = shown.get(userId);
-      return profile ? [{ profile, score, reasons: matchReasons(terms, profile, asOf) }] : [];
+      return profile
+        ? [{ profile, score, reasons: matchReasons(terms, profile, asOf), chatting: partners.has(userId) }]
+        : [];
     }),
   };
 }

@@ -1,4 +1,11 @@
-import { matchPoints, RECENTLY_ACTIVE_MS, type LanguageKind, type MatchTerms } from '@sle/core';
+import {
+  matchPoints,
+  primaryLanguage,
+  RECENTLY_ACTIVE_MS,
+  type DiscoverQuery,
+  type LanguageKind,
+  type MatchTerms,
+} from '@sle/core';
 import { and, asc, desc, eq, ne, sql, type SQL } from 'drizzle-orm';
 import { arrayOf, type Database } from '../../platform/db';
 import { withinReach } from '../people/reach';
@@ -17,20 +24,47 @@ interface Search {
   /** When the scroll began, which is the moment that scores are for. */
   asOf: Date;
   now: Date;
-  /** A primary subtag that they must speak. */
-  speaking?: string;
+  filters: Pick<DiscoverQuery, 'lang' | 'learnsMine' | 'levels' | 'interests'>;
   /** Who is online, when only they are wanted. */
   online?: readonly string[];
   after?: Rank;
   limit: number;
 }
 
-function countLanguages(kind: LanguageKind, codes: readonly string[]): SQL<number> {
+/** How many languages of a kind a profile lists, among these codes and at these levels where given. */
+function countLanguages(
+  kind: LanguageKind,
+  codes?: readonly string[],
+  levels?: readonly string[],
+): SQL<number> {
   const code = sql`split_part(listed->>'langCode', '-', 1)`;
+  const counted = and(
+    sql`listed->>'kind' = ${kind}`,
+    codes && sql`${code} = any(${arrayOf('text', codes)})`,
+    levels?.length ? sql`listed->>'level' = any(${arrayOf('text', levels)})` : undefined,
+  );
+  return sql`(select count(distinct ${code}) from jsonb_array_elements(${profiles.languages}) listed where ${counted})`;
+}
+
+function countInterests(interests: readonly string[]): SQL<number> {
   return sql`(
-    select count(distinct ${code}) from jsonb_array_elements(${profiles.languages}) listed
-    where listed->>'kind' = ${kind} and ${code} = any(${arrayOf('text', codes)})
+    select count(*) from jsonb_array_elements_text(${profiles.interests}) interest
+    where interest = any(${arrayOf('text', interests)})
   )`;
+}
+
+function passesFilters({
+  filters: { lang, learnsMine, levels, interests },
+  online,
+  terms,
+}: Search): SQL | undefined {
+  const learning = learnsMine === 'true' ? terms.speaks : undefined;
+  return and(
+    lang ? sql`${countLanguages('speaks', [primaryLanguage(lang)])} > 0` : undefined,
+    learning || levels?.length ? sql`${countLanguages('learning', learning, levels)} > 0` : undefined,
+    interests?.length ? sql`${countInterests(interests)} > 0` : undefined,
+    online && sql`not ${profiles.hidesPresence} and ${profiles.userId} = any(${arrayOf('uuid', online)})`,
+  );
 }
 
 // Someone who hides their presence ranks as never active, or the order and the cursor would show it.
@@ -39,20 +73,16 @@ const shownActivity = sql`(case when ${profiles.hidesPresence} then 'epoch'::tim
 /** `matchScore` in SQL. */
 function scoreFor({ speaks, learning, interests }: MatchTerms, asOf: Date): SQL<number> {
   const activeSince = new Date(asOf.getTime() - RECENTLY_ACTIVE_MS).toISOString();
-  const sharedInterests = sql`(
-    select count(*) from jsonb_array_elements_text(${profiles.interests}) interest
-    where interest = any(${arrayOf('text', interests)})
-  )`;
   return sql`(
     ${matchPoints.language}::int * (${countLanguages('speaks', learning)} + ${countLanguages('learning', speaks)})
-    + ${matchPoints.interest}::int * ${sharedInterests}
+    + ${matchPoints.interest}::int * ${countInterests(interests)}
     + ${matchPoints.recentlyActive}::int * (${shownActivity} >= ${activeSince}::timestamptz)::int
   )::int`;
 }
 
 /** The next people in the viewer's order. It scores every eligible profile. */
 export async function rankPeople(db: Database, search: Search): Promise<Rank[]> {
-  const { viewerId, terms, asOf, now, speaking, online, after, limit } = search;
+  const { viewerId, terms, asOf, now, after, limit } = search;
   const scored = db
     .select({
       userId: profiles.userId,
@@ -65,8 +95,7 @@ export async function rankPeople(db: Database, search: Search): Promise<Rank[]> 
         ne(profiles.userId, viewerId),
         eq(profiles.hiddenFromDiscover, false),
         withinReach(viewerId, profiles.userId, now),
-        speaking ? sql`${countLanguages('speaks', [speaking])} > 0` : undefined,
-        online && sql`not ${profiles.hidesPresence} and ${profiles.userId} = any(${arrayOf('uuid', online)})`,
+        passesFilters(search),
         after && sql`coalesce(${profiles.rankEditedAt} <= ${asOf.toISOString()}::timestamptz, true)`,
       ),
     )

@@ -4,6 +4,23 @@ export const discover = {
   clearFilters: 'Clear filters',
   refresh: 'Refresh',
   filters: 'Filters',
+  filtersOn: 'Filters ({{number}})',
+  learnsMine: 'Learning a language I speak',
+  theirLevel: 'Their level',
+  theirLevelInMine: 'Their level in my language',
+  anyInterest: 'Any of these interests',
+  chatting: 'Chatting',
+  localTime_one: '{{time}} there · {{count}} shared waking hour',
+  localTime_other: '{{time}} there · {{count}} shared waking hours',
+  whoCanStart: 'Who can start a chat with me',
+  chatPolicies: { everyone: 'Everyone', exchange: 'Two-way matches', nobody: 'Nobody' },
+  whatToCorrect: 'What I want corrected',
+  correctionStyles: {
+    any: 'No preference',
+    everything: 'Everything',
+    main: 'Main mistakes',
+    asked: 'Only when I ask',
+  },
   onlineNow: 'Online now',
   speaksLanguage: 'Speaks {{language}}',
   otherLanguage: 'Other language…',
@@ -41,4 +58,4 @@ export const discover = {
   unblocked: '{{name}} is unblocked',
 } as const;
 
-export const discoverReasons = {} as const;
+export const discoverReasons = { chat_policy: 'This person limits who can start a chat with them.' } as const;
