@@ -70,6 +70,7 @@ test('two new users meet, chat, correct, save and review, and it all survives a 
   await goBack(learner);
   await openTab(learner, 'Practice');
   await button(learner, 'Start review').waitFor();
+  await shown(learner, 'Expression saved').waitFor({ state: 'hidden' });
   await screenshot(learner, 'main-practice');
   await button(learner, 'Start review').click();
   await button(learner, 'Show answer').click();
