@@ -5,9 +5,12 @@ import { Platform, StyleSheet, TextInput, type TextInputKeyPressEvent } from 're
 import { useComposer } from '../../hooks/chat/composer';
 import { fontSize, size, space, themed, useTheme } from '../../lib/theme';
 import { AppText, Column, IconButton, Row } from '../ui';
+import { Openers } from './Openers';
 
 interface ComposerProps {
   conversationId: string;
+  /** Given while the chat is empty, to offer ways to start it. */
+  partnerToGreet?: string;
   onQueued: () => void;
 }
 
@@ -21,7 +24,7 @@ function isSendKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
   return ON_WEB && key === 'Enter' && !shiftKey && !isComposing && keyCode !== IME_KEY_CODE;
 }
 
-export function Composer({ conversationId, onQueued }: ComposerProps): ReactElement {
+export function Composer({ conversationId, partnerToGreet, onQueued }: ComposerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -29,6 +32,7 @@ export function Composer({ conversationId, onQueued }: ComposerProps): ReactElem
   const { text, setText, used, error, canSend, send } = useComposer(conversationId, onQueued);
   return (
     <Column gap="xs">
+      {partnerToGreet !== undefined && text === '' && <Openers partnerId={partnerToGreet} onPick={setText} />}
       {(used !== undefined || error !== undefined) && (
         <Row>
           <AppText role="alert" variant="small" tone="red" style={styles.error}>
@@ -58,7 +62,13 @@ export function Composer({ conversationId, onQueued }: ComposerProps): ReactElem
           }}
           style={[styles.input, focused && styles.focused, { writingDirection: directionOf(text) }]}
         />
-        <IconButton icon="send" variant="primary" label={t('chat.send')} disabled={!canSend} onPress={() => void send()} />
+        <IconButton
+          icon="send"
+          variant="primary"
+          label={t('chat.send')}
+          disabled={!canSend}
+          onPress={() => void send()}
+        />
       </Row>
     </Column>
   );

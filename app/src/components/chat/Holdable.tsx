@@ -1,6 +1,13 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  View,
+  type GestureResponderEvent,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 interface HoldableProps {
@@ -31,6 +38,8 @@ export function Holdable({ onHold, style, children }: HoldableProps): ReactEleme
       ? {
           tabIndex: 0 as const,
           onContextMenu: take,
+          // A browser would turn the lifted finger into a click on the sheet that has opened under it.
+          onTouchEnd: (event: GestureResponderEvent) => event.cancelable && event.preventDefault(),
           onKeyDown: (event: { key: string; preventDefault(): void }) => event.key === 'Enter' && take(event),
         }
       : {

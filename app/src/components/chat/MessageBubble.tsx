@@ -14,10 +14,11 @@ import { UnsentNotice } from './UnsentNotice';
 interface MessageBubbleProps {
   item: TimelineItem;
   partner: Partner | null;
+  startsUnread: boolean;
   onHold: (item: TimelineItem) => void;
 }
 
-export function MessageBubble({ item, partner, onHold }: MessageBubbleProps): ReactElement {
+export function MessageBubble({ item, partner, startsUnread, onHold }: MessageBubbleProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { own, text, time, startsDay, corrections, message, unsent } = item;
@@ -28,6 +29,15 @@ export function MessageBubble({ item, partner, onHold }: MessageBubbleProps): Re
         <AppText bold center variant="caption" tone="soft" style={styles.day}>
           {formatDay(time)}
         </AppText>
+      )}
+      {startsUnread && (
+        <Row style={styles.divider}>
+          <View style={styles.rule} />
+          <AppText bold variant="caption" tone="brand">
+            {t('chat.newMessages')}
+          </AppText>
+          <View style={styles.rule} />
+        </Row>
       )}
       <Column gap="xs" testID="message" style={[styles.item, own && styles.ownItem]}>
         {erased || message?.state === 'hidden' ? (
@@ -57,6 +67,8 @@ export function MessageBubble({ item, partner, onHold }: MessageBubbleProps): Re
 const useStyles = themed(({ colors }) =>
   StyleSheet.create({
     day: { paddingVertical: 12 },
+    divider: { paddingBottom: 12 },
+    rule: { flex: 1, height: 1, backgroundColor: colors.brand },
     item: { alignItems: 'flex-start', paddingBottom: space.sm },
     ownItem: { alignItems: 'flex-end' },
     bubble: {

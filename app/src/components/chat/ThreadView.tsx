@@ -4,7 +4,7 @@ import { StyleSheet, type FlatList } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useConnected } from '../../hooks/account';
-import { useReadMark } from '../../hooks/chat/thread';
+import { useReadMark, useTimeline } from '../../hooks/chat/thread';
 import type { Thread } from '../../lib/chat/thread';
 import type { TimelineItem } from '../../lib/chat/timeline';
 import { space, themed } from '../../lib/theme';
@@ -25,11 +25,18 @@ export function ThreadView({ thread, error, onRetry }: ThreadViewProps): ReactEl
   const { bottom } = useSafeAreaInsets();
   const connected = useConnected();
   const list = useRef<FlatList<TimelineItem>>(null);
-  const { id, readOnly } = thread.conversation;
+  const jumpToLatest = (): void => list.current?.scrollToOffset({ offset: 0, animated: false });
+  const { id, readOnly, partner } = thread.conversation;
+  const items = useTimeline(thread);
   useReadMark(thread);
   return (
-    <KeyboardAvoidingView automaticOffset behavior="padding" keyboardVerticalOffset={-bottom} style={styles.screen}>
-      <MessageList ref={list} thread={thread} />
+    <KeyboardAvoidingView
+      automaticOffset
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={styles.screen}
+    >
+      <MessageList listRef={list} thread={thread} items={items} onJumpToLatest={jumpToLatest} />
       <Column style={[styles.bar, { paddingBottom: bottom + space.sm }]}>
         {connected ? (
           <ErrorBanner error={error} onRetry={onRetry} />
@@ -39,7 +46,11 @@ export function ThreadView({ thread, error, onRetry }: ThreadViewProps): ReactEl
         {readOnly ? (
           <Banner tone="neutral" icon="lock-closed-outline" message={t('chat.readOnly')} />
         ) : (
-          <Composer conversationId={id} onQueued={() => list.current?.scrollToOffset({ offset: 0 })} />
+          <Composer
+            conversationId={id}
+            partnerToGreet={items.length === 0 ? partner?.userId : undefined}
+            onQueued={jumpToLatest}
+          />
         )}
       </Column>
     </KeyboardAvoidingView>

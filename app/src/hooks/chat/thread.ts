@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager, useMutation, useQuery } from '@tanstack/react-query';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { chatCacheOf, chatKeys } from '../../lib/chat/cache';
 import type { Thread } from '../../lib/chat/thread';
-import { timelineOf, type TimelineItem } from '../../lib/chat/timeline';
+import { firstUnread, timelineOf, type TimelineItem } from '../../lib/chat/timeline';
 import { useConnected, useOutboxEntries, useSession } from '../account';
 
 export function useThread(conversationId: string): UseQueryResult<Thread> {
@@ -24,6 +24,13 @@ export function useTimeline(thread: Thread): TimelineItem[] {
   const { userId } = useSession();
   const entries = useOutboxEntries();
   return useMemo(() => timelineOf(thread, entries, userId), [thread, entries, userId]);
+}
+
+/** Where the unread messages began when the chat was opened. It stays put while they are read. */
+export function useFirstUnread({ conversation }: Thread, items: TimelineItem[]): TimelineItem | undefined {
+  const cache = chatCacheOf(useSession());
+  const [whenOpened] = useState(() => cache.listed(conversation.id) ?? conversation);
+  return firstUnread(items, whenOpened);
 }
 
 /** Moves the read mark whenever something new is in front of the user. */

@@ -93,7 +93,8 @@ export class ChatCache {
     void this.session.queries.invalidateQueries({ queryKey: id ? chatKeys.thread(id) : chatKeys.threads });
   }
 
-  private listed(id: string): Conversation | undefined {
+  /** The conversation as the chats list has it, which may be newer than a thread that is off screen. */
+  listed(id: string): Conversation | undefined {
     const pages = this.session.queries.getQueryData<ConversationPages>(chatKeys.list)?.pages ?? [];
     return pages.flatMap(({ items }) => items).find((conversation) => conversation.id === id);
   }
@@ -116,7 +117,9 @@ export class ChatCache {
     const { id } = thread.conversation;
     this.session.queries.setQueryData(chatKeys.thread(id), thread);
     // The copy is only for offline reading: without it, the next catch-up fetches more.
-    this.session.storage.cache.set(storageKey(id), newestPart(thread, STORED_MESSAGES)).catch(() => undefined);
+    this.session.storage.cache
+      .set(storageKey(id), newestPart(thread, STORED_MESSAGES))
+      .catch(() => undefined);
     return thread;
   }
 }

@@ -1,4 +1,4 @@
-import { diffTexts, type Correction, type Message } from '@sle/core';
+import { diffTexts, type Conversation, type Correction, type Message } from '@sle/core';
 import { isSameDay } from 'date-fns/isSameDay';
 import type { OutboxEntry } from '../outbox';
 import { unsentIn } from './outbox';
@@ -25,7 +25,11 @@ export interface TimelineItem {
 
 const keyOf = (userId: string, clientId: string): string => `${userId}/${clientId}`;
 
-function correctionsOf(message: Message, queued: OutboxEntry<'correction'>[], userId: string): ShownCorrection[] {
+function correctionsOf(
+  message: Message,
+  queued: OutboxEntry<'correction'>[],
+  userId: string,
+): ShownCorrection[] {
   const stored = message.corrections.map(({ authorId, clientId, corrected, note, diff }) => ({
     key: keyOf(authorId, clientId),
     own: authorId === userId,
@@ -49,6 +53,17 @@ function correctionsOf(message: Message, queued: OutboxEntry<'correction'>[], us
 /** What the server already has is shown once, even while its outbox entry waits for an acknowledgement. */
 function thenUnsent<Item extends { key: string }>(stored: Item[], unsent: Item[]): Item[] {
   return [...stored, ...unsent.filter(({ key }) => !stored.some((item) => item.key === key))];
+}
+
+/** The oldest of the partner's messages that were unread when the conversation was in this state. */
+export function firstUnread(
+  items: TimelineItem[],
+  { readSeq, lastMessage }: Conversation,
+): TimelineItem | undefined {
+  const newestSeq = lastMessage?.seq ?? 0;
+  return items
+    .filter(({ own, message }) => !own && message && message.seq > readSeq && message.seq <= newestSeq)
+    .at(-1);
 }
 
 /** The bubbles of a chat, newest first. */

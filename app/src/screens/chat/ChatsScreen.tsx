@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ConversationCard } from '../../components/chat/ConversationCard';
-import { EmptyState, ErrorBanner, Loaded, usePullToRefresh } from '../../components/ui';
+import { EmptyState, ErrorBanner, ListCell, Loaded, usePullToRefresh } from '../../components/ui';
 import { useConversations } from '../../hooks/chat/conversations';
 import { space } from '../../lib/theme';
 
@@ -18,6 +18,7 @@ export function ChatsScreen(): ReactElement {
     <FlashList
       {...pull}
       data={query.data?.pages.flatMap(({ items }) => items)}
+      CellRendererComponent={ListCell}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <ConversationCard conversation={item} />}
       // A chat that moves to the top must come into view.

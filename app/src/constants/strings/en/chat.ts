@@ -5,7 +5,18 @@ export const chat = {
   findPartner: 'Find a partner',
   noMessages: 'No messages yet',
   firstMessageTitle: 'Say hi to {{name}}',
-  firstMessageHint: 'Write in the language you are learning. Mistakes are welcome.',
+  firstMessageHint: 'Write in either of your languages. Mistakes are welcome.',
+  openers: {
+    title: 'Ways to start',
+    sharedInterest: 'Hi! We both picked {{interest}}. How did you get into it?',
+    theySpeak: 'Hi! I am learning {{language}}. Could we practise together?',
+    theyLearn: 'Hi! What made you want to learn {{language}}?',
+    greeting: 'Hi {{name}}! How is your day going?',
+    practice: 'Hello! What would you like to practise first?',
+    week: 'Hello! What was the best part of your week?',
+  },
+  newMessages: 'New messages',
+  jumpToLatest: 'Jump to latest',
   ownPreview: 'You: {{text}}',
   unread_one: '{{count}} unread',
   unread_other: '{{count}} unread',
@@ -32,4 +43,8 @@ export const chat = {
   deleteUnsentMessage: 'It was not delivered and cannot be brought back.',
 } as const;
 
-export const chatReasons = {} as const;
+export const chatReasons = {
+  chat_policy: 'This person is not taking new chats from you.',
+  conversation_limit: 'You have started as many chats as one day allows. Try again later.',
+  unchanged: 'This correction changes nothing.',
+} as const;
