@@ -38,7 +38,9 @@ export const clientIdField = bounded(z.string(), 1, 64);
 /** A time that a caller supplies. Times in responses are plain strings. */
 export const timeField = z.iso
   .datetime({ offset: true })
-  .refine((time) => Date.parse(time) >= 0 && time < '9999', 'Use a time between 1970 and 9998');
+  .refine((time) => Date.parse(time) >= 0 && time < '9999', 'Use a time between 1970 and 9998')
+  // PostgreSQL refuses some offsets that ISO 8601 allows.
+  .overwrite((time) => new Date(time).toJSON() ?? time);
 
 export const utcOffsetField = z
   .int()
