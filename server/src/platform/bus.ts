@@ -6,6 +6,8 @@ import type { Log } from './log';
 export interface Topics {
   /** The account, its tokens, its profile or its preferences changed. */
   'user:changed': { userId: string };
+  /** They confirmed that they have turned 18, and so meet other people from now on. */
+  'user:adult': { userId: string };
   /** One of the two blocked or unblocked the other. */
   'block:changed': { blockerId: string; blockedId: string; blocked: boolean };
 }

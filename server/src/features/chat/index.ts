@@ -1,4 +1,5 @@
 import { chatLimits, events, routes } from '@sle/core';
+import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../platform/context';
 import { countSetting, readSettings } from '../../platform/settings';
@@ -10,6 +11,7 @@ import { messageLimit } from './limits';
 import { conversationBetween, openConversation } from './pairs';
 import { sharePresence } from './presence';
 import { sendMessage } from './send';
+import { conversationMembers } from './tables';
 import { markRead, totalUnread } from './unread';
 
 const settingsSchema = z.object({ MESSAGES_PER_MINUTE: countSetting.default(chatLimits.messagesPerMinute) });
@@ -56,6 +58,11 @@ export function startChat(context: Context): void {
   bus.subscribe('block:changed', async ({ blockerId, blockedId }, { local }) => {
     const conversationId = local && (await conversationBetween(db, blockerId, blockedId));
     if (conversationId) sockets.send([blockerId, blockedId], 'conversation:changed', { conversationId });
+  });
+  bus.subscribe('user:adult', async ({ userId }, { local }) => {
+    if (!local) return;
+    const chats = await db.select().from(conversationMembers).where(eq(conversationMembers.userId, userId));
+    for (const { partnerId, conversationId } of chats) sockets.send([userId, partnerId], 'conversation:changed', { conversationId });
   });
   sharePresence(context);
 }

@@ -101,5 +101,6 @@ export async function confirmAdulthood(
     throw new Refusal('conflict', 'This can be confirmed only once, in the year you turn 18');
   }
   await context.db.update(users).set({ adultYear: now.getUTCFullYear() }).where(eq(users.id, userId));
+  await context.bus.publish('user:adult', { userId });
   return announce(context, userId);
 }
