@@ -113,6 +113,10 @@ export class Outbox {
     });
   }
 
+  private hasExpired({ state, kind, queuedAt }: OutboxEntry): boolean {
+    return state === 'pending' && this.now() - queuedAt >= (this.couriers.get(kind)?.expiresAfterMs ?? Infinity);
+  }
+
   private drainAll(): void {
     for (const lane of new Set(this.list.map((entry) => entry.lane)))
       if (!this.busyLanes.has(lane)) void this.drain(lane);
@@ -137,8 +141,9 @@ export class Outbox {
 
   /** Settles the entry as delivered or failed, or throws if it is worth trying again. */
   private async attempt(entry: OutboxEntry, courier: Courier): Promise<void> {
-    if (this.now() - entry.queuedAt >= (courier.expiresAfterMs ?? Infinity))
-      return this.fail(entry.id, EXPIRED);
+    // The whole lane, since the entry at its head may be one that never expires.
+    const expired = this.list.find((other) => other.lane === entry.lane && this.hasExpired(other));
+    if (expired) return this.fail(expired.id, EXPIRED);
     try {
       await courier.deliver(entry);
     } catch (error) {

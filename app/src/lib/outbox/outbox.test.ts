@@ -57,3 +57,12 @@ test('a full device gives up its cache for unsent work', async () => {
   expect(await storage.kept.get('draft')).toHaveLength(50);
   expect(await storage.cache.get('history')).toBeUndefined();
 });
+
+test('an entry expires behind one that never does', async () => {
+  const outbox = await openOutbox(memoryStorage(), offline);
+  outbox.register('patient', { deliver: offline });
+  await outbox.add({ id: 'head', kind: 'patient', lane: 'one', payload: {} });
+  await outbox.queue('behind');
+  await vi.advanceTimersByTimeAsync(24 * 3_600_000 + 61_000);
+  expect(outbox.entries().map(({ state }) => state)).toEqual(['pending', 'failed']);
+});
