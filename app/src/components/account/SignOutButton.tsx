@@ -9,7 +9,8 @@ export function SignOutButton({ variant = 'outline' }: { variant?: 'outline' | '
   const { t } = useTranslation();
   const session = useSession();
   const leave = async (): Promise<void> => {
-    const count = session.outbox.entries().length;
+    const drafts = await session.storage.kept.values<string>('chat/draft/');
+    const count = session.outbox.entries().length + drafts.filter((draft) => draft.trim()).length;
     const warning = {
       title: t('account.signOutTitle'),
       message: t('account.unsent', { count }),
