@@ -31,6 +31,13 @@ export function createPersister(cache: Shelf): QueryPersister {
     storage: {
       getItem: (key) => cache.get<string>(key),
       setItem: (key, value) => cache.set(key, value),
+      entries: async () =>
+        Promise.all(
+          (await cache.keys('query-')).map(async (key): Promise<[string, string]> => [
+            key,
+            (await cache.get<string>(key)) ?? '',
+          ]),
+        ),
       removeItem: (key) => cache.remove(key),
     },
   });

@@ -3,7 +3,6 @@ import { useQuery } from '@tanstack/react-query';
 import { describeNextDue, withoutCards } from '../../lib/expressions/due';
 import { gradedCardIds } from '../../lib/expressions/grades';
 import { expressionKeys } from '../../lib/expressions/keys';
-import { storedAnswer } from '../../lib/expressions/stored';
 import { useOutboxEntries, useSession } from '../account';
 
 // Several rounds are kept on the device, for reviewing without a connection.
@@ -28,7 +27,7 @@ export function useReviewQueue(lang?: string): ReviewQueueQuery {
     queryKey: [...expressionKeys.due, lang ?? 'all'],
     queryFn: ({ signal }) =>
       session.api(routes.expressions.due, { query: { lang, limit: CARDS_HELD }, signal }),
-    persister: storedAnswer(session),
+    persister: session.persister.persisterFn,
   });
   const queue = data && {
     ...withoutCards(data, graded),

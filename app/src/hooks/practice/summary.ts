@@ -1,7 +1,6 @@
 import { routes, type PracticeSummary } from '@sle/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { expressionKeys } from '../../lib/expressions/keys';
-import { storedAnswer } from '../../lib/expressions/stored';
 import { useSession } from '../account';
 import { useRefetchOnReturn } from './refetch-on-return';
 
@@ -11,6 +10,6 @@ export function usePracticeSummary(): UseQueryResult<PracticeSummary> {
   return useQuery<PracticeSummary>({
     queryKey: expressionKeys.practice,
     queryFn: ({ signal }) => session.api(routes.practice.summary, { signal }),
-    persister: storedAnswer(session),
+    persister: session.persister.persisterFn,
   });
 }

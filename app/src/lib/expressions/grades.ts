@@ -5,7 +5,6 @@ import { problemOf } from '../problems';
 import type { Session } from '../session';
 import { withoutCards } from './due';
 import { expressionKeys, refreshExpressions } from './keys';
-import { storeAnswer } from './stored';
 
 declare module '../outbox/types' {
   interface OutboxPayloads {
@@ -33,15 +32,16 @@ export function queueGrade({ outbox, newId, now }: Session, cardId: string, grad
 
 /** Takes a card out of every copy of the due list, stored ones too, before the outbox stops hiding it. */
 async function settleCard(session: Session, cardId: string, dueAt: string | null): Promise<void> {
-  const { queries } = session;
+  const { queries, persister } = session;
   const filter = { queryKey: expressionKeys.due };
   // An answer that is still on its way may hold the card.
   await queries.cancelQueries(filter);
+  await persister.restoreQueries(queries, filter);
   for (const [key, due] of queries.getQueriesData<DueCards>(filter)) {
     if (!due) continue;
     const nextDueAt = [due.nextDueAt, dueAt].filter((time) => time !== null).sort()[0] ?? null;
     queries.setQueryData<DueCards>(key, { ...withoutCards(due, [cardId]), nextDueAt });
-    await storeAnswer(session, key);
+    await persister.persistQueryByKey(key, queries);
   }
 }
 
