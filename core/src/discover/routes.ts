@@ -33,10 +33,10 @@ const discoverQuery = pageQuery.extend({
     .describe('Keeps people who speak this language'),
   online: flagField.describe('`true` keeps people who are online now'),
   learnsMine: flagField.describe('`true` keeps people who are learning a language that you speak'),
-  levels: listField(z.enum(learningLevels)).describe(
+  level: listField(z.enum(learningLevels)).describe(
     'Comma-separated. Keeps people who are learning at one of these levels; with `learnsMine`, in your language',
   ),
-  interests: listField(interestField).describe('Comma-separated. Keeps people with any of these interests'),
+  interest: listField(interestField).describe('Comma-separated. Keeps people with any of these interests'),
 });
 export type DiscoverQuery = z.infer<typeof discoverQuery>;
 

@@ -12,8 +12,8 @@ export function useMatches({ lang, online, learnsMine, levels, interests }: Matc
     lang,
     online: flag(online),
     learnsMine: flag(learnsMine),
-    levels: levels?.join(),
-    interests: interests?.join(),
+    level: levels?.join(),
+    interest: interests?.join(),
   };
   return usePaged([...peopleKeys.matches, filters], (cursor, signal) =>
     api(routes.discover.matches, { query: { ...filters, cursor }, signal }),

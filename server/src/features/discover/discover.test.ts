@@ -58,12 +58,12 @@ test('the level, interest and learns-my-language filters combine', async () => {
   const other = await learner(['yoga'], { ja: 'A2' });
   const found = (query) => listedFor(viewer, `lang=hu&${query}`);
 
-  expect(await found('learnsMine=&levels=&interests=')).toEqual([beginner.id, advanced.id, other.id]);
+  expect(await found('learnsMine=&level=&interest=')).toEqual([beginner.id, advanced.id, other.id]);
   expect(await found('learnsMine=true')).toEqual([beginner.id, advanced.id]);
-  expect(await found('levels=A1,A2')).toEqual([beginner.id, other.id]);
-  expect(await found('levels=C1')).toEqual([beginner.id, advanced.id]);
-  expect(await found('levels=C1&learnsMine=true')).toEqual([advanced.id]);
-  expect(await found('interests=yoga,chess')).toEqual([advanced.id, other.id]);
+  expect(await found('level=A1,A2')).toEqual([beginner.id, other.id]);
+  expect(await found('level=C1')).toEqual([beginner.id, advanced.id]);
+  expect(await found('level=C1&learnsMine=true')).toEqual([advanced.id]);
+  expect(await found('interest=yoga,chess')).toEqual([advanced.id, other.id]);
 });
 
 test('a match counts as chatting from the first message', async () => {
@@ -101,8 +101,8 @@ test.each([
   ['online', 'maybe'],
   ['limit', '101'],
   ['learnsMine', 'yes'],
-  ['levels', 'A1,Z9'],
-  ['interests', 'music,naps'],
+  ['level', 'A1,Z9'],
+  ['interest', 'music,naps'],
 ])('a bad %s (%s) gets a 400 that names it', async (name, value) => {
   const { status, body } = await (await server.signUp()).get(`/discover?${name}=${value}`);
   expect([status, body.error.message]).toEqual([400, expect.stringContaining(name)]);

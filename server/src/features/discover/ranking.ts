@@ -24,7 +24,7 @@ interface Search {
   /** When the scroll began, which is the moment that scores are for. */
   asOf: Date;
   now: Date;
-  filters: Pick<DiscoverQuery, 'lang' | 'learnsMine' | 'levels' | 'interests'>;
+  filters: Pick<DiscoverQuery, 'lang' | 'learnsMine' | 'level' | 'interest'>;
   /** Who is online, when only they are wanted. */
   online?: readonly string[];
   after?: Rank;
@@ -54,7 +54,7 @@ function countInterests(interests: readonly string[]): SQL<number> {
 }
 
 function passesFilters({
-  filters: { lang, learnsMine, levels, interests },
+  filters: { lang, learnsMine, level: levels, interest: interests },
   online,
   terms,
 }: Search): SQL | undefined {

@@ -34,3 +34,14 @@ test('blocks are listed once each, newest first, in pages', async () => {
   );
   expect((await blocker.post('/blocks', { userId: blocker.id })).status).toBe(400);
 });
+
+test('someone out of reach can be blocked only by a chat partner', async () => {
+  const [adult, partner, stranger] = await Promise.all([1, 2, 3].map(() => server.signUp()));
+  const teen = await server.signUp({ birthYear: server.clock.now().getUTCFullYear() - 15 });
+  await partner.post('/conversations', { userId: adult.id });
+  for (const other of [partner, stranger]) await other.post('/blocks', { userId: adult.id });
+
+  const tryToBlock = async ({ id }) => (await adult.post('/blocks', { userId: id })).status;
+  expect(await Promise.all([teen, stranger, partner, partner].map(tryToBlock))).toEqual([404, 404, 204, 204]);
+  expect((await adult.get('/blocks')).body.items).toMatchObject([{ userId: partner.id }]);
+});

@@ -1,10 +1,25 @@
 import { idField, Refusal, timeField, type Block, type Page } from '@sle/core';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, exists, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../platform/context';
 import { decodeCursor, pageFrom } from '../../platform/cursor';
+import type { Database } from '../../platform/db';
 import { notFound } from '../../platform/failures';
+import { conversationMembers } from '../chat/tables';
+import { hasBlocked, withinReach } from './reach';
 import { blocks, profiles } from './tables';
+
+/** The list of blocks shows names, so only someone whom the blocker can see or already knows may go on it. */
+async function mayBlock(db: Database, blockerId: string, blockedId: string, now: Date): Promise<boolean> {
+  const conversation = db
+    .select()
+    .from(conversationMembers)
+    .where(and(eq(conversationMembers.userId, blockerId), eq(conversationMembers.partnerId, blockedId)));
+  const { rows } = await db.execute<{ allowed: boolean }>(
+    sql`select ${or(withinReach(blockerId, blockedId, now), hasBlocked(blockerId, blockedId), exists(conversation))} as allowed`,
+  );
+  return rows[0]?.allowed ?? false;
+}
 
 export async function block(
   { db, clock, bus }: Context,
@@ -12,11 +27,7 @@ export async function block(
   blockedId: string,
 ): Promise<void> {
   if (blockerId === blockedId) throw new Refusal('invalid', 'userId: You cannot block yourself');
-  const [target] = await db
-    .select({ userId: profiles.userId })
-    .from(profiles)
-    .where(eq(profiles.userId, blockedId));
-  if (!target) throw notFound('user');
+  if (!(await mayBlock(db, blockerId, blockedId, clock.now()))) throw notFound('user');
   await db.insert(blocks).values({ blockerId, blockedId, createdAt: clock.now() }).onConflictDoNothing();
   await bus.publish('block:changed', { blockerId, blockedId, blocked: true });
 }
