@@ -30,7 +30,11 @@ export function ConversationCard({ conversation }: { conversation: Conversation 
   }
 
   return (
-    <Card testID="conversation" style={styles.card} onPress={() => navigation.navigate('Chat', { conversationId: id })}>
+    <Card
+      testID="conversation"
+      style={styles.card}
+      onPress={() => navigation.navigate('Chat', { conversationId: id })}
+    >
       <Avatar person={partner} />
       <Column grow gap="xs">
         <Row>
@@ -44,7 +48,12 @@ export function ConversationCard({ conversation }: { conversation: Conversation 
           )}
         </Row>
         <Row>
-          <UserText variant="small" tone={unread > 0 ? undefined : 'soft'} numberOfLines={1} style={styles.grow}>
+          <UserText
+            variant="small"
+            tone={unread > 0 ? undefined : 'soft'}
+            numberOfLines={1}
+            style={styles.grow}
+          >
             {preview()}
           </UserText>
           {unsent && <DeliveryState state={unsent.state} />}

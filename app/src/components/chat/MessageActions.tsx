@@ -43,7 +43,10 @@ export function MessageActions({ item, conversation, onClose }: MessageActionsPr
       <UserText tone="soft" numberOfLines={2}>
         {text}
       </UserText>
-      {message && !own && !conversation.readOnly && row('create-outline', t('chat.correct'), () => correct(message.id))}
+      {message &&
+        !own &&
+        !conversation.readOnly &&
+        row('create-outline', t('chat.correct'), () => correct(message.id))}
       {row('bookmark-outline', t('chat.saveExpression'), () => save(text))}
       {row('copy-outline', t('chat.copy'), copy)}
     </Sheet>

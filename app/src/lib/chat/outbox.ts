@@ -33,7 +33,11 @@ export function unsentIn<Kind extends 'message' | 'correction'>(
 }
 
 function queueing({ id, queuedAt }: OutboxEntry): Omit<MessageInput, 'conversationId' | 'text'> {
-  return { clientId: id, queuedAt: new Date(queuedAt).toISOString(), utcOffsetMinutes: utcOffsetAt(queuedAt) };
+  return {
+    clientId: id,
+    queuedAt: new Date(queuedAt).toISOString(),
+    utcOffsetMinutes: utcOffsetAt(queuedAt),
+  };
 }
 
 export function registerCouriers(session: Session): void {
@@ -41,7 +45,10 @@ export function registerCouriers(session: Session): void {
   session.outbox.register('message', {
     expiresAfterMs: chatLimits.pendingMs,
     async deliver(entry) {
-      const { message } = await session.link.request(events.chat.send, { ...entry.payload, ...queueing(entry) });
+      const { message } = await session.link.request(events.chat.send, {
+        ...entry.payload,
+        ...queueing(entry),
+      });
       await cache.receive(message.conversationId, { messages: [message] });
     },
   });

@@ -114,7 +114,9 @@ export class Outbox {
   }
 
   private hasExpired({ state, kind, queuedAt }: OutboxEntry): boolean {
-    return state === 'pending' && this.now() - queuedAt >= (this.couriers.get(kind)?.expiresAfterMs ?? Infinity);
+    return (
+      state === 'pending' && this.now() - queuedAt >= (this.couriers.get(kind)?.expiresAfterMs ?? Infinity)
+    );
   }
 
   private drainAll(): void {

@@ -11,12 +11,16 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactEle
   const conversation = query.data?.conversation;
 
   useLayoutEffect(() => {
-    navigation.setOptions({ headerTitle: conversation && (() => <PartnerTitle conversation={conversation} />) });
+    navigation.setOptions({
+      headerTitle: conversation && (() => <PartnerTitle conversation={conversation} />),
+    });
   }, [navigation, conversation]);
 
   const loaded = (
     <Loaded query={query}>
-      {(thread) => <ThreadView key={conversationId} thread={thread} error={query.error} onRetry={query.refetch} />}
+      {(thread) => (
+        <ThreadView key={conversationId} thread={thread} error={query.error} onRetry={query.refetch} />
+      )}
     </Loaded>
   );
   return query.data ? loaded : <Page>{loaded}</Page>;

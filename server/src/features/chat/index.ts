@@ -62,7 +62,8 @@ export function startChat(context: Context): void {
   bus.subscribe('user:adult', async ({ userId }, { local }) => {
     if (!local) return;
     const chats = await db.select().from(conversationMembers).where(eq(conversationMembers.userId, userId));
-    for (const { partnerId, conversationId } of chats) sockets.send([userId, partnerId], 'conversation:changed', { conversationId });
+    for (const { partnerId, conversationId } of chats)
+      sockets.send([userId, partnerId], 'conversation:changed', { conversationId });
   });
   sharePresence(context);
 }

@@ -60,16 +60,14 @@ async function findOrInsert(
   const duplicate = await findDuplicate(tx, userId, content);
   if (duplicate) return duplicate.id;
   const id = randomUUID();
-  await tx
-    .insert(expressions)
-    .values({
-      id,
-      userId,
-      source: input.source,
-      createdAt: now,
-      ...content,
-      ...cardColumns(newCard(id, now)),
-    });
+  await tx.insert(expressions).values({
+    id,
+    userId,
+    source: input.source,
+    createdAt: now,
+    ...content,
+    ...cardColumns(newCard(id, now)),
+  });
   return id;
 }
 
