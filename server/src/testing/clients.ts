@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { io } from 'socket.io-client';
 
-/** Plain HTTP calls, as any outside program would make them. Each gives `{ status, body, headers }`. */
+/** Plain HTTP calls, as an outside program would make them. Each gives `{ status, body, headers }`. */
 export function httpClient(url: string, token?: string) {
   const call = (method: string) => async (path: string, body?: unknown) => {
     const isFile = body instanceof Uint8Array;

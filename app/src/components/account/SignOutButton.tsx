@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../hooks/account';
+import { DRAFT_PREFIX } from '../../hooks/chat/draft';
 import { signOut } from '../../lib/session/lifecycle';
 import { confirm } from '../../stores/overlays';
 import { Button } from '../ui';
@@ -9,7 +10,7 @@ export function SignOutButton({ variant = 'outline' }: { variant?: 'outline' | '
   const { t } = useTranslation();
   const session = useSession();
   const leave = async (): Promise<void> => {
-    const drafts = await session.storage.kept.values<string>('chat/draft/');
+    const drafts = await session.storage.kept.values<string>(DRAFT_PREFIX);
     const count = session.outbox.entries().length + drafts.filter((draft) => draft.trim()).length;
     const warning = {
       title: t('account.signOutTitle'),

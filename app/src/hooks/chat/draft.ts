@@ -1,10 +1,12 @@
 import { useEffect, useRef, useState, type Dispatch, type SetStateAction } from 'react';
 import { useSession } from '../account';
 
+export const DRAFT_PREFIX = 'chat/draft/';
+
 /** What is typed in one chat's composer, kept on the device until it is sent. */
 export function useDraft(conversationId: string): [string, Dispatch<SetStateAction<string>>] {
   const { kept } = useSession().storage;
-  const key = `chat/draft/${conversationId}`;
+  const key = DRAFT_PREFIX + conversationId;
   const [draft, setDraft] = useState('');
   const latest = useRef<string>(undefined);
 
