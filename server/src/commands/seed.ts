@@ -11,13 +11,13 @@ const STEP = 50_000;
 
 /** Migrates the configured database and adds that many adult sample profiles. */
 export async function seed(env: Environment, profiles: string | undefined): Promise<void> {
-  const config = readConfig(env);
-  if (config.NODE_ENV === 'production') {
+  if (env.NODE_ENV?.trim() === 'production') {
     throw new StartupError('NODE_ENV: Sample profiles cannot be added in production');
   }
   const { data: total } = countSetting.safeParse(profiles);
   if (!total) throw new StartupError('--profiles: Give a whole number from 1 up, such as --profiles 200');
 
+  const config = readConfig(env);
   const store = await openStore(config, createLog(config));
   try {
     for (let added = 0; added < total; added += STEP) {
