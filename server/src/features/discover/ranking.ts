@@ -31,26 +31,33 @@ interface Search {
   limit: number;
 }
 
-/** How many languages of a kind a profile lists, among these codes and at these levels where given. */
+// Operators on the JSON itself cost far less for each profile than a subquery over its elements.
+function countTrue(conditions: SQL[]): SQL<number> {
+  return sql`(${sql.join([sql`0`, ...conditions.map((condition) => sql`(${condition})::int`)], sql` + `)})`;
+}
+
+/** Whether a profile lists a language of a kind, with this primary code and at these levels where given. */
+function listsLanguage(kind: LanguageKind, code?: string, levels?: readonly string[]): SQL {
+  const quote = JSON.stringify;
+  const tests = [
+    `@.kind == ${quote(kind)}`,
+    code && `@.langCode == ${quote(code)} || @.langCode starts with ${quote(`${code}-`)}`,
+    levels?.map((level) => `@.level == ${quote(level)}`).join(' || '),
+  ];
+  const path = `$[*] ? (${tests.flatMap((test) => (test ? `(${test})` : [])).join(' && ')})`;
+  return sql`${profiles.languages} @? ${path}::jsonpath`;
+}
+
 function countLanguages(
   kind: LanguageKind,
   codes?: readonly string[],
   levels?: readonly string[],
 ): SQL<number> {
-  const code = sql`split_part(listed->>'langCode', '-', 1)`;
-  const counted = and(
-    sql`listed->>'kind' = ${kind}`,
-    codes && sql`${code} = any(${arrayOf('text', codes)})`,
-    levels?.length ? sql`listed->>'level' = any(${arrayOf('text', levels)})` : undefined,
-  );
-  return sql`(select count(distinct ${code}) from jsonb_array_elements(${profiles.languages}) listed where ${counted})`;
+  return countTrue([...new Set(codes ?? [undefined])].map((code) => listsLanguage(kind, code, levels)));
 }
 
 function countInterests(interests: readonly string[]): SQL<number> {
-  return sql`(
-    select count(*) from jsonb_array_elements_text(${profiles.interests}) interest
-    where interest = any(${arrayOf('text', interests)})
-  )`;
+  return countTrue([...new Set(interests)].map((interest) => sql`${profiles.interests} ? ${interest}::text`));
 }
 
 function passesFilters({
