@@ -1,4 +1,4 @@
 import { buildServer, buildWeb } from './builds.js';
 
 await buildServer();
-await buildWeb();
+if (process.argv[2] !== 'server') await buildWeb();

@@ -9,13 +9,16 @@ const sharedInputs = ['core/src', 'package.json', 'package-lock.json', 'scripts/
 export async function buildServer() {
   await whenStale({ stamp: 'server/dist/.built', inputs: [...sharedInputs, 'server/src'] }, async () => {
     const { build } = await import('esbuild');
-    const { dependencies } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8'));
+    const { dependencies, optionalDependencies } = JSON.parse(
+      readFileSync(join(root, 'package.json'), 'utf8'),
+    );
     rmSync(join(root, 'server/dist'), { recursive: true, force: true });
     await build({
       absWorkingDir: root,
-      entryPoints: ['server/src/main.ts'],
+      entryPoints: ['server/src/main.ts', 'server/src/**/*.worker.ts'],
+      entryNames: '[name]',
       outdir: 'server/dist',
-      external: Object.keys(dependencies),
+      external: Object.keys({ ...dependencies, ...optionalDependencies }),
       bundle: true,
       splitting: true,
       platform: 'node',

@@ -78,7 +78,7 @@ async function createContext(options: ServerOptions, onClose: Context['onClose']
     sockets,
     presence,
   };
-  return { ...services, onClose };
+  return { ...services, personalData: [], reportables: new Map(), onClose };
 }
 
 /** Builds the whole server, ready to listen. */

@@ -13,6 +13,7 @@ const Tabs = createBottomTabNavigator<TabParams>();
 const TABS: { name: TabName; icon: IconName; focusedIcon: IconName }[] = [
   { name: 'Discover', icon: 'compass-outline', focusedIcon: 'compass' },
   { name: 'Chats', icon: 'chatbubbles-outline', focusedIcon: 'chatbubbles' },
+  { name: 'Rooms', icon: 'mic-outline', focusedIcon: 'mic' },
   { name: 'Practice', icon: 'school-outline', focusedIcon: 'school' },
   { name: 'Settings', icon: 'settings-outline', focusedIcon: 'settings' },
 ];

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { screens } from './features';
 import type { StackParams } from './routes';
 
-const tabPaths = { Discover: '', Chats: 'chats', Practice: 'practice', Settings: 'settings' };
+const tabPaths = { Discover: '', Chats: 'chats', Rooms: 'rooms', Practice: 'practice', Settings: 'settings' };
 
 export const linking: LinkingOptions<StackParams> = {
   prefixes: [createURL('/')],

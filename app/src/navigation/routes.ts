@@ -1,33 +1,38 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { AccountScreens } from '../screens/account/params';
+import type { AssistScreens } from '../screens/assist/params';
+import type { ChatScreens } from '../screens/chat/params';
+import type { CorrectionsScreens } from '../screens/corrections/params';
+import type { DecksScreens } from '../screens/decks/params';
+import type { DiscoverScreens } from '../screens/discover/params';
+import type { ExpressionsScreens } from '../screens/expressions/params';
+import type { RoomsScreens } from '../screens/rooms/params';
+import type { SafetyScreens } from '../screens/safety/params';
+import type { TransferScreens } from '../screens/transfer/params';
+import type { WritingScreens } from '../screens/writing/params';
 
-export type TabName = 'Discover' | 'Chats' | 'Practice' | 'Settings';
+export type TabName = 'Discover' | 'Chats' | 'Rooms' | 'Practice' | 'Settings';
 export type TabParams = Record<TabName, undefined>;
-
-/** What an expression starts as when it is saved from a chat. */
-export interface ExpressionSeed {
-  source: 'chat';
-  /** The whole sentence. From a chat, the user may pick some of its words. */
-  text: string;
-  meaning?: string;
-  /** The text's language if it is known, or else the likely ones, most likely first. */
-  langCodes: string[];
-}
 
 /**
  * The screens above the tabs. Only the parameters in a screen's path survive a reload on the web:
  * the others may hold users' text, and are kept out of the address.
  */
-export interface Screens {
+export interface Screens
+  extends
+    AccountScreens,
+    AssistScreens,
+    ChatScreens,
+    CorrectionsScreens,
+    DecksScreens,
+    DiscoverScreens,
+    ExpressionsScreens,
+    RoomsScreens,
+    SafetyScreens,
+    TransferScreens,
+    WritingScreens {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  Profile: { userId: string };
-  EditProfile: undefined;
-  Chat: { conversationId: string };
-  CorrectionEditor: { conversationId: string; messageId: string; original?: string };
-  BlockedUsers: undefined;
-  Expressions: undefined;
-  ExpressionEditor: { expressionId?: string; seed?: ExpressionSeed } | undefined;
-  Review: { langCode?: string } | undefined;
 }
 
 export type StackParams = { [Name in keyof Screens]: Screens[Name] };

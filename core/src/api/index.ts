@@ -5,6 +5,13 @@ import { discoverRoutes } from '../discover';
 import { expressionRoutes } from '../expressions';
 import { peopleEvents, peopleRoutes, type PeopleServerEvents } from '../people';
 import { practiceRoutes } from '../practice';
+import { assistRoutes } from '../assist';
+import { deckRoutes } from '../decks';
+import { notificationRoutes } from '../notifications';
+import { roomRoutes, roomEvents, type RoomServerEvents } from '../rooms';
+import { safetyRoutes, type SafetyServerEvents } from '../safety';
+import { transferRoutes } from '../transfer';
+import { writingRoutes } from '../writing';
 
 export * from './contract';
 export * from './errors';
@@ -20,10 +27,21 @@ export const routes = {
   expressions: expressionRoutes,
   people: peopleRoutes,
   practice: practiceRoutes,
+  writing: writingRoutes,
+  transfer: transferRoutes,
+  safety: safetyRoutes,
+  rooms: roomRoutes,
+  notifications: notificationRoutes,
+  decks: deckRoutes,
+  assist: assistRoutes,
 };
 
 /** Every event that the app sends, by feature. */
-export const events = { chat: chatEvents, people: peopleEvents };
+export const events = { chat: chatEvents, people: peopleEvents, rooms: roomEvents };
 
 /** The payload of every event that the server sends, by its name. */
-export type ServerEvents = AccountServerEvents & ChatServerEvents & PeopleServerEvents;
+export type ServerEvents = AccountServerEvents &
+  ChatServerEvents &
+  PeopleServerEvents &
+  RoomServerEvents &
+  SafetyServerEvents;

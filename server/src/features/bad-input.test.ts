@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { events, routes, type ClientEvent, type Route } from '@sle/core';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import type { z } from 'zod';
 import { encodeCursor } from '../platform/cursor';
 import { profileInput } from '../testing/clients';
 import { startTestServer } from '../testing/server';
@@ -44,7 +45,21 @@ function validInput(schema) {
     ...{ targetType: 'message', targetId, corrected: 'I have' },
     ...{ meaning: 'a meaning', langCode: 'es', source: 'manual', grade: 'good' },
   };
-  return schema.parse(Object.fromEntries(Object.keys(schema.shape).map((name) => [name, valid[name]])));
+  const fields = Object.entries<z.ZodType>(schema.shape).map(([name, field]) => {
+    const candidates = [
+      field.meta()?.examples?.[0],
+      valid[name],
+      undefined,
+      randomUUID(),
+      true,
+      field.options?.[0],
+    ];
+    return [
+      name,
+      candidates.find((value, index) => (index > 1 || value !== undefined) && field.safeParse(value).success),
+    ];
+  });
+  return schema.parse(Object.fromEntries(fields));
 }
 
 function withOneBadField(schema, values: unknown[]) {

@@ -6,6 +6,13 @@ import { startExpressions } from './expressions';
 import { startOperations } from './operations';
 import { startPeople } from './people';
 import { startPractice } from './practice';
+import { startAssist } from './assist';
+import { startDecks } from './decks';
+import { startNotifications } from './notifications';
+import { startRooms } from './rooms';
+import { startSafety } from './safety';
+import { startTransfer } from './transfer';
+import { startWriting } from './writing';
 
 const features: ((context: Context) => Promise<void> | void)[] = [
   startOperations,
@@ -15,6 +22,13 @@ const features: ((context: Context) => Promise<void> | void)[] = [
   startPractice,
   startChat,
   startExpressions,
+  startAssist,
+  startDecks,
+  startNotifications,
+  startRooms,
+  startSafety,
+  startTransfer,
+  startWriting,
 ];
 
 export async function startFeatures(context: Context): Promise<void> {

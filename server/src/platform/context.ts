@@ -12,9 +12,10 @@ import type { Router } from './router';
 import type { Hasher } from './secret';
 import type { Environment } from './settings';
 import type { Sockets } from './sockets';
+import type { UserContent } from './user-content';
 
 /** What every feature is given. */
-export interface Context {
+export interface Context extends UserContent {
   config: Config;
   env: Environment;
   clock: Clock;

@@ -15,7 +15,7 @@ import {
   useSaveExpression,
 } from '../../hooks/expressions/expressions';
 import { useSchemaForm } from '../../hooks/forms';
-import type { ExpressionSeed } from '../../navigation/routes';
+import type { ExpressionSeed } from '../../screens/expressions/params';
 import { confirm, toast } from '../../stores/overlays';
 import { LanguageChoice } from '../languages/LanguageChoice';
 import { Button, Card, ErrorBanner, FormInput } from '../ui';

@@ -26,6 +26,7 @@ export const common = {
 export const tabs = {
   Discover: 'Discover',
   Chats: 'Chats',
+  Rooms: 'Rooms',
   Practice: 'Practice',
   Settings: 'Settings',
 } as const;

@@ -7,6 +7,13 @@ import { chat, chatReasons } from './chat';
 import { discover, discoverReasons } from './discover';
 import { expressions, expressionsReasons } from './expressions';
 import { practice, practiceReasons } from './practice';
+import { assist, assistReasons } from './assist';
+import { decks, decksReasons } from './decks';
+import { notifications, notificationsReasons } from './notifications';
+import { rooms, roomsReasons } from './rooms';
+import { safety, safetyReasons } from './safety';
+import { transfer, transferReasons } from './transfer';
+import { writing, writingReasons } from './writing';
 
 export const en = {
   common,
@@ -22,6 +29,13 @@ export const en = {
   discover,
   expressions,
   practice,
+  assist,
+  decks,
+  notifications,
+  rooms,
+  safety,
+  transfer,
+  writing,
   /** By the `reason` of a refusal. */
   reasons: {
     ...commonReasons,
@@ -31,5 +45,12 @@ export const en = {
     ...discoverReasons,
     ...expressionsReasons,
     ...practiceReasons,
+    ...assistReasons,
+    ...decksReasons,
+    ...notificationsReasons,
+    ...roomsReasons,
+    ...safetyReasons,
+    ...transferReasons,
+    ...writingReasons,
   },
 } as const;

@@ -1,0 +1,3 @@
+export const assist = {} as const;
+
+export const assistReasons = {} as const;

@@ -1,0 +1,3 @@
+export const decks = {} as const;
+
+export const decksReasons = {} as const;

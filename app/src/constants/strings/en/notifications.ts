@@ -1,0 +1,3 @@
+export const notifications = {} as const;
+
+export const notificationsReasons = {} as const;

@@ -1,0 +1,3 @@
+export const rooms = {} as const;
+
+export const roomsReasons = {} as const;

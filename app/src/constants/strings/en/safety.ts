@@ -1,0 +1,3 @@
+export const safety = {} as const;
+
+export const safetyReasons = {} as const;

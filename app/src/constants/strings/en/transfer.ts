@@ -1,0 +1,3 @@
+export const transfer = {} as const;
+
+export const transferReasons = {} as const;

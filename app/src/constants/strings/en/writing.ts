@@ -1,0 +1,3 @@
+export const writing = {} as const;
+
+export const writingReasons = {} as const;

@@ -1,0 +1,3 @@
+export interface AccountScreens {
+  EditProfile: undefined;
+}

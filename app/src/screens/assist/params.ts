@@ -1,0 +1,3 @@
+export interface AssistScreens {
+  Translate: undefined;
+}

@@ -1,0 +1,3 @@
+export interface ChatScreens {
+  Chat: { conversationId: string };
+}

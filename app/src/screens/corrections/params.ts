@@ -1,0 +1,4 @@
+export interface CorrectionsScreens {
+  CorrectionEditor: { conversationId: string; messageId: string; original?: string };
+  MyCorrections: undefined;
+}

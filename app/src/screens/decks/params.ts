@@ -1,0 +1,3 @@
+export interface DecksScreens {
+  Decks: undefined;
+}

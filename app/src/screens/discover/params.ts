@@ -1,0 +1,4 @@
+export interface DiscoverScreens {
+  Profile: { userId: string };
+  BlockedUsers: undefined;
+}

@@ -1,0 +1,3 @@
+export interface RoomsScreens {
+  Room: { roomId: string };
+}

@@ -1,0 +1,3 @@
+export interface TransferScreens {
+  Transfer: undefined;
+}

@@ -1,0 +1,3 @@
+import type { Feature } from '../../navigation/feature';
+
+export const writingFeature: Feature = {};

@@ -1,0 +1,3 @@
+export interface WritingScreens {
+  Writing: undefined;
+}

@@ -1,0 +1,3 @@
+import type { Route } from '../api/contract';
+
+export const transferRoutes = {} satisfies Record<string, Route>;

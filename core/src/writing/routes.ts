@@ -1,0 +1,3 @@
+import type { Route } from '../api/contract';
+
+export const writingRoutes = {} satisfies Record<string, Route>;

@@ -1,0 +1,3 @@
+import type { Context } from '../../platform/context';
+
+export function startAssist(_context: Context): void {}
