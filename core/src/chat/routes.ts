@@ -1,7 +1,16 @@
 import { z } from 'zod';
 import type { Route } from '../api/contract';
-import { idField, idParams, pageOf, pageQuery } from '../api/fields';
-import { conversationSchema, correctionInputSchema, correctionSchema, messageSchema } from './schemas';
+import { idField, idParams, pageOf, pageQuery, textField } from '../api/fields';
+import { chatLimits } from './limits';
+import {
+  conversationSchema,
+  correctionInputSchema,
+  correctionSchema,
+  messageSchema,
+  receivedCorrectionSchema,
+} from './schemas';
+
+const positionField = z.coerce.number<number>().int().min(0);
 
 export const chatRoutes = {
   openConversation: {
@@ -18,7 +27,18 @@ export const chatRoutes = {
     summary: 'Your conversations, most recently active first',
     access: 'member',
     query: pageQuery,
-    response: pageOf(conversationSchema).extend({ totalUnread: z.int().describe('Over all pages') }),
+    response: pageOf(conversationSchema).extend({
+      totalUnread: z.int().describe('Over all pages, without muted conversations'),
+      stamp: z.string().describe('Differs after any change to any of your conversations'),
+    }),
+  },
+  conversationWith: {
+    method: 'GET',
+    path: '/conversations/with/:userId',
+    summary: 'Your conversation with someone, also when it is read-only',
+    access: 'member',
+    params: z.object({ userId: idField }),
+    response: conversationSchema,
   },
   conversation: {
     method: 'GET',
@@ -34,17 +54,35 @@ export const chatRoutes = {
     summary: "A conversation's messages, newest first",
     access: 'member',
     params: idParams,
-    query: pageQuery,
+    query: pageQuery.extend({ before: positionField.optional().describe('Start below this `seq`') }),
+    response: pageOf(messageSchema),
+  },
+  searchMessages: {
+    method: 'GET',
+    path: '/conversations/:id/search',
+    summary: 'The messages that contain a text, whatever its case and accents, newest first',
+    access: 'member',
+    params: idParams,
+    query: pageQuery.extend({ q: textField(1, chatLimits.search).meta({ examples: ['hola'] }) }),
     response: pageOf(messageSchema),
   },
   changedMessages: {
     method: 'GET',
     path: '/conversations/:id/changes',
-    summary: 'The messages sent or corrected after a revision, oldest change first',
+    summary: 'The messages sent, corrected, hidden or erased after a revision, oldest change first',
     access: 'member',
     params: idParams,
-    query: pageQuery.extend({ since: z.coerce.number<number>().int().min(0).default(0) }),
-    response: pageOf(messageSchema),
+    query: pageQuery.extend({
+      since: positionField.default(0),
+      anchor: idField.optional().describe('The id of the message that came with the revision `since`'),
+    }),
+    response: pageOf(messageSchema).extend({
+      reset: z
+        .boolean()
+        .describe(
+          'The server never had that revision, as after a restored backup: load the conversation afresh',
+        ),
+    }),
   },
   markRead: {
     method: 'POST',
@@ -55,10 +93,27 @@ export const chatRoutes = {
     body: z.object({ seq: z.int().min(0) }),
     response: conversationSchema,
   },
+  mute: {
+    method: 'PUT',
+    path: '/conversations/:id/mute',
+    summary: 'Mute or unmute a conversation',
+    access: 'member',
+    params: idParams,
+    body: z.object({ muted: z.boolean().meta({ examples: [true] }) }),
+    response: conversationSchema,
+  },
+  receivedCorrections: {
+    method: 'GET',
+    path: '/corrections/received',
+    summary: 'The corrections that others gave you, newest first',
+    access: 'member',
+    query: pageQuery,
+    response: pageOf(receivedCorrectionSchema),
+  },
   correct: {
     method: 'POST',
     path: '/corrections',
-    summary: "Correct a partner's message",
+    summary: "Correct a partner's message or writing entry",
     access: 'member',
     body: correctionInputSchema,
     response: correctionSchema,

@@ -35,7 +35,7 @@ export type CorrectionInput = z.infer<typeof correctionInputSchema>;
 export const correctionSchema = z.object({
   id: z.string(),
   clientId: z.string(),
-  conversationId: z.string(),
+  conversationId: z.string().nullable().describe('Null for a correction of a writing entry'),
   targetType: targetTypeField,
   targetId: z.string(),
   authorId: z.string(),
@@ -54,9 +54,11 @@ export const messageSchema = z.object({
   senderId: z.string(),
   clientId: z.string(),
   seq: z.int().describe('Its place in the conversation, from 1'),
-  rev: z.int().describe("The conversation's revision when it was sent or last corrected"),
+  rev: z.int().describe("The conversation's revision when it was sent or last changed"),
   text: z.string(),
-  state: z.enum(['sent', 'hidden']),
+  state: z
+    .enum(['sent', 'hidden'])
+    .describe('Hidden by a moderator or erased with its account: it has no text'),
   createdAt: z.string(),
   corrections: z.array(correctionSchema).describe('Oldest first'),
 });
@@ -81,7 +83,15 @@ export const conversationSchema = z.object({
   unread: z.int().describe("The partner's messages and corrections that you have not read"),
   readOnly: z.boolean().describe('The partner is out of reach, so nothing can be sent'),
   readSeq: z.int().describe('Your read mark'),
-  rev: z.int().describe('Rises by one with each message and correction'),
+  seenSeq: z.int().describe("The partner's read mark; 0 until they have written, and while it is not shared"),
+  muted: z.boolean().describe('It sends you no notifications and stays out of the total unread count'),
+  rev: z.int().describe('Rises by one with each message that is sent, corrected, hidden or erased'),
 });
 
 export type Conversation = z.infer<typeof conversationSchema>;
+
+export const receivedCorrectionSchema = correctionSchema.extend({
+  author: partnerSchema.pick({ userId: true, displayName: true, languages: true }),
+});
+
+export type ReceivedCorrection = z.infer<typeof receivedCorrectionSchema>;

@@ -1,4 +1,5 @@
 import type { Correction } from '@sle/core';
+import { isNull } from 'drizzle-orm';
 import {
   boolean,
   index,
@@ -23,7 +24,7 @@ export const conversations = pgTable(
       .notNull()
       .references(() => users.id),
     lastSeq: integer().notNull().default(0),
-    /** Rises with each message and correction, under this row's lock, so revisions commit in order. */
+    /** Rises with each change to a message, under this row's lock, so revisions commit in order. */
     rev: integer().notNull().default(0),
     createdAt: moment().notNull(),
     activeAt: moment().notNull(),
@@ -48,6 +49,9 @@ export const conversationMembers = pgTable(
     readSeq: integer().notNull().default(0),
     /** The revision at which they last read to the end. Later corrections are unread. */
     readRev: integer().notNull().default(0),
+    muted: boolean().notNull().default(false),
+    /** Counts the changes that they can see and that take no revision: read marks, muting and blocks. */
+    changes: integer().notNull().default(0),
   },
   (table) => [primaryKey({ columns: [table.userId, table.conversationId] })],
 );
@@ -66,6 +70,8 @@ export const messages = pgTable(
     seq: integer().notNull(),
     rev: integer().notNull(),
     text: text().notNull(),
+    /** The text as it is searched. Where it is null, the conversation's next search fills it in. */
+    searchText: text(),
     state: text({ enum: ['sent', 'hidden'] })
       .notNull()
       .default('sent'),
@@ -76,6 +82,7 @@ export const messages = pgTable(
     uniqueIndex().on(table.senderId, table.clientId),
     index().on(table.conversationId, table.rev),
     index().on(table.senderId, table.createdAt),
+    index('messages_unfolded_index').on(table.conversationId).where(isNull(table.searchText)),
   ],
 );
 
@@ -97,6 +104,8 @@ export const corrections = pgTable(
     corrected: text().notNull(),
     note: text(),
     diff: jsonb().$type<Correction['diff']>().notNull(),
+    /** By a moderator, alone or with its message. The row stays so that a repeat cannot bring it back. */
+    hidden: boolean().notNull().default(false),
     createdAt: moment().notNull(),
   },
   (table) => [
