@@ -1,5 +1,6 @@
 import { problemSchema, Refusal, type InputOf, type Problem, type ResponseOf, type Route } from '@sle/core';
 import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
+import { z } from 'zod';
 import { noConnection } from './problems';
 
 type Part<R, Name extends keyof Route> =
@@ -11,7 +12,10 @@ export type RouteInput<R extends Route> = Part<R, 'params'> &
 
 type CallOptions = Pick<AxiosRequestConfig, 'signal' | 'timeout' | 'responseType' | 'onUploadProgress'>;
 
-/** Calls one of `core`'s routes. Whatever goes wrong, it throws a `Refusal`. */
+/**
+ * Calls one of `core`'s routes. Whatever goes wrong, it throws a `Refusal`. An upload's `body` is an
+ * `ArrayBuffer`, and `responseType: 'arraybuffer'` downloads one.
+ */
 export type Api = <R extends Route, Result = ResponseOf<R>>(
   route: R,
   ...input: unknown extends RouteInput<R> ? [input?: CallOptions] : [input: RouteInput<R> & CallOptions]
@@ -24,19 +28,30 @@ interface ApiOptions {
 }
 
 const TIMEOUT_MS = 15_000;
+/** Long enough for 10 MB on a slow mobile connection. */
+const FILE_TIMEOUT_MS = 10 * 60_000;
+
+/** A download that is refused still arrives as bytes. */
+function asJson(body: unknown): unknown {
+  if (!(body instanceof ArrayBuffer)) return body;
+  try {
+    return JSON.parse(new TextDecoder().decode(body));
+  } catch {
+    return undefined;
+  }
+}
+
+const answerSchema = z.object({ error: problemSchema });
 
 /** An answer that is not the server's own, such as a proxy's or a captive portal's, counts as no answer. */
 function refusalFor(error: unknown): Refusal {
-  const answer = isAxiosError<{ error?: unknown }>(error)
-    ? problemSchema.safeParse(error.response?.data?.error)
-    : undefined;
-  return answer?.success ? Refusal.from(answer.data) : noConnection();
+  const answer = isAxiosError(error) ? answerSchema.safeParse(asJson(error.response?.data)) : undefined;
+  return answer?.success ? Refusal.from(answer.data.error) : noConnection();
 }
 
 export function createApi({ serverUrl, token, onRefusal }: ApiOptions): Api {
   const http = axios.create({
     baseURL: serverUrl,
-    timeout: TIMEOUT_MS,
     headers: token ? { Authorization: `Bearer ${token}` } : {},
   });
 
@@ -50,15 +65,18 @@ export function createApi({ serverUrl, token, onRefusal }: ApiOptions): Api {
     }: CallOptions & { params?: Record<string, string>; query?: object; body?: unknown } = {},
   ): Promise<unknown> {
     try {
-      const { data, status } = await http.request<unknown>({
+      const { data, status, headers } = await http.request<unknown>({
         method: route.method,
         url: route.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params?.[name] ?? '')),
         params: query,
         data: body,
         headers: { 'Content-Type': route.upload ? 'application/octet-stream' : 'application/json' },
+        timeout: route.upload || options.responseType ? FILE_TIMEOUT_MS : TIMEOUT_MS,
         ...options,
       });
-      const isOurs = status === 204 || typeof data === 'object' || options.responseType !== undefined;
+      const isOurs = options.responseType
+        ? !String(headers['content-type']).startsWith('text/html')
+        : status === 204 || typeof data === 'object';
       if (!isOurs) throw noConnection();
       return data;
     } catch (error) {
