@@ -23,7 +23,7 @@ export async function startTestServer(env: Record<string, string> = {}) {
   const mails = [];
   const logLines: string[] = [];
   const { context, close } = await buildServer({
-    env: { AUTH_CODES_PER_IP_PER_HOUR: '100000', ...database.env, ...env },
+    env: { AUTH_CODES_PER_IP_PER_HOUR: '100000', MODEL_DOWNLOAD: 'off', ...database.env, ...env },
     clock,
     mailer: { delivery: 'mail', send: async (mail) => void mails.push(mail) },
     logDestination: {

@@ -1,0 +1,15 @@
+import { describeProblem, i18n } from '../i18n';
+import { problemOf } from '../problems';
+
+const EXPLAINED = ['offline', 'model_downloading', 'engine_missing', 'unsupported_language', 'engine_busy'];
+
+/** Why an engine gave no answer, where the user can do something with the reason. */
+export function failureDetail(error: unknown): string | undefined {
+  const problem = problemOf(error);
+  if (problem.reason === 'suggestion_limit') {
+    const count = Math.ceil((problem.retryAfter ?? 1) / 3600);
+    return i18n.t('assist.suggest.limitReached', { count });
+  }
+  const isExplained = problem.code === 'rate_limited' || EXPLAINED.includes(problem.reason ?? '');
+  return isExplained ? describeProblem(problem) : undefined;
+}
