@@ -4,6 +4,6 @@ import { install } from './workspace.js';
 await install();
 await buildServer();
 // Only serving needs the web app.
-if (process.argv[2] !== 'seed') await buildWeb();
+if (!['seed', 'move-to-postgres'].includes(process.argv[2] ?? '')) await buildWeb();
 // In this process, so that signals reach the server.
 await import(new URL('../server/dist/main.js', import.meta.url).href);

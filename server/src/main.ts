@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { parseArgs } from 'node:util';
 import { StartupError } from './platform/settings';
 
@@ -7,6 +8,7 @@ Commands:
   serve               Serve the API, the socket and the web app (the default)
   seed --profiles N   Add N sample adult profiles, with the server stopped
   demo                Serve with sample profiles, from a data folder of its own
+  move-to-postgres    Copy the embedded database in DATA_DIR to DATABASE_URL, with the server stopped
 
 Settings are environment variables, such as PORT and DATA_DIR. docs/operating.md lists them all.`;
 
@@ -32,6 +34,8 @@ async function main(): Promise<unknown> {
       return (await import('./commands/demo')).demo(process.env);
     case 'seed':
       return (await import('./commands/seed')).seed(process.env, profiles);
+    case 'move-to-postgres':
+      return (await import('./commands/move-to-postgres')).moveToPostgres(process.env);
     default:
       throw new StartupError(`There is no command "${command}".\n\n${HELP}`);
   }

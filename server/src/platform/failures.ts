@@ -22,16 +22,16 @@ const OUTAGE_CODE = /^(ECONN|EPIPE|ETIMEDOUT|EHOST|ENET|ENOTFOUND|EAI_|08|40|53|
 // `pg` and `ioredis` give these no code.
 const OUTAGE_MESSAGE = /connection (terminated|is closed|error)|timeout|timed out|isn't writeable/i;
 
-function isOutage(error: unknown): boolean {
-  const cause = rootCause(error);
+function isOutage(cause: unknown): boolean {
   if (!(cause instanceof Error)) return false;
   return ('code' in cause && OUTAGE_CODE.test(String(cause.code))) || OUTAGE_MESSAGE.test(cause.message);
 }
 
 /** What a caller is told about anything that was thrown while serving them. */
 export function problemFor(error: unknown, log: Log): Problem {
-  if (error instanceof Refusal) return error.problem;
-  if (isOutage(error)) {
+  const cause = rootCause(error);
+  if (cause instanceof Refusal) return cause.problem;
+  if (isOutage(cause)) {
     log.warn({ err: error }, 'A service that the server needs is away');
     return {
       code: 'unavailable',

@@ -12,6 +12,7 @@ import type { Config } from './config';
 import { invalidInput, notFound, problemFor } from './failures';
 import type { Log } from './log';
 import { readTlsFiles } from './tls';
+import { protectTransit } from './transit';
 
 /** Fastify's own complaints about a request, as refusals. Anything else is returned as it is. */
 function asRefusal(error: FastifyError): unknown {
@@ -63,6 +64,7 @@ export async function createHttp(config: Config, log: Log): Promise<FastifyInsta
   http.setErrorHandler(refuse);
   http.setNotFoundHandler((_request, reply) => sendProblem(reply, notFound('route').problem));
   acceptBodies(http);
+  await protectTransit(http, config);
 
   await http.register(swagger, {
     openapi: {

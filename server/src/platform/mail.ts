@@ -13,6 +13,7 @@ export interface Mailer {
 }
 
 const SMTP_TIMEOUT_MS = 10_000;
+const LOOPBACK = new Set(['localhost', '127.0.0.1', '[::1]']);
 
 const terminalMailer: Mailer = {
   delivery: 'terminal',
@@ -25,6 +26,8 @@ export function createMailer(config: Config): Mailer {
   if (!config.SMTP_URL) return terminalMailer;
   const transport = createTransport({
     url: config.SMTP_URL,
+    // Codes may go unencrypted only to a mail server on this machine.
+    requireTLS: !LOOPBACK.has(new URL(config.SMTP_URL).hostname),
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,

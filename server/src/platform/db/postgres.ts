@@ -4,6 +4,7 @@ import pg from 'pg';
 import { migrationsFolder } from '../../paths';
 import type { Log } from '../log';
 import { StartupError } from '../settings';
+import { BoundedPool } from './pool';
 import type { Database, Store } from './types';
 
 const MIGRATION_LOCK = 'migrations';
@@ -25,21 +26,29 @@ async function migrateOnce(connectionString: string): Promise<void> {
   }
 }
 
+function databaseOver(pool: pg.Pool): Database {
+  const over = (client: pg.Pool | pg.PoolClient): Database =>
+    drizzle(client, { casing: 'snake_case' }) as unknown as Database;
+  const byClient = new WeakMap<pg.PoolClient, Database>();
+  const db = over(pool);
+  // Drizzle's own keeps the connection for ever when `begin` fails, so outages would empty the pool.
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    const connection = byClient.get(client) ?? over(client);
+    byClient.set(client, connection);
+    return connection.transaction(work, config).finally(() => client.release());
+  };
+  return db;
+}
+
 export async function openPostgres(connectionString: string, log: Log): Promise<Store> {
   await migrateOnce(connectionString);
-  const connect = (max: number): pg.Pool => {
-    const pool = new pg.Pool({ connectionString, max, connectionTimeoutMillis: 5000, keepAlive: true });
-    pool.on('error', (err) => log.warn({ err }, 'An idle database connection was lost'));
-    // A connection lost inside a transaction also fails that transaction's query, which reports it.
-    pool.on('connect', (client) => client.on('error', () => undefined));
-    return pool;
-  };
-  const pool = connect(12);
+  const pool = new BoundedPool(connectionString, 12, log);
   // Locks have connections of their own, so that jobs holding them cannot starve their own queries.
-  const lockPool = connect(8);
+  const lockPool = new BoundedPool(connectionString, 8, log);
 
   return {
-    db: drizzle(pool, { casing: 'snake_case' }) as unknown as Database,
+    db: databaseOver(pool),
     async unlessLocked(name, work) {
       const client = await lockPool.connect();
       try {

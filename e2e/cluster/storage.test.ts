@@ -1,0 +1,103 @@
+import { execFileSync } from 'node:child_process';
+import { once } from 'node:events';
+import { cpSync, rmSync } from 'node:fs';
+import { text } from 'node:stream/consumers';
+import { sql } from 'drizzle-orm';
+import { pino } from 'pino';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { openPostgres } from '../../server/src/platform/db/postgres';
+import { emptyDatabase, temporaryFolder } from '../../server/src/testing/databases';
+import { answersOf, liveALittle } from '../../server/src/testing/sample-life';
+import { spawnServer, startServerProcess } from '../support/server-process';
+import { postgresProgram, startPostgres } from '../support/services';
+
+// One server goes from a restored folder, to PostgreSQL, to a restored dump, and must always answer the same.
+let postgres, server, life, answers;
+
+beforeAll(async () => {
+  [postgres, server] = await Promise.all([startPostgres({ fsync: 'off' }), startServerProcess()]);
+  life = await liveALittle(server);
+  answers = await answersOf(life.learner, life.paths);
+  await server.kill('SIGTERM');
+});
+afterAll(() => server.stop().finally(postgres.stop));
+
+async function expectSameAnswers(settings) {
+  Object.assign(server.env, settings);
+  await server.resume();
+  expect(await answersOf(life.learner, life.paths)).toEqual(answers);
+}
+
+async function emptyPostgres() {
+  const { env } = await emptyDatabase(postgres.url);
+  rmSync(env.DATA_DIR, { recursive: true });
+  return env.DATABASE_URL;
+}
+
+async function move(settings) {
+  const child = spawnServer({ ...server.env, ...settings }, ['move-to-postgres']);
+  const [complaint, [exitCode]] = await Promise.all([text(child.stderr), once(child, 'exit')]);
+  return { complaint, exitCode };
+}
+
+test('a copy of the data folder restores the embedded database', async () => {
+  const { DATA_DIR } = server.env;
+  const backup = temporaryFolder();
+  cpSync(DATA_DIR, backup, { recursive: true });
+  rmSync(DATA_DIR, { recursive: true });
+  cpSync(backup, DATA_DIR, { recursive: true });
+  rmSync(backup, { recursive: true });
+  await expectSameAnswers({});
+});
+
+test('moving to PostgreSQL needs a stopped server and an empty database, and loses nothing', async () => {
+  const DATABASE_URL = await emptyPostgres();
+  expect((await move({ DATABASE_URL })).complaint).toContain('in use by another server');
+  await server.kill('SIGTERM');
+  expect(await move({ DATABASE_URL })).toEqual({ complaint: '', exitCode: 0 });
+  expect((await move({ DATABASE_URL })).complaint).toContain('already has accounts');
+  await expectSameAnswers({ DATABASE_URL });
+});
+
+test('a dump restores PostgreSQL, and numbering carries on', async () => {
+  const dump = execFileSync(postgresProgram('pg_dump'), ['--format=custom', server.env.DATABASE_URL]);
+  await server.kill('SIGTERM');
+  const DATABASE_URL = await emptyPostgres();
+  execFileSync(postgresProgram('pg_restore'), ['--no-owner', '--dbname', DATABASE_URL], { input: dump });
+  await expectSameAnswers({ DATABASE_URL });
+
+  const learner = await server.signIn(life.learner.email);
+  await learner.post('/expressions', { text: 'agua', meaning: 'water', langCode: 'es', source: 'manual' });
+  expect((await learner.get('/expressions')).body.items.map(({ text }) => text)).toEqual([
+    'agua',
+    'té',
+    'café',
+  ]);
+});
+
+test('while PostgreSQL is away calls get 503 and sends stay pending, and then all recovers', async () => {
+  const socket = await life.learner.connect();
+  const send = () =>
+    socket.emitWithAck('message:send', {
+      clientId: 'three',
+      conversationId: life.conversationId,
+      text: 'Hola',
+    });
+  await postgres.halt();
+  const refused = await life.learner.get('/conversations');
+  expect([refused.status, refused.headers.get('retry-after')]).toEqual([503, '2']);
+  expect((await server.anonymous.get('/health')).status).toBe(503);
+  expect(await send()).toMatchObject({ state: 'pending', error: { code: 'unavailable' } });
+  await postgres.resume();
+  expect(await send()).toMatchObject({ state: 'sent', seq: 3 });
+});
+
+test('transactions that fail to begin give their connections back', async () => {
+  const store = await openPostgres(server.env.DATABASE_URL, pino({ level: 'silent' }));
+  onTestFinished(() => store.close());
+  const selectOne = (config?) => store.db.transaction((tx) => tx.execute(sql`select 1 as one`), config);
+  for (let attempt = 0; attempt < 20; attempt++) {
+    await expect(selectOne({ isolationLevel: 'unknown' })).rejects.toThrow(/begin/);
+  }
+  expect((await selectOne()).rows).toEqual([{ one: 1 }]);
+});
