@@ -1,11 +1,19 @@
 import { z } from 'zod';
 import { clientIdField, textField, timeField, utcOffsetField } from '../api/fields';
 import { languageField } from '../catalog/languages';
+import { foldForSearch } from '../text/fold';
 import { grades } from './sm2';
 
-export const expressionLimits = { text: 2000, meaning: 2000, example: 2000, reading: 2000 } as const;
+export const expressionLimits = {
+  text: 2000,
+  meaning: 2000,
+  example: 2000,
+  reading: 2000,
+  mistake: 2000,
+  note: 500,
+} as const;
 
-export const expressionSources = ['manual', 'chat', 'translate'] as const;
+export const expressionSources = ['manual', 'chat', 'translate', 'import'] as const;
 export type ExpressionSource = (typeof expressionSources)[number];
 
 /** What a person types. An empty or null example or reading means there is none. */
@@ -21,6 +29,13 @@ export type ExpressionFields = z.infer<typeof expressionFieldsSchema>;
 export const expressionInputSchema = expressionFieldsSchema.extend({
   clientId: clientIdField.optional(),
   source: z.enum(expressionSources),
+  correction: z
+    .object({
+      original: textField(1, expressionLimits.mistake),
+      note: textField(0, expressionLimits.note).nullish(),
+    })
+    .nullish()
+    .describe('The mistake, when `text` is its corrected form'),
 });
 export type ExpressionInput = z.infer<typeof expressionInputSchema>;
 
@@ -53,7 +68,10 @@ export const expressionSchema = z.object({
   reading: z.string().nullable(),
   langCode: z.string(),
   source: z.enum(expressionSources),
+  correction: z.object({ original: z.string(), note: z.string().nullable() }).nullable(),
   createdAt: z.string(),
+  position: z.int().describe('Rises in the order of saving'),
+  revision: z.int().describe('Changes whenever the expression or its card does'),
   card: cardSchema,
 });
 export type Expression = z.infer<typeof expressionSchema>;
@@ -61,4 +79,9 @@ export type Expression = z.infer<typeof expressionSchema>;
 /** Two expressions are duplicates when their keys are equal. */
 export function duplicateKey({ langCode, text, reading, meaning }: ExpressionFields): string {
   return JSON.stringify([langCode, text, reading ?? '', meaning].map((part) => part.normalize('NFC')));
+}
+
+/** What a search looks through. Folded text holds no line break, so a match cannot span two fields. */
+export function searchTextOf({ text, reading, meaning, example }: ExpressionFields): string {
+  return [text, reading, meaning, example].map((field) => foldForSearch(field ?? '')).join('\n');
 }

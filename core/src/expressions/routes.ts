@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Route } from '../api/contract';
-import { clientIdField, pageOf, pageQuery, textField } from '../api/fields';
+import { clientIdField, idField, pageOf, pageQuery, textField } from '../api/fields';
 import { languageField } from '../catalog/languages';
 import {
   cardSchema,
@@ -10,6 +10,7 @@ import {
   expressionSchema,
   reviewInputSchema,
 } from './expression';
+import { holdingLimits, holdingSchema } from './holding';
 
 // Taking the clientId too lets a device queue edits and grades before it has learned the id.
 const expressionParams = z.object({
@@ -68,11 +69,46 @@ export const expressionRoutes = {
     summary: 'Delete an expression and its card',
     access: 'member',
     params: expressionParams,
+    query: z.object({
+      clientId: clientIdField.optional().describe('Names the deletion, which can then be undone for 7 days'),
+    }),
+  },
+  restore: {
+    method: 'POST',
+    path: '/expressions/:id/restore',
+    summary: 'Undo a deletion, with the schedule that the card had',
+    access: 'member',
+    params: expressionParams,
+    body: z.object({ clientId: clientIdField.describe("The deletion's") }),
+    response: expressionSchema,
+  },
+  holding: {
+    method: 'GET',
+    path: '/cards/holding',
+    summary: 'Which expressions a device should hold for use offline, with figures about all of them',
+    access: 'member',
+    response: holdingSchema,
+    query: z.object({
+      known: z.coerce.number<number>().int().optional().describe('The revision that the device has'),
+    }),
+  },
+  lookUp: {
+    method: 'POST',
+    path: '/expressions/look-up',
+    summary: 'Several of your expressions, leaving out any that are gone',
+    access: 'member',
+    body: z.object({
+      ids: z
+        .array(idField)
+        .max(holdingLimits.lookUp)
+        .meta({ examples: [[]] }),
+    }),
+    response: z.object({ items: z.array(expressionSchema) }),
   },
   due: {
     method: 'GET',
     path: '/cards/due',
-    summary: 'The expressions to review now: learned ones first, then new ones',
+    summary: 'The expressions to review now: learned ones, then new ones, then imported ones',
     access: 'member',
     query: dueQuery,
     response: dueCardsSchema,
@@ -84,6 +120,15 @@ export const expressionRoutes = {
     access: 'member',
     params: expressionParams,
     body: reviewInputSchema,
+    response: cardSchema,
+  },
+  undoReview: {
+    method: 'POST',
+    path: '/cards/:id/undo',
+    summary: 'Cancel a grade, whether or not it has arrived yet',
+    access: 'member',
+    params: expressionParams,
+    body: z.object({ clientId: clientIdField.describe("The grade's") }),
     response: cardSchema,
   },
 } satisfies Record<string, Route>;

@@ -70,7 +70,7 @@ export function useSaveExpression(): UseMutationResult<Expression, Error, Save> 
 export function useDeleteExpression(): UseMutationResult<void, Error, string> {
   const session = useSession();
   return useMutation({
-    mutationFn: (id: string) => session.api(routes.expressions.remove, { params: { id } }),
+    mutationFn: (id: string) => session.api(routes.expressions.remove, { params: { id }, query: {} }),
     onSuccess: () => refreshExpressions(session),
   });
 }

@@ -1,19 +1,42 @@
-import { timeField, type DueCards, type DueQuery } from '@sle/core';
-import { and, sql, type SQL } from 'drizzle-orm';
+import { primaryLanguage, timeField, type DueCards, type DueQuery } from '@sle/core';
+import { and, eq, lte, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../platform/context';
 import { decodeCursor, pageFrom } from '../../platform/cursor';
 import type { Database } from '../../platform/db';
-import { ownedBy, toExpression } from './rows';
-import { expressions } from './tables';
+import { openCollection } from './collection';
+import { ownedBy, toExpression, type ExpressionRow } from './rows';
+import { cardTallies, expressions } from './tables';
 
-const isNew = sql`(${expressions.intervalDays} = 0)`;
-const reviewOrder = sql`${isNew}, ${expressions.dueAt}, ${expressions.position}`;
-const cursorSchema = z.tuple([z.boolean(), timeField.transform((time) => new Date(time)), z.int()]);
+/** The two halves of `inRoundOrder` of `core`, each in the words of its partial indexes. */
+export const learnedCards = {
+  where: sql`${expressions.intervalDays} > 0`,
+  order: sql`${expressions.dueAt}, ${expressions.position}`,
+};
+export const newCards = {
+  where: sql`${expressions.intervalDays} = 0`,
+  order: sql`(${expressions.source} = 'import'), ${expressions.position}`,
+};
 
-/** `isDue` of `core`, as a condition on rows. */
-function dueBy(now: Date): SQL {
-  return sql`(${isNew} or ${expressions.dueAt} <= ${now.toISOString()}::timestamptz)`;
+const cursorSchema = z.tuple([z.enum(['learned', 'new', 'imported']), timeField, z.int()]);
+
+function cursorAt({ intervalDays, source, dueAt, position }: ExpressionRow): z.infer<typeof cursorSchema> {
+  return [
+    intervalDays > 0 ? 'learned' : source === 'import' ? 'imported' : 'new',
+    dueAt.toISOString(),
+    position,
+  ];
+}
+
+/**
+ * Runs queries that must walk an index and stop early. Just after an import the statistics are
+ * stale, and the planner would rather read and sort all of a user's cards.
+ */
+export function inIndexOrder<Result>(db: Database, read: (tx: Database) => Promise<Result>): Promise<Result> {
+  return db.transaction(async (tx) => {
+    await tx.execute(sql`select set_config('enable_sort', 'off', true), set_config('jit', 'off', true)`);
+    return read(tx);
+  });
 }
 
 export async function countDue(
@@ -22,41 +45,51 @@ export async function countDue(
   now: Date,
   lang?: string,
 ): Promise<Pick<DueCards, 'dueCount' | 'nextDueAt'>> {
+  await openCollection(db, userId, now);
+  const isDue = lte(cardTallies.dueTime, now.getTime());
   const [totals] = await db
     .select({
-      dueCount: sql`count(*) filter (where ${dueBy(now)})`.mapWith(Number),
-      nextDueAt: sql`min(${expressions.dueAt}) filter (where not ${dueBy(now)})`.mapWith(expressions.dueAt),
+      dueCount: sql`coalesce(sum(${cardTallies.cards}) filter (where ${isDue}), 0)`.mapWith(Number),
+      next: sql`min(${cardTallies.dueTime}) filter (where not ${isDue})`.mapWith(Number),
     })
-    .from(expressions)
-    .where(ownedBy(userId, lang));
-  return { dueCount: totals?.dueCount ?? 0, nextDueAt: totals?.nextDueAt?.toISOString() ?? null };
+    .from(cardTallies)
+    .where(
+      and(eq(cardTallies.userId, userId), lang ? eq(cardTallies.language, primaryLanguage(lang)) : undefined),
+    );
+  return {
+    dueCount: totals?.dueCount ?? 0,
+    nextDueAt: totals?.next ? new Date(totals.next).toISOString() : null,
+  };
 }
 
-/** Learned cards come first, longest overdue first, since those are the ones being forgotten. */
 export async function listDue(
   { db, clock }: Context,
   userId: string,
   { lang, cursor, limit }: DueQuery,
 ): Promise<DueCards> {
   const now = clock.now();
-  const after = decodeCursor(cursorSchema, cursor);
-  const rows = await db
-    .select()
-    .from(expressions)
-    .where(
-      and(
-        ownedBy(userId, lang),
-        dueBy(now),
-        after &&
-          sql`(${reviewOrder}) > (${after[0]}::boolean, ${after[1].toISOString()}::timestamptz, ${after[2]}::bigint)`,
-      ),
-    )
-    .orderBy(reviewOrder)
-    .limit(limit + 1);
-  const { items, nextCursor } = pageFrom(rows, limit, (row) => [
-    row.intervalDays === 0,
-    row.dueAt,
-    row.position,
-  ]);
+  const [group, dueAt, position] = decodeCursor(cursorSchema, cursor) ?? [];
+  const isPastLearned = group === 'new' || group === 'imported';
+  const afterLearned = group && sql`(${learnedCards.order}) > (${dueAt}::timestamptz, ${position}::bigint)`;
+  const afterNew = sql`(${newCards.order}) > (${group === 'imported'}::boolean, ${position}::bigint)`;
+  const rows = await inIndexOrder(db, async (tx) => {
+    const learned = isPastLearned
+      ? []
+      : await tx
+          .select()
+          .from(expressions)
+          .where(and(ownedBy(userId, lang), learnedCards.where, lte(expressions.dueAt, now), afterLearned))
+          .orderBy(learnedCards.order)
+          .limit(limit + 1);
+    if (learned.length > limit) return learned;
+    const unseen = await tx
+      .select()
+      .from(expressions)
+      .where(and(ownedBy(userId, lang), newCards.where, isPastLearned ? afterNew : undefined))
+      .orderBy(newCards.order)
+      .limit(limit + 1 - learned.length);
+    return [...learned, ...unseen];
+  });
+  const { items, nextCursor } = pageFrom(rows, limit, cursorAt);
   return { items: items.map(toExpression), nextCursor, ...(await countDue(db, userId, now, lang)) };
 }

@@ -1,9 +1,8 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import {
-  duplicateKey,
-  foldForSearch,
   newCard,
   Refusal,
+  tallyOf,
   type Expression,
   type ExpressionChanges,
   type ExpressionFields,
@@ -11,112 +10,91 @@ import {
 } from '@sle/core';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import type { Database } from '../../platform/db';
+import { addToTallies, changeCollection, updateRow, type Change } from './collection';
 import {
   cardColumns,
-  changeExpressions,
-  ownedBy,
-  requireExpression,
-  toExpression,
+  contentColumns,
+  findDuplicate,
+  requireRow,
+  unlessDeleted,
+  type ContentColumns,
   type ExpressionRow,
 } from './rows';
 import { expressions, expressionSaves } from './tables';
 
-type ContentColumns = Pick<ExpressionRow, keyof ExpressionFields | 'fingerprint' | 'searchText'>;
-
-function contentColumns(fields: ExpressionFields): ContentColumns {
-  const { text, meaning, example, reading, langCode } = fields;
-  return {
-    text,
-    meaning,
-    example: example || null,
-    reading: reading || null,
-    langCode,
-    fingerprint: createHash('sha256').update(duplicateKey(fields)).digest('base64url'),
-    // Folded text holds no line break, so a search cannot match across two fields.
-    searchText: [text, reading, meaning, example].map((field) => foldForSearch(field ?? '')).join('\n'),
-  };
-}
-
-async function findDuplicate(
-  tx: Database,
-  userId: string,
-  { fingerprint }: ContentColumns,
-): Promise<ExpressionRow | undefined> {
-  const [row] = await tx
-    .select()
-    .from(expressions)
-    .where(and(ownedBy(userId), eq(expressions.fingerprint, fingerprint)));
-  return row;
-}
-
-async function findOrInsert(
-  tx: Database,
-  userId: string,
-  input: ExpressionInput,
-  now: Date,
-): Promise<string> {
+async function findOrInsert(change: Change, input: ExpressionInput): Promise<string> {
+  const { tx, userId, now, revision } = change;
   const content = contentColumns(input);
   const duplicate = await findDuplicate(tx, userId, content);
   if (duplicate) return duplicate.id;
-  const id = randomUUID();
+  const card = newCard(randomUUID(), now);
   await tx.insert(expressions).values({
-    id,
+    id: card.id,
     userId,
+    revision,
     source: input.source,
     createdAt: now,
+    mistake: input.correction?.original,
+    note: input.correction?.note || null,
     ...content,
-    ...cardColumns(newCard(id, now)),
+    ...cardColumns(card),
   });
-  return id;
+  await addToTallies(change, [tallyOf({ ...content, card })]);
+  return card.id;
 }
 
-async function saveOnce(tx: Database, userId: string, input: ExpressionInput, now: Date): Promise<string> {
+async function saveOnce(change: Change, input: ExpressionInput): Promise<string> {
+  const { tx, userId } = change;
   const { clientId } = input;
-  if (clientId === undefined) return findOrInsert(tx, userId, input, now);
+  if (clientId === undefined) return findOrInsert(change, input);
   const [earlier] = await tx
     .select()
     .from(expressionSaves)
     .where(and(eq(expressionSaves.userId, userId), eq(expressionSaves.clientId, clientId)));
   if (earlier) return earlier.expressionId;
-  const expressionId = await findOrInsert(tx, userId, input, now);
+  const expressionId = await findOrInsert(change, input);
   await tx.insert(expressionSaves).values({ userId, clientId, expressionId });
   return expressionId;
 }
 
 /** A retry gives the expression as it is now, or `not_found` if it has since been deleted. */
 export function saveExpression(
-  context: Context,
+  { db, clock }: Context,
   userId: string,
   input: ExpressionInput,
 ): Promise<Expression> {
-  return changeExpressions(context, userId, async (tx) => {
-    const id = await saveOnce(tx, userId, input, context.clock.now());
-    return toExpression(await requireExpression(tx, userId, id));
-  });
+  return changeCollection(db, userId, clock.now(), async (change) =>
+    unlessDeleted(await requireRow(change.tx, userId, await saveOnce(change, input))),
+  );
 }
 
-export function updateExpression(
-  context: Context,
+/** The columns for these fields, unless another of the user's expressions has them. */
+export async function uniqueContent(
+  { tx, userId }: Change,
+  id: string,
+  fields: ExpressionFields,
+): Promise<ContentColumns> {
+  const content = contentColumns(fields);
+  const duplicate = await findDuplicate(tx, userId, content);
+  if (duplicate && duplicate.id !== id)
+    throw new Refusal('conflict', 'You have already saved this expression', { reason: 'duplicate' });
+  return content;
+}
+
+/** An edit to a deleted expression is answered with `not_found` but kept, in case the deletion is undone. */
+export async function updateExpression(
+  { db, clock }: Context,
   userId: string,
   id: string,
   changes: ExpressionChanges,
 ): Promise<Expression> {
-  return changeExpressions(context, userId, async (tx) => {
-    const stored = await requireExpression(tx, userId, id);
-    const content = contentColumns({ ...stored, ...changes });
-    const duplicate = await findDuplicate(tx, userId, content);
-    if (duplicate && duplicate.id !== stored.id) {
-      throw new Refusal('conflict', 'You have already saved this expression', { reason: 'duplicate' });
-    }
-    await tx.update(expressions).set(content).where(eq(expressions.id, stored.id));
-    return toExpression({ ...stored, ...content });
+  const row = await changeCollection(db, userId, clock.now(), async (change): Promise<ExpressionRow> => {
+    const stored = await requireRow(change.tx, userId, id);
+    const fields = { ...stored, ...changes };
+    const content = stored.deletedAt
+      ? { ...contentColumns(fields), fingerprint: stored.fingerprint }
+      : await uniqueContent(change, stored.id, fields);
+    return updateRow(change, stored, content);
   });
-}
-
-export function removeExpression(context: Context, userId: string, id: string): Promise<void> {
-  return changeExpressions(context, userId, async (tx) => {
-    const stored = await requireExpression(tx, userId, id);
-    await tx.delete(expressions).where(eq(expressions.id, stored.id));
-  });
+  return unlessDeleted(row);
 }

@@ -1,64 +1,100 @@
-import { localDateAt, newCard, replayReviews, type Card, type ReviewInput } from '@sle/core';
-import { and, eq, inArray } from 'drizzle-orm';
+import { localDateAt, newCard, replayReviews, type Card, type ReviewInput, type Zone } from '@sle/core';
+import { eq, inArray, sql } from 'drizzle-orm';
 import type { Member } from '../../platform/caller';
 import { utcOffsetIn } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { recordActions } from '../practice/record';
-import { cardColumns, changeExpressions, requireExpression } from './rows';
-import { expressions, reviews } from './tables';
+import { changeCollection, updateRow, type Change } from './collection';
+import { cardColumns, requireRow, unlessDeleted, type ExpressionRow } from './rows';
+import { reviews, reviewUndos } from './tables';
 
 type ReviewRow = typeof reviews.$inferSelect;
+
+function zoneNamed(timezone: string): Zone {
+  return (time) => Math.round(utcOffsetIn(timezone, time));
+}
 
 function dayOf({ reviewedAt, utcOffsetMinutes }: ReviewRow): string {
   return localDateAt(reviewedAt, utcOffsetMinutes);
 }
 
 /**
- * The applied grades that are still owed a practice action. A grade that syncs late can displace
- * one that was counted, and if both are from the same day it takes over that one's action.
+ * The applied grades that are still owed a practice action. A counted grade can be undone, or
+ * displaced by one that syncs late, and another from the same day then takes over its action.
  */
 function owedAnAction(log: ReviewRow[], applied: ReviewRow[]): ReviewRow[] {
   const displacedDays = new Set(log.filter((entry) => entry.counted && !applied.includes(entry)).map(dayOf));
   return applied.filter((entry) => !entry.counted && !displacedDays.has(dayOf(entry)));
 }
 
-/** Adds the grade to the card's log, even if the card was not due: an earlier grade may yet arrive. */
+/** Brings a card, and the practice actions that it earns, in line with its log. A deleted one waits. */
+export async function replayCard(change: Change, stored: ExpressionRow): Promise<ExpressionRow> {
+  if (stored.deletedAt) return stored;
+  const { tx, userId, now } = change;
+  const ofThisCard = eq(reviews.expressionId, stored.id);
+  const rows = await tx.select().from(reviews).where(ofThisCard);
+  const log = rows.map((row) => ({ ...row, zone: row.timezone ? zoneNamed(row.timezone) : undefined }));
+  const undos = await tx.select().from(reviewUndos).where(eq(reviewUndos.expressionId, stored.id));
+  const undone = undos.map(({ clientId }) => clientId);
+  const { card, applied } = replayReviews(newCard(stored.id, stored.createdAt), log, undone);
+
+  const owed = owedAnAction(log, applied);
+  const [isApplied, isOwed] = [applied, owed].map((entries) =>
+    inArray(
+      reviews.clientId,
+      entries.map(({ clientId }) => clientId),
+    ),
+  );
+  await tx
+    .update(reviews)
+    .set({
+      appliedFor: sql`case when ${isApplied} then ${userId}::uuid end`,
+      counted: sql`${reviews.counted} or ${isOwed}`,
+    })
+    .where(ofThisCard);
+  const actions = owed.map(({ reviewedAt, utcOffsetMinutes }) => ({
+    userId,
+    at: reviewedAt,
+    utcOffsetMinutes,
+  }));
+  await recordActions(tx, actions, now);
+  return updateRow(change, stored, cardColumns(card));
+}
+
+/** An entry is logged even if the card is not due or is deleted, since an earlier grade or an undo may yet arrive. */
+async function addToLog(
+  { db, clock }: Context,
+  userId: string,
+  id: string,
+  add: (change: Change, expressionId: string) => Promise<unknown>,
+): Promise<Card> {
+  const row = await changeCollection(db, userId, clock.now(), async (change) => {
+    const stored = await requireRow(change.tx, userId, id);
+    await add(change, stored.id);
+    return replayCard(change, stored);
+  });
+  return unlessDeleted(row).card;
+}
+
 export function gradeCard(
   context: Context,
-  { userId, membership }: Member,
+  { userId, membership: { timezone } }: Member,
   id: string,
-  input: ReviewInput,
+  { clientId, grade, ...given }: ReviewInput,
 ): Promise<Card> {
-  return changeExpressions(context, userId, async (tx) => {
-    const now = context.clock.now();
-    const { id: expressionId, createdAt } = await requireExpression(tx, userId, id);
+  return addToLog(context, userId, id, ({ tx, now }, expressionId) => {
     const reviewedAt =
-      input.reviewedAt && new Date(input.reviewedAt) < now ? new Date(input.reviewedAt) : now;
-    const utcOffsetMinutes =
-      input.utcOffsetMinutes ?? Math.round(utcOffsetIn(membership.timezone, reviewedAt));
-    await tx
+      given.reviewedAt && new Date(given.reviewedAt) < now ? new Date(given.reviewedAt) : now;
+    const utcOffsetMinutes = given.utcOffsetMinutes ?? zoneNamed(timezone)(reviewedAt);
+    return tx
       .insert(reviews)
-      .values({ expressionId, clientId: input.clientId, grade: input.grade, reviewedAt, utcOffsetMinutes })
+      .values({ expressionId, clientId, grade, reviewedAt, utcOffsetMinutes, timezone })
       .onConflictDoNothing();
-
-    const ofThisCard = eq(reviews.expressionId, expressionId);
-    const log = await tx.select().from(reviews).where(ofThisCard);
-    const { card, applied } = replayReviews(newCard(expressionId, createdAt), log);
-    await tx.update(expressions).set(cardColumns(card)).where(eq(expressions.id, expressionId));
-
-    const owed = owedAnAction(log, applied);
-    if (owed.length === 0) return card;
-    const clientIds = owed.map((entry) => entry.clientId);
-    await tx
-      .update(reviews)
-      .set({ counted: true })
-      .where(and(ofThisCard, inArray(reviews.clientId, clientIds)));
-    const actions = owed.map((entry) => ({
-      userId,
-      at: entry.reviewedAt,
-      utcOffsetMinutes: entry.utcOffsetMinutes,
-    }));
-    await recordActions(tx, actions, now);
-    return card;
   });
+}
+
+export function undoGrade(context: Context, userId: string, id: string, clientId: string): Promise<Card> {
+  return addToLog(context, userId, id, ({ tx }, expressionId) =>
+    tx.insert(reviewUndos).values({ expressionId, clientId }).onConflictDoNothing(),
+  );
 }
