@@ -17,9 +17,8 @@ export function testClock() {
 }
 
 /** The whole server in this process, on a free port and an empty database, with its mail and log kept. */
-export async function startTestServer(env: Record<string, string> = {}) {
+export async function startTestServer(env: Record<string, string> = {}, clock = testClock()) {
   const database = await emptyDatabase();
-  const clock = testClock();
   const mails = [];
   const logLines: string[] = [];
   const { context, close } = await buildServer({
