@@ -1,3 +1,10 @@
+CREATE TABLE "deletions" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"email_hash" text NOT NULL,
+	"requested_at" timestamp (3) with time zone NOT NULL,
+	"erased_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "card_tallies" (
 	"user_id" uuid NOT NULL,
 	"language" text NOT NULL,
@@ -17,6 +24,43 @@ CREATE TABLE "review_undos" (
 	CONSTRAINT "review_undos_expression_id_client_id_pk" PRIMARY KEY("expression_id","client_id")
 );
 --> statement-breakpoint
+CREATE TABLE "feedback" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "feedback_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"app_version" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "moderation_log" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "moderation_log_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"moderator_id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"report_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "reports_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"reporter_id" uuid,
+	"reported_user_id" uuid NOT NULL,
+	"age_group" text NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"correction_id" uuid,
+	"reason" text NOT NULL,
+	"detail" text,
+	"snapshot" jsonb,
+	"snapshot_expires_at" timestamp (3) with time zone,
+	"state" text DEFAULT 'open' NOT NULL,
+	"announced" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "conversation_members" ADD COLUMN "muted" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "conversation_members" ADD COLUMN "changes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "corrections" ADD COLUMN "hidden" boolean DEFAULT false NOT NULL;--> statement-breakpoint
@@ -29,9 +73,27 @@ ALTER TABLE "expressions" ADD COLUMN "deletions" text[];--> statement-breakpoint
 ALTER TABLE "expressions" ADD COLUMN "restorations" text[];--> statement-breakpoint
 ALTER TABLE "reviews" ADD COLUMN "timezone" text;--> statement-breakpoint
 ALTER TABLE "reviews" ADD COLUMN "applied_for" uuid;--> statement-breakpoint
+ALTER TABLE "deletions" ADD CONSTRAINT "deletions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_tallies" ADD CONSTRAINT "card_tallies_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "collections" ADD CONSTRAINT "collections_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "review_undos" ADD CONSTRAINT "review_undos_expression_id_expressions_id_fk" FOREIGN KEY ("expression_id") REFERENCES "public"."expressions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feedback" ADD CONSTRAINT "feedback_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderation_log" ADD CONSTRAINT "moderation_log_moderator_id_users_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderation_log" ADD CONSTRAINT "moderation_log_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderation_log" ADD CONSTRAINT "moderation_log_report_id_reports_id_fk" FOREIGN KEY ("report_id") REFERENCES "public"."reports"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reported_user_id_users_id_fk" FOREIGN KEY ("reported_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "deletions_email_hash_index" ON "deletions" USING btree ("email_hash");--> statement-breakpoint
+CREATE INDEX "feedback_position_index" ON "feedback" USING btree ("position");--> statement-breakpoint
+CREATE INDEX "feedback_user_id_index" ON "feedback" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "moderation_log_position_index" ON "moderation_log" USING btree ("position");--> statement-breakpoint
+CREATE INDEX "moderation_log_user_id_index" ON "moderation_log" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "reports_state_position_index" ON "reports" USING btree ("state","position");--> statement-breakpoint
+CREATE INDEX "reports_reporter_id_created_at_index" ON "reports" USING btree ("reporter_id","created_at");--> statement-breakpoint
+CREATE INDEX "reports_reported_user_id_index" ON "reports" USING btree ("reported_user_id");--> statement-breakpoint
+CREATE INDEX "reports_snapshot_expires_at_index" ON "reports" USING btree ("snapshot_expires_at");--> statement-breakpoint
+CREATE INDEX "reports_unannounced_index" ON "reports" USING btree ("position") WHERE not "reports"."announced";--> statement-breakpoint
+CREATE INDEX "users_suspended_index" ON "users" USING btree ("id") WHERE "users"."status" = 'suspended';--> statement-breakpoint
 CREATE INDEX "messages_unfolded_index" ON "messages" USING btree ("conversation_id") WHERE "messages"."search_text" is null;--> statement-breakpoint
 CREATE INDEX "expressions_learned" ON "expressions" USING btree ("user_id","due_at","position") WHERE interval_days > 0 and deleted_at is null;--> statement-breakpoint
 CREATE INDEX "expressions_learned_by_language" ON "expressions" USING btree ("user_id",split_part(lang_code, '-', 1),"due_at","position") WHERE interval_days > 0 and deleted_at is null;--> statement-breakpoint

@@ -1,9 +1,9 @@
 import { routes, type Me, type OwnProfile, type Preferences, type ProfileInput } from '@sle/core';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { createContext, useContext, useSyncExternalStore } from 'react';
+import { createContext, useContext, useEffect, useSyncExternalStore } from 'react';
 import type { OutboxEntry } from '../lib/outbox';
 import type { Session } from '../lib/session';
-import { adoptMe } from '../lib/session/lifecycle';
+import { adoptMe, refreshMe } from '../lib/session/lifecycle';
 
 /** Given by the root, so that a screen keeps its account until it is gone from the tree. */
 export const SignedIn = createContext<{ session: Session; me: Me } | null>(null);
@@ -21,6 +21,17 @@ export function useOwnProfile(): OwnProfile {
   const { profile } = useMe();
   if (!profile) throw new Error('This screen needs a finished profile');
   return profile;
+}
+
+const STANDING_POLL_MS = 30_000;
+
+/** A suspended account has no socket, so it has to ask whether the suspension is over. */
+export function useStandingPoll(): void {
+  const session = useSession();
+  useEffect(() => {
+    const timer = setInterval(() => void refreshMe(session), STANDING_POLL_MS);
+    return () => clearInterval(timer);
+  }, [session]);
 }
 
 export function useConnected(): boolean {

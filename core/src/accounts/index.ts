@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Route } from '../api/contract';
+import { textField } from '../api/fields';
 import { breaks } from '../api/validation';
 import { ownProfileSchema } from '../people/profile';
 import { asciiDigits } from '../text/characters';
@@ -21,6 +22,7 @@ export const meSchema = z.object({
   status: z.enum(['active', 'suspended', 'deleting']),
   suspendedUntil: z.string().nullable(),
   profile: ownProfileSchema.nullable(),
+  signOutKey: z.string().describe('Revokes this token through `POST /auth/revoke`, and can do nothing else'),
 });
 
 export type Me = z.infer<typeof meSchema>;
@@ -52,6 +54,26 @@ export const accountRoutes = {
   },
   signOut: { method: 'POST', path: '/auth/logout', summary: 'Revoke this token', access: 'signedIn' },
   me: { method: 'GET', path: '/me', summary: 'Your account', access: 'signedIn', response: meSchema },
+  revoke: {
+    method: 'POST',
+    path: '/auth/revoke',
+    summary: 'Revoke a token that the device no longer holds, after signing out offline',
+    access: 'public',
+    body: z.object({ signOutKey: textField(1, 100) }),
+  },
+  exportData: {
+    method: 'GET',
+    path: '/me/export',
+    summary: 'Everything that is stored about you',
+    access: 'signedIn',
+    response: z.record(z.string(), z.unknown()),
+  },
+  deleteAccount: {
+    method: 'DELETE',
+    path: '/me',
+    summary: 'Revoke every token and start erasing your account',
+    access: 'signedIn',
+  },
 } satisfies Record<string, Route>;
 
 export interface AccountServerEvents {

@@ -7,11 +7,13 @@ import { useAccountStore } from '../../stores/account';
 import { createApi } from '../http';
 import { problemOf } from '../problems';
 import { openSession, type Session } from '.';
+import { Revocations } from './revocations';
 
 /** The last answer to `GET /me` for the stored token, so that the app opens offline. */
 const ME_KEY = 'me';
 
 const { getState, setState } = useAccountStore;
+const revocations = new Revocations(AsyncStorage);
 
 /** Takes a newer answer to `GET /me`, unless its session has ended. */
 export async function adoptMe(session: Session, me: Me): Promise<void> {
@@ -62,6 +64,7 @@ export async function refreshMe(session: Session): Promise<void> {
 
 /** Opens the stored sign-in, if there is one. Call it at start, and when another tab changes it. */
 export async function restoreSession(): Promise<void> {
+  void revocations.send();
   const [serverUrl, token, stored] = await Promise.all([
     readServerUrl(),
     readToken(),
@@ -90,11 +93,16 @@ export async function signInWith(token: string): Promise<void> {
   await restoreSession();
 }
 
-/** Wipes this account's data from the device, unsent work included, and revokes its token. */
-export async function signOut(session: Session): Promise<void> {
+/** Wipes this account's data from the device, unsent work included, and revokes its token as soon as it can. */
+export async function signOut(session: Session, { signOutKey }: Me): Promise<void> {
   await leave(session, 'wipe');
-  // Offline the token cannot be revoked, but it is gone from the device and lapses unused.
-  await createApi({ serverUrl: session.serverUrl, token: session.token })(routes.accounts.signOut).catch(
-    () => undefined,
-  );
+  await revocations.add(session.serverUrl, signOutKey);
+  await revocations.send();
+}
+
+export async function deleteAccount(session: Session): Promise<void> {
+  await session.api(routes.accounts.deleteAccount);
+  await leave(session, 'wipe');
+  // The socket can bring the news before the answer does, and that way out keeps unsent work.
+  await session.storage.kept.clear();
 }

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DeleteAccount } from '../../components/account/DeleteAccount';
+import { ExportData } from '../../components/account/ExportData';
 import { SignOutButton } from '../../components/account/SignOutButton';
 import { WelcomePage } from '../../components/account/WelcomePage';
 import { AppText, ErrorBanner } from '../../components/ui';
-import { useMe } from '../../hooks/account';
-import { formatDateTime } from '../../lib/dates';
+import { useMe, useStandingPoll } from '../../hooks/account';
 import { noConnection } from '../../lib/problems';
+import { formatMoment } from '../../lib/safety/moments';
 import { restoreSession } from '../../lib/session/lifecycle';
 
 export function UnreachableScreen(): ReactElement {
@@ -20,15 +22,19 @@ export function UnreachableScreen(): ReactElement {
 export function SuspendedScreen(): ReactElement {
   const { t } = useTranslation();
   const { suspendedUntil } = useMe();
+  useStandingPoll();
   return (
-    <WelcomePage title={t('errors.suspended')}>
-      {suspendedUntil && (
-        <AppText center>
-          {t('account.suspendedUntil', {
-            date: formatDateTime(suspendedUntil, { dateStyle: 'medium', timeStyle: 'short' }),
-          })}
-        </AppText>
-      )}
+    <WelcomePage title={t('account.suspended')}>
+      <AppText bold center>
+        {suspendedUntil
+          ? t('account.suspendedUntil', { date: formatMoment(suspendedUntil) })
+          : t('account.suspendedForGood')}
+      </AppText>
+      <AppText center tone="soft">
+        {t('account.suspendedMessage')}
+      </AppText>
+      <ExportData />
+      <DeleteAccount />
       <SignOutButton />
     </WelcomePage>
   );

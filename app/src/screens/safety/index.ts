@@ -1,3 +1,34 @@
+import { ModerationBadge } from '../../components/safety/ModerationBadge';
 import type { Feature } from '../../navigation/feature';
+import { FeedbackScreen } from './FeedbackScreen';
+import {
+  ModerationLogScreen,
+  ReceivedFeedbackScreen,
+  ReportQueueScreen,
+  SuspensionsScreen,
+} from './ModerationScreens';
+import { ReportScreen } from './ReportScreen';
 
-export const safetyFeature: Feature = {};
+export const safetyFeature: Feature = {
+  screens: {
+    Report: {
+      component: ReportScreen,
+      title: 'safety.report.title',
+      path: 'report/:targetType/:targetId/:userId?/:correctionId?',
+    },
+    Feedback: { component: FeedbackScreen, title: 'safety.feedback.title', path: 'settings/feedback' },
+    ReportQueue: { component: ReportQueueScreen, title: 'safety.queue.title', path: 'moderation' },
+    Suspensions: {
+      component: SuspensionsScreen,
+      title: 'safety.suspensions.title',
+      path: 'moderation/suspensions',
+    },
+    ReceivedFeedback: {
+      component: ReceivedFeedbackScreen,
+      title: 'safety.feedback.received',
+      path: 'moderation/feedback',
+    },
+    ModerationLog: { component: ModerationLogScreen, title: 'safety.log.title', path: 'moderation/log' },
+  },
+  Background: ModerationBadge,
+};

@@ -1,12 +1,15 @@
-import { HOUR_MS, routes } from '@sle/core';
+import { HOUR_MS, MINUTE_MS, routes } from '@sle/core';
 import { z } from 'zod';
 import type { Context } from '../../platform/context';
 import { createLimiter } from '../../platform/limiter';
 import { countSetting, readSettings } from '../../platform/settings';
 import { readOwnProfile } from '../people/own-profile';
 import { dropOldCodes, redeemCode, sendCode } from './codes';
-import { signIn } from './sign-in';
+import { deleteAccount, eraseDeletedAccounts, ERASURE_JOB } from './deletion';
+import { accountData, exportData } from './personal-data';
+import { revokeByKey, signIn } from './sign-in';
 import { readSignUpPolicy } from './sign-up-policy';
+import { endServedSuspensions } from './suspension';
 import { dropLapsedTokens, revokeToken } from './tokens';
 
 const settingsSchema = z.object({ AUTH_CODES_PER_IP_PER_HOUR: countSetting.default(60) });
@@ -34,6 +37,7 @@ export function startAccounts(context: Context): void {
   });
 
   router.serve(routes.accounts.signOut, ({ caller }) => revokeToken(context, caller));
+  router.serve(routes.accounts.revoke, ({ body }) => revokeByKey(context, body.signOutKey));
 
   router.serve(routes.accounts.me, async ({ caller }) => ({
     id: caller.userId,
@@ -42,7 +46,20 @@ export function startAccounts(context: Context): void {
     status: caller.suspension ? ('suspended' as const) : ('active' as const),
     suspendedUntil: caller.suspension?.until?.toISOString() ?? null,
     profile: (await readOwnProfile(context, caller.userId)) ?? null,
+    signOutKey: caller.tokenHash,
   }));
+
+  context.personalData.push(accountData(context));
+
+  router.serve(routes.accounts.exportData, ({ caller, reply }) => {
+    void reply.header('cache-control', 'no-store');
+    return exportData(context, caller.userId);
+  });
+
+  router.serve(routes.accounts.deleteAccount, ({ caller }) => deleteAccount(context, caller));
+
+  jobs.onOneNode(ERASURE_JOB, MINUTE_MS, () => eraseDeletedAccounts(context));
+  jobs.onOneNode('end suspensions', MINUTE_MS, () => endServedSuspensions(context));
 
   jobs.onOneNode('expire sign-ins', HOUR_MS, async () => {
     await dropOldCodes(context);

@@ -1,19 +1,43 @@
+import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { moment } from '../../platform/db/columns';
 
-export const users = pgTable('users', {
-  id: uuid().primaryKey(),
-  /** Null for samples, which nobody can sign in to, and after erasure. */
-  email: text().unique(),
-  status: text({ enum: ['active', 'suspended', 'deleting'] })
-    .notNull()
-    .default('active'),
-  /** With the status `suspended`: when it ends, or null for never. */
-  suspendedUntil: moment(),
-  /** The UTC year from which they count as an adult. Null until onboarding is done. */
-  adultYear: integer(),
-  createdAt: moment().notNull(),
-});
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey(),
+    /** Null for samples, which nobody can sign in to, and after deletion. */
+    email: text().unique(),
+    status: text({ enum: ['active', 'suspended', 'deleting'] })
+      .notNull()
+      .default('active'),
+    /** With the status `suspended`: when it ends, or null for never. */
+    suspendedUntil: moment(),
+    /** The UTC year from which they count as an adult. Null until onboarding is done. */
+    adultYear: integer(),
+    createdAt: moment().notNull(),
+  },
+  (table) => [
+    index('users_suspended_index')
+      .on(table.id)
+      .where(sql`${table.status} = 'suspended'`),
+  ],
+);
+
+/** An account that was deleted in the last 30 days. */
+export const deletions = pgTable(
+  'deletions',
+  {
+    userId: uuid()
+      .primaryKey()
+      .references(() => users.id),
+    emailHash: text().notNull(),
+    requestedAt: moment().notNull(),
+    /** Null until erasure has run to its end for the last time. */
+    erasedAt: moment(),
+  },
+  (table) => [index().on(table.emailHash)],
+);
 
 export const tokens = pgTable(
   'tokens',

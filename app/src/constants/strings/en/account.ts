@@ -41,12 +41,32 @@ export const account = {
   turned18Message:
     'From now on you meet only adults, and chats with teens become read-only. This cannot be undone.',
   account: 'Account',
+  about: 'This app',
   version: 'Version {{version}}',
   signOut: 'Sign out',
   signOutTitle: 'Sign out and lose unsent work?',
   unsent_one: '{{count}} item has not reached the server yet. Signing out deletes it.',
   unsent_other: '{{count}} items have not reached the server yet. Signing out deletes them.',
-  suspendedUntil: 'Your account is suspended until {{date}}.',
+  suspended: 'Your account is suspended',
+  suspendedUntil: 'You can use the app again from {{date}}.',
+  suspendedForGood: 'This suspension has no end date.',
+  suspendedMessage: 'A moderator acted on a report. You can still export your data or delete your account.',
+  goal: {
+    title: 'Daily goal',
+    label: 'Practice actions a day',
+    hint: 'A message, a correction or a reviewed card each count as one.',
+    save: 'Save goal',
+  },
+  data: {
+    title: 'Your data',
+    export: 'Export my data',
+    delete: 'Delete account',
+    warning:
+      'This erases your profile, messages, expressions, writing and streak, and cannot be undone. This address cannot join again for 30 days.',
+    typeToConfirm: 'Type DELETE to confirm',
+    deleteForGood: 'Delete my account',
+    deleted: 'Your account was deleted.',
+  },
 } as const;
 
 export const accountReasons = {

@@ -1,0 +1,106 @@
+import {
+  routes,
+  type AuditEntry,
+  type Feedback,
+  type QueuedReport,
+  type Resolution,
+  type Suspension,
+} from '@sle/core';
+import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { describeError } from '../../lib/i18n';
+import { problemOf } from '../../lib/problems';
+import { toast } from '../../stores/overlays';
+import { useMe, useSession } from '../account';
+import { usePaged, type PagedQuery } from '../discover/paged';
+
+// None of these has a persister: other people's reported words are not stored on a moderator's device.
+const MODERATION = 'moderation';
+
+export const useIsModerator = (): boolean => useMe().role === 'moderator';
+
+export function useOpenReportCount(): number {
+  const { api } = useSession();
+  const enabled = useIsModerator();
+  const { data = 0 } = useQuery({
+    queryKey: [MODERATION, 'count'],
+    queryFn: async ({ signal }) =>
+      (await api(routes.safety.queue, { query: { limit: 1 }, signal })).openCount,
+    enabled,
+  });
+  return enabled ? data : 0;
+}
+
+/** Refreshes the moderator's lists when they change, and after a gap in which that news could be lost. */
+export function useModerationUpdates(): void {
+  const { link, queries } = useSession();
+  useEffect(() => {
+    const refresh = (): void => void queries.invalidateQueries({ queryKey: [MODERATION] });
+    const stops = [
+      link.on('moderation:changed', refresh),
+      link.onConnection((connected) => connected && refresh()),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [link, queries]);
+}
+
+export function useOpenReports(): PagedQuery<QueuedReport> {
+  const { api } = useSession();
+  return usePaged([MODERATION, 'reports'], (cursor, signal) =>
+    api(routes.safety.queue, { query: { cursor }, signal }),
+  );
+}
+
+export function useSuspensions(): PagedQuery<Suspension> {
+  const { api } = useSession();
+  return usePaged([MODERATION, 'suspensions'], (cursor, signal) =>
+    api(routes.safety.suspensions, { query: { cursor }, signal }),
+  );
+}
+
+export function useModerationLog(): PagedQuery<AuditEntry> {
+  const { api } = useSession();
+  return usePaged([MODERATION, 'log'], (cursor, signal) =>
+    api(routes.safety.audit, { query: { cursor }, signal }),
+  );
+}
+
+export function useReceivedFeedback(): PagedQuery<Feedback> {
+  const { api } = useSession();
+  return usePaged([MODERATION, 'feedback'], (cursor, signal) =>
+    api(routes.safety.feedback, { query: { cursor }, signal }),
+  );
+}
+
+/** `act` gives what to tell the moderator. It stays pending until the lists show its result. */
+function useModeration<Input = void>(
+  act: (input: Input) => Promise<string>,
+): UseMutationResult<string, Error, Input> {
+  const { queries } = useSession();
+  return useMutation({
+    mutationFn: act,
+    onSuccess: (outcome) => toast(outcome),
+    // The refresh takes away the card that would have shown this.
+    onError: (error) => problemOf(error).code === 'conflict' && toast(describeError(error)),
+    onSettled: () => queries.invalidateQueries({ queryKey: [MODERATION] }),
+  });
+}
+
+export function useResolveReport(id: string, name: string): UseMutationResult<string, Error, Resolution> {
+  const { t } = useTranslation();
+  const { api } = useSession();
+  return useModeration(async (body: Resolution) => {
+    await api(routes.safety.resolve, { params: { id }, body });
+    return t(`safety.done.${body.action}`, { name });
+  });
+}
+
+export function useLiftSuspension(userId: string, name: string): UseMutationResult<string, Error, void> {
+  const { t } = useTranslation();
+  const { api } = useSession();
+  return useModeration(async () => {
+    await api(routes.safety.liftSuspension, { params: { userId } });
+    return t('safety.done.lift_suspension', { name });
+  });
+}

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PagedCards } from '../../components/discover/PagedCards';
+import { LogCard } from '../../components/safety/LogCard';
+import { ReceivedFeedbackCard } from '../../components/safety/ReceivedFeedbackCard';
+import { ReportCard } from '../../components/safety/ReportCard';
+import { SuspensionCard } from '../../components/safety/SuspensionCard';
+import { EmptyState } from '../../components/ui';
+import {
+  useModerationLog,
+  useOpenReports,
+  useReceivedFeedback,
+  useSuspensions,
+} from '../../hooks/safety/moderation';
+
+export function ReportQueueScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <PagedCards
+      query={useOpenReports()}
+      keyOf={({ id }) => id}
+      renderCard={(report) => <ReportCard report={report} />}
+      empty={
+        <EmptyState
+          icon="shield-checkmark-outline"
+          title={t('safety.queue.empty')}
+          message={t('safety.queue.emptyMessage')}
+        />
+      }
+    />
+  );
+}
+
+export function SuspensionsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <PagedCards
+      query={useSuspensions()}
+      keyOf={({ userId }) => userId}
+      renderCard={(suspension) => <SuspensionCard key={suspension.userId} suspension={suspension} />}
+      empty={
+        <EmptyState
+          icon="people-outline"
+          title={t('safety.suspensions.empty')}
+          message={t('safety.suspensions.emptyMessage')}
+        />
+      }
+    />
+  );
+}
+
+export function ReceivedFeedbackScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <PagedCards
+      query={useReceivedFeedback()}
+      keyOf={({ id }) => id}
+      renderCard={(feedback) => <ReceivedFeedbackCard feedback={feedback} />}
+      empty={
+        <EmptyState
+          icon="mail-open-outline"
+          title={t('safety.feedback.empty')}
+          message={t('safety.feedback.emptyMessage')}
+        />
+      }
+    />
+  );
+}
+
+export function ModerationLogScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <PagedCards
+      query={useModerationLog()}
+      keyOf={({ id }) => id}
+      renderCard={(entry) => <LogCard entry={entry} />}
+      empty={
+        <EmptyState
+          icon="list-outline"
+          title={t('safety.log.empty')}
+          message={t('safety.log.emptyMessage')}
+        />
+      }
+    />
+  );
+}

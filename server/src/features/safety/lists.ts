@@ -1,0 +1,108 @@
+import {
+  ageGroupAt,
+  idField,
+  type AuditEntry,
+  type Feedback,
+  type OutputOf,
+  type Page,
+  type pageQuery,
+  type QueuedReport,
+  type Suspension,
+} from '@sle/core';
+import { and, desc, eq, gt, lt } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Context } from '../../platform/context';
+import { decodeCursor, pageFrom } from '../../platform/cursor';
+import { inGoodStanding } from '../accounts/standing';
+import { isSuspended } from '../accounts/suspension';
+import { users } from '../accounts/tables';
+import { profiles } from '../people/tables';
+import { feedback, moderationLog, reports } from './tables';
+
+// These are all that a moderator can read. From other features' tables they take only the display
+// name, age group and standing of the people concerned, and the moderators' own addresses.
+
+type PageQuery = OutputOf<typeof pageQuery>;
+
+const positionCursor = z.int().positive();
+
+export async function listOpenReports(
+  { db, clock }: Context,
+  { cursor, limit }: PageQuery,
+): Promise<Page<QueuedReport> & { openCount: number }> {
+  const now = clock.now();
+  const isOpen = eq(reports.state, 'open');
+  const rows = await db
+    .select({ report: reports, user: users, inGoodStanding: inGoodStanding(users, now) })
+    .from(reports)
+    .innerJoin(users, eq(users.id, reports.reportedUserId))
+    .where(and(isOpen, gt(reports.position, decodeCursor(positionCursor, cursor) ?? 0)))
+    .orderBy(reports.position)
+    .limit(limit + 1);
+  const items = rows.map(({ report: { snapshot, ...report }, user, inGoodStanding }) => ({
+    ...report,
+    createdAt: report.createdAt.toISOString(),
+    content: snapshot,
+    reportedUser: {
+      userId: user.id,
+      displayName: snapshot?.displayName ?? null,
+      ageGroup: user.adultYear === null ? report.ageGroup : ageGroupAt(now, user.adultYear),
+      status: inGoodStanding ? ('active' as const) : user.status,
+    },
+  }));
+  return {
+    ...pageFrom(items, limit, ({ position }) => position),
+    openCount: await db.$count(reports, isOpen),
+  };
+}
+
+export async function listSuspensions(
+  { db, clock }: Context,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Suspension>> {
+  const after = decodeCursor(idField, cursor);
+  const rows = await db
+    .select({ userId: users.id, displayName: profiles.displayName, until: users.suspendedUntil })
+    .from(users)
+    .leftJoin(profiles, eq(profiles.userId, users.id))
+    .where(and(isSuspended(clock.now()), after ? gt(users.id, after) : undefined))
+    .orderBy(users.id)
+    .limit(limit + 1);
+  const items = rows.map((row) => ({ ...row, until: row.until?.toISOString() ?? null }));
+  return pageFrom(items, limit, ({ userId }) => userId);
+}
+
+export async function listActions({ db }: Context, { cursor, limit }: PageQuery): Promise<Page<AuditEntry>> {
+  const before = decodeCursor(positionCursor, cursor);
+  const rows = await db
+    .select({ entry: moderationLog, moderatorEmail: users.email, displayName: profiles.displayName })
+    .from(moderationLog)
+    .innerJoin(users, eq(users.id, moderationLog.moderatorId))
+    .leftJoin(profiles, eq(profiles.userId, moderationLog.userId))
+    .where(before ? lt(moderationLog.position, before) : undefined)
+    .orderBy(desc(moderationLog.position))
+    .limit(limit + 1);
+  const items = rows.map(({ entry, ...names }) => ({
+    ...entry,
+    ...names,
+    createdAt: entry.createdAt.toISOString(),
+  }));
+  return pageFrom(items, limit, ({ position }) => position);
+}
+
+export async function listFeedback({ db }: Context, { cursor, limit }: PageQuery): Promise<Page<Feedback>> {
+  const before = decodeCursor(positionCursor, cursor);
+  const rows = await db
+    .select({ entry: feedback, displayName: profiles.displayName })
+    .from(feedback)
+    .leftJoin(profiles, eq(profiles.userId, feedback.userId))
+    .where(before ? lt(feedback.position, before) : undefined)
+    .orderBy(desc(feedback.position))
+    .limit(limit + 1);
+  const items = rows.map(({ entry, displayName }) => ({
+    ...entry,
+    displayName,
+    createdAt: entry.createdAt.toISOString(),
+  }));
+  return pageFrom(items, limit, ({ position }) => position);
+}
