@@ -5,6 +5,12 @@ CREATE TABLE "deletions" (
 	"erased_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "message_senders" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"recent" integer NOT NULL,
+	"counted" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "card_tallies" (
 	"user_id" uuid NOT NULL,
 	"language" text NOT NULL,
@@ -74,6 +80,7 @@ ALTER TABLE "expressions" ADD COLUMN "restorations" text[];--> statement-breakpo
 ALTER TABLE "reviews" ADD COLUMN "timezone" text;--> statement-breakpoint
 ALTER TABLE "reviews" ADD COLUMN "applied_for" uuid;--> statement-breakpoint
 ALTER TABLE "deletions" ADD CONSTRAINT "deletions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "message_senders" ADD CONSTRAINT "message_senders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_tallies" ADD CONSTRAINT "card_tallies_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "collections" ADD CONSTRAINT "collections_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "review_undos" ADD CONSTRAINT "review_undos_expression_id_expressions_id_fk" FOREIGN KEY ("expression_id") REFERENCES "public"."expressions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -57,6 +57,14 @@ export const chatRoutes = {
     query: pageQuery.extend({ before: positionField.optional().describe('Start below this `seq`') }),
     response: pageOf(messageSchema),
   },
+  message: {
+    method: 'GET',
+    path: '/messages/:id',
+    summary: 'One message of your conversations',
+    access: 'member',
+    params: idParams,
+    response: messageSchema,
+  },
   searchMessages: {
     method: 'GET',
     path: '/conversations/:id/search',

@@ -81,6 +81,9 @@ export const conversationSchema = z.object({
   partner: partnerSchema.nullable().describe('Null once they have deleted their account'),
   lastMessage: messageSchema.nullable(),
   unread: z.int().describe("The partner's messages and corrections that you have not read"),
+  unreadCorrections: z
+    .array(z.object({ messageId: z.string(), seq: z.int() }))
+    .describe('Your messages whose corrections you have not read, by rising `seq`'),
   readOnly: z.boolean().describe('The partner is out of reach, so nothing can be sent'),
   readSeq: z.int().describe('Your read mark'),
   seenSeq: z.int().describe("The partner's read mark; 0 until they have written, and while it is not shared"),
@@ -92,6 +95,7 @@ export type Conversation = z.infer<typeof conversationSchema>;
 
 export const receivedCorrectionSchema = correctionSchema.extend({
   author: partnerSchema.pick({ userId: true, displayName: true, languages: true }),
+  seq: z.int().nullable().describe("The corrected message's place in its conversation"),
 });
 
 export type ReceivedCorrection = z.infer<typeof receivedCorrectionSchema>;

@@ -115,3 +115,14 @@ export const corrections = pgTable(
     index().on(table.authorId, table.createdAt),
   ],
 );
+
+/** A sender's row is locked while their messages are stored, so that their sends take turns on every node. */
+export const messageSenders = pgTable('message_senders', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id),
+  /** Never below their messages of the last minute, which need counting only once this passes the limit. */
+  recent: integer().notNull(),
+  /** Whether `recent` has been set from a count of their messages yet. */
+  counted: boolean().notNull().default(false),
+});
