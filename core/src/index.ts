@@ -8,6 +8,7 @@ export * from './decks';
 export * from './discover';
 export * from './expressions';
 export * from './notifications';
+export * from './oauth';
 export * from './people';
 export * from './practice';
 export * from './rooms';

@@ -3,6 +3,7 @@ import { catalogRoutes } from '../catalog';
 import { chatEvents, chatRoutes, type ChatServerEvents } from '../chat';
 import { discoverRoutes } from '../discover';
 import { expressionRoutes } from '../expressions';
+import { oauthRoutes } from '../oauth';
 import { peopleEvents, peopleRoutes, type PeopleServerEvents } from '../people';
 import { practiceRoutes } from '../practice';
 import { assistRoutes } from '../assist';
@@ -25,6 +26,7 @@ export const routes = {
   chat: chatRoutes,
   discover: discoverRoutes,
   expressions: expressionRoutes,
+  oauth: oauthRoutes,
   people: peopleRoutes,
   practice: practiceRoutes,
   writing: writingRoutes,

@@ -3,6 +3,7 @@ import { startAccounts } from './accounts';
 import { startChat } from './chat';
 import { startDiscover } from './discover';
 import { startExpressions } from './expressions';
+import { startOAuth } from './oauth';
 import { startOperations } from './operations';
 import { startPeople } from './people';
 import { startPractice } from './practice';
@@ -17,6 +18,7 @@ import { startWriting } from './writing';
 const features: ((context: Context) => Promise<void> | void)[] = [
   startOperations,
   startAccounts,
+  startOAuth,
   startPeople,
   startDiscover,
   startPractice,

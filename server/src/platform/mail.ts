@@ -1,5 +1,6 @@
 import { createTransport } from 'nodemailer';
 import type { Config } from './config';
+import { isLoopback } from './settings';
 
 export interface Mail {
   to: string;
@@ -13,7 +14,6 @@ export interface Mailer {
 }
 
 const SMTP_TIMEOUT_MS = 10_000;
-const LOOPBACK = new Set(['localhost', '127.0.0.1', '[::1]']);
 
 const terminalMailer: Mailer = {
   delivery: 'terminal',
@@ -27,7 +27,7 @@ export function createMailer(config: Config): Mailer {
   const transport = createTransport({
     url: config.SMTP_URL,
     // Codes may go unencrypted only to a mail server on this machine.
-    requireTLS: !LOOPBACK.has(new URL(config.SMTP_URL).hostname),
+    requireTLS: !isLoopback(config.SMTP_URL),
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,

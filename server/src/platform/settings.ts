@@ -31,3 +31,8 @@ export function listSetting<Item>(item: z.ZodType<Item, string>): z.ZodType<Item
     .transform((list) => list.split(',').flatMap((value) => value.trim() || []))
     .pipe(z.array(item));
 }
+
+/** Whether the address names this machine, so that what is sent to it crosses no network. */
+export function isLoopback(url: string): boolean {
+  return ['localhost', '127.0.0.1', '[::1]'].includes(new URL(url).hostname);
+}

@@ -20,6 +20,7 @@ export const common = {
   notStored: 'This could not be saved because the device is full. Free some space and try again.',
   offline: 'You are offline. Changes will sync when you reconnect.',
   deletedUser: 'Deleted user',
+  continueWith: 'Continue with {{name}}',
   counter: '{{used}}/{{max}}',
 } as const;
 
@@ -77,5 +78,7 @@ export const commonReasons = {
   expired: 'Not sent within 24 hours.',
   mail_failed: 'The code could not be mailed. Try again shortly.',
   code_expired: 'That code has expired. Ask for a new one.',
+  oauth_failed: 'That sign-in did not finish. Try again, or use a code.',
+  oauth_unverified: 'That account has no verified e-mail address. Sign in with a code instead.',
   too_young: 'You need to be at least 13 to join.',
 } as const;

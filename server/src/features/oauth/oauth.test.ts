@@ -1,0 +1,76 @@
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { httpClient } from '../../testing/clients';
+import { startOidcProvider } from '../../testing/oidc';
+import { startTestServer } from '../../testing/server';
+import { readOAuthSettings } from './settings';
+
+const PHONE = 'social-language-exchange://oauth';
+let provider, server;
+
+beforeAll(async () => {
+  provider = await startOidcProvider();
+  server = await startTestServer({ ...provider.settings, SIGNUP_ALLOW: 'example.com' });
+});
+afterAll(() => server.stop().finally(provider.stop));
+
+const start = (returnTo = PHONE) =>
+  server.anonymous.post('/auth/oauth/start', { provider: 'school', returnTo });
+const finish = (body) => server.anonymous.post('/auth/oauth/finish', body);
+
+/** Follows the redirects as a phone's browser would, and gives what the app then holds. */
+async function visit(email, verified = true) {
+  Object.assign(provider.visitor, { email, verified });
+  const { body } = await start();
+  let { url } = body;
+  let cookie = '';
+  while (!url.startsWith(PHONE)) {
+    const { headers } = await fetch(url, { redirect: 'manual', headers: { cookie } });
+    cookie =
+      headers
+        .getSetCookie()
+        .map((line) => line.split(';')[0])
+        .join('; ') || cookie;
+    url = new URL(headers.get('location'), url).href;
+  }
+  return { ...body.attempt, answer: new URL(url).search };
+}
+
+test('a verified address signs in to the account that has it, once', async () => {
+  const user = await server.signUp({ email: 'learner@example.com' });
+  const returned = await visit('Learner@Example.com');
+  expect([...new URLSearchParams(returned.answer).keys()].sort()).toEqual(['code', 'iss', 'state']);
+  const { body } = await finish(returned);
+  expect(body.onboarded).toBe(true);
+  expect((await httpClient(server.url, body.token).get('/me')).body.id).toBe(user.id);
+  expect((await finish(returned)).body.error.reason).toBe('oauth_failed');
+});
+
+test('an unverified address signs nobody in', async () => {
+  expect((await finish(await visit('learner@example.com', false))).body.error.reason).toBe(
+    'oauth_unverified',
+  );
+});
+
+test('SIGNUP_ALLOW holds', async () => {
+  expect((await finish(await visit('new@example.com'))).body.onboarded).toBe(false);
+  expect((await finish(await visit('new@example.org'))).body.error.reason).toBe('sign_up_closed');
+});
+
+test('an answer is useless to a device that did not ask for it, and so is a refusal', async () => {
+  const { answer } = await visit('learner@example.com');
+  expect((await finish({ ...(await start()).body.attempt, answer })).status).toBe(400);
+  expect((await finish(await visit(undefined))).body.error.reason).toBe('oauth_failed');
+});
+
+test('only listed return addresses are used', async () => {
+  expect((await start(`${server.url}/app/`)).status).toBe(200);
+  expect((await start(`${server.url}/app/other`)).body.error.message).toMatch(/^returnTo/);
+  expect((await server.anonymous.get('/auth/oauth/callback?state=7.x&code=y')).status).toBe(400);
+});
+
+test('a missing or unsafe setting is named', () => {
+  const reading = (changes) => () => readOAuthSettings({ ...provider.settings, ...changes });
+  expect(reading({ PUBLIC_URL: '' })).toThrow(/^PUBLIC_URL/);
+  expect(reading({ OAUTH_SCHOOL_CLIENT_ID: '' })).toThrow(/^OAUTH_SCHOOL_CLIENT_ID/);
+  expect(reading({ OAUTH_SCHOOL_ISSUER: 'http://id.example.com' })).toThrow(/^OAUTH_SCHOOL_ISSUER: .*https/);
+});

@@ -1,0 +1,57 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import Provider from 'oidc-provider';
+import { freePort } from '../../../e2e/support/processes';
+
+/**
+ * A real OpenID Connect provider, and the settings of a server that uses it. Whoever visits is signed
+ * in as `visitor.email`, or turns the request down when there is none.
+ */
+export async function startOidcProvider() {
+  const [port, PORT] = [await freePort(), String(await freePort())];
+  const [issuer, PUBLIC_URL] = [port, PORT].map((number) => `http://127.0.0.1:${number}`);
+  const visitor = { email: undefined, verified: true };
+  const provider = new Provider(issuer, {
+    clients: [
+      {
+        client_id: 'exchange',
+        client_secret: 'a secret',
+        redirect_uris: [`${PUBLIC_URL}/auth/oauth/callback`],
+      },
+    ],
+    claims: { openid: ['sub'], email: ['email', 'email_verified'] },
+    pkce: { required: () => true },
+    features: { devInteractions: { enabled: false } },
+    ttl: { AccessToken: 60, IdToken: 60, Interaction: 60, Session: 60, Grant: 60 },
+    findAccount: (_, sub) => ({
+      accountId: sub,
+      claims: () => ({ sub, email: sub, email_verified: visitor.verified }),
+    }),
+  });
+
+  async function interact(request, response) {
+    if (!visitor.email) return provider.interactionFinished(request, response, { error: 'access_denied' });
+    const grant = new provider.Grant({ accountId: visitor.email, clientId: 'exchange' });
+    grant.addOIDCScope('openid email');
+    const result = { login: { accountId: visitor.email }, consent: { grantId: await grant.save() } };
+    await provider.interactionFinished(request, response, result);
+  }
+
+  const serve = provider.callback();
+  const http = createServer((request, response) =>
+    (request.url.startsWith('/interaction/') ? interact : serve)(request, response),
+  );
+  await once(http.listen(port, '127.0.0.1'), 'listening');
+  return {
+    visitor,
+    settings: {
+      ...{ PORT, PUBLIC_URL, OAUTH_PROVIDERS: 'school', OAUTH_SCHOOL_NAME: 'School login' },
+      ...{
+        OAUTH_SCHOOL_ISSUER: issuer,
+        OAUTH_SCHOOL_CLIENT_ID: 'exchange',
+        OAUTH_SCHOOL_CLIENT_SECRET: 'a secret',
+      },
+    },
+    stop: () => void http.close().closeAllConnections(),
+  };
+}
