@@ -30,6 +30,11 @@ CREATE TABLE "review_undos" (
 	CONSTRAINT "review_undos_expression_id_client_id_pk" PRIMARY KEY("expression_id","client_id")
 );
 --> statement-breakpoint
+CREATE TABLE "photos" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"jpeg" "bytea" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "feedback" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "feedback_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -79,11 +84,13 @@ ALTER TABLE "expressions" ADD COLUMN "deletions" text[];--> statement-breakpoint
 ALTER TABLE "expressions" ADD COLUMN "restorations" text[];--> statement-breakpoint
 ALTER TABLE "reviews" ADD COLUMN "timezone" text;--> statement-breakpoint
 ALTER TABLE "reviews" ADD COLUMN "applied_for" uuid;--> statement-breakpoint
+ALTER TABLE "profiles" ADD COLUMN "changed_in" bigint DEFAULT pg_current_xact_id()::text::bigint NOT NULL;--> statement-breakpoint
 ALTER TABLE "deletions" ADD CONSTRAINT "deletions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "message_senders" ADD CONSTRAINT "message_senders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_tallies" ADD CONSTRAINT "card_tallies_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "collections" ADD CONSTRAINT "collections_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "review_undos" ADD CONSTRAINT "review_undos_expression_id_expressions_id_fk" FOREIGN KEY ("expression_id") REFERENCES "public"."expressions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feedback" ADD CONSTRAINT "feedback_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moderation_log" ADD CONSTRAINT "moderation_log_moderator_id_users_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moderation_log" ADD CONSTRAINT "moderation_log_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -107,4 +114,5 @@ CREATE INDEX "expressions_learned_by_language" ON "expressions" USING btree ("us
 CREATE INDEX "expressions_new" ON "expressions" USING btree ("user_id",(source = 'import'),"position") WHERE interval_days = 0 and deleted_at is null;--> statement-breakpoint
 CREATE INDEX "expressions_new_by_language" ON "expressions" USING btree ("user_id",split_part(lang_code, '-', 1),(source = 'import'),"position") WHERE interval_days = 0 and deleted_at is null;--> statement-breakpoint
 CREATE INDEX "expressions_deleted" ON "expressions" USING btree ("deleted_at") WHERE deleted_at is not null;--> statement-breakpoint
-CREATE INDEX "reviews_applied_for_reviewed_at_index" ON "reviews" USING btree ("applied_for","reviewed_at");
+CREATE INDEX "reviews_applied_for_reviewed_at_index" ON "reviews" USING btree ("applied_for","reviewed_at");--> statement-breakpoint
+CREATE INDEX "profiles_changed_in_index" ON "profiles" USING btree ("changed_in");

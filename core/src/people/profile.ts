@@ -12,6 +12,8 @@ export const profileLimits = {
   dailyGoal: 100,
 } as const;
 
+export const photoLimits = { bytes: 10_000_000, pixels: 50_000_000 } as const;
+
 export const spokenLevels = ['native', 'fluent'] as const;
 export const learningLevels = ['A1', 'A2', 'B1', 'B2', 'C1', 'C2'] as const;
 

@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import type { ClientEvent, Route } from '../api/contract';
 import { idField, idParams, pageOf, pageQuery } from '../api/fields';
-import { ownProfileSchema, preferencesSchema, profileInputSchema, publicProfileSchema } from './profile';
+import { ownProfileSchema, photoLimits, preferencesSchema, profileInputSchema, publicProfileSchema } from './profile';
 
 const userIdObject = z.object({ userId: idField });
 
 export const blockSchema = z.object({
   userId: z.string(),
-  displayName: z.string().nullable(),
+  displayName: z.string().nullable().describe('Null once they are deleted or in the other age group'),
+  conversationId: z.string().nullable().describe('Your chat with them, which stays readable for reporting'),
   createdAt: z.string(),
 });
 export type Block = z.infer<typeof blockSchema>;
@@ -35,6 +36,28 @@ export const peopleRoutes = {
     summary: 'Confirm, in the year it happens, that you have turned 18',
     access: 'member',
     response: ownProfileSchema,
+  },
+  savePhoto: {
+    method: 'PUT',
+    path: '/me/photo',
+    summary: 'Set your photo from a JPEG, PNG or WebP file. It is cropped square and loses its metadata',
+    access: 'member',
+    upload: { maxBytes: photoLimits.bytes },
+    response: ownProfileSchema,
+  },
+  removePhoto: {
+    method: 'DELETE',
+    path: '/me/photo',
+    summary: 'Remove your photo',
+    access: 'member',
+    response: ownProfileSchema,
+  },
+  photo: {
+    method: 'GET',
+    path: '/users/:id/photo',
+    summary: 'The photo of someone within reach, as a JPEG file',
+    access: 'member',
+    params: idParams,
   },
   user: {
     method: 'GET',

@@ -25,7 +25,8 @@ export async function seed(env: Environment, profiles: string | undefined): Prom
       await addSampleProfiles(store.db, { count, ageGroup: 'adult' }, systemClock.now());
       console.log(`Added ${added + count} of ${total} sample profiles`);
     }
-    await store.db.execute(sql`analyze users, profiles`);
+    // Otherwise the server's first read of every row would also have to mark it as committed.
+    await store.db.execute(sql`vacuum (analyze) users, profiles`);
   } finally {
     await store.close();
   }

@@ -1,9 +1,13 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@sle/core';
+import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { encodeCursor } from '../../platform/cursor';
 import { profileInput } from '../../testing/clients';
 import { startTestServer } from '../../testing/server';
+import { users } from '../accounts/tables';
 import { ACTIVITY_JOB } from '../people/activity';
+import { profiles } from '../people/tables';
+import { INDEX_JOB } from '.';
 import { addSampleProfiles } from './samples';
 
 let server;
@@ -108,10 +112,38 @@ test.each([
   expect([status, body.error.message]).toEqual([400, expect.stringContaining(name)]);
 });
 
+test('an edit changes the order at once', async () => {
+  const viewer = await server.signUp({ interests: ['cars'] });
+  const earlier = await server.signUp({ speaks: ['el'], interests: ['cars'] });
+  const later = await server.signUp({ speaks: ['da'] });
+  await later.put('/me/profile', profileInput({ speaks: ['el'], learning: ['en'] }));
+  expect(await listedFor(viewer, 'lang=el')).toEqual([later.id, earlier.id]);
+  expect(await listedFor(viewer, 'lang=da')).toEqual([]);
+});
+
+test('a page is full and right even when the index has not heard of changes', async () => {
+  const { db } = server.context;
+  const viewer = await server.signUp();
+  const people = [];
+  for (let count = 0; count < 8; count++) {
+    server.clock.advance(1);
+    people.unshift((await server.signUp({ speaks: ['sw'] })).id);
+  }
+  const [suspended, teen, erased, edited, blocked, ...rest] = people;
+  await viewer.post('/blocks', { userId: blocked });
+  await db.update(users).set({ status: 'suspended' }).where(eq(users.id, suspended));
+  await db.update(users).set({ adultYear: 2099 }).where(eq(users.id, teen));
+  await db.delete(profiles).where(eq(profiles.userId, erased));
+  await db.update(profiles).set({ interests: ['art'] }).where(eq(profiles.userId, edited));
+  expect(await listedFor(viewer, 'lang=sw&limit=2')).toEqual(rest.slice(0, 2));
+  expect(await listedFor(viewer, 'lang=sw')).toEqual([...rest, edited]);
+});
+
 test('samples are marked, and stay in their age group', async () => {
   const teen = await server.signUp({ birthYear: 2015 });
   await addSampleProfiles(server.context.db, { count: 30, ageGroup: 'teen' }, server.clock.now());
   await addSampleProfiles(server.context.db, { count: 7, ageGroup: 'adult' }, server.clock.now());
+  await server.context.jobs.run(INDEX_JOB);
   const samplesFor = async (user) =>
     (await user.get('/discover?limit=100')).body.items.filter(({ profile }) => profile.sample);
   expect(await samplesFor(teen)).toHaveLength(30);

@@ -1,96 +1,105 @@
 import {
+  ageGroupAt,
   idField,
   interestField,
   languageField,
   matchReasons,
-  matchTermsOf,
+  primaryLanguage,
   profileLimits,
   timeField,
   type DiscoverQuery,
   type Match,
-  type MatchTerms,
   type Page,
 } from '@sle/core';
-import { and, eq, gt, inArray } from 'drizzle-orm';
 import { z } from 'zod';
+import type { Member } from '../../platform/caller';
 import type { Context } from '../../platform/context';
 import { decodeCursor, pageFrom } from '../../platform/cursor';
-import { notFound } from '../../platform/failures';
-import { conversationMembers, conversations } from '../chat/tables';
-import { readOwnProfile } from '../people/own-profile';
-import { readPublicProfiles } from '../people/public-profiles';
-import { rankPeople } from './ranking';
+import { publicProfileFrom } from '../people/public-profiles';
+import { prepareQueries, type CardRow } from './queries';
+import type { LiveIndex } from './ranking/live-index';
+import type { Rank, Search } from './ranking/search';
 
-const languageList = z.array(languageField).max(profileLimits.languagesOfAKind);
-const utcTime = timeField.transform((time) => new Date(time).toISOString());
+// Past these, a profile that keeps changing under the request is left out of its page.
+const MOST_REPAIRS = 3;
+const MOST_CANDIDATES = 500;
+
+const distinct = <Item>(items: Item[]): Item[] => [...new Set(items)];
+const languageList = z
+  .array(languageField.transform(primaryLanguage))
+  .max(profileLimits.languagesOfAKind)
+  .transform(distinct);
 
 /**
  * The cursor keeps the time and the viewer's terms from the first page. With those fixed, only
  * their own edit moves someone down the order, so nobody is listed twice in one scroll.
  */
 const cursorSchema = z.object({
-  asOf: utcTime,
+  asOf: timeField.transform((time) => new Date(time)),
   terms: z.object({
     speaks: languageList,
     learning: languageList,
-    interests: z.array(interestField).max(profileLimits.interests),
+    interests: z.array(interestField).max(profileLimits.interests).transform(distinct),
   }),
-  after: z.object({ score: z.int32(), activeAt: utcTime, userId: idField }),
+  after: z.object({ score: z.int32(), activeAt: timeField.transform(Date.parse), userId: idField }),
 });
 
-async function readTerms(context: Context, userId: string): Promise<MatchTerms> {
-  const profile = await readOwnProfile(context, userId);
-  if (!profile) throw notFound('profile');
-  return matchTermsOf(profile);
+interface Found {
+  rank: Rank;
+  row: CardRow;
 }
 
-async function chatPartnersAmong({ db }: Context, viewerId: string, userIds: string[]): Promise<Set<string>> {
-  const rows = await db
-    .select({ partnerId: conversationMembers.partnerId })
-    .from(conversationMembers)
-    .innerJoin(conversations, eq(conversations.id, conversationMembers.conversationId))
-    .where(
-      and(
-        eq(conversationMembers.userId, viewerId),
-        inArray(conversationMembers.partnerId, userIds),
-        gt(conversations.lastSeq, 0),
-      ),
-    );
-  return new Set(rows.map(({ partnerId }) => partnerId));
-}
-
-export async function listMatches(
+export function matchLister(
   context: Context,
-  viewerId: string,
-  { cursor, limit, online, ...filters }: DiscoverQuery,
-): Promise<Page<Match>> {
-  const now = context.clock.now();
-  const scroll = decodeCursor(cursorSchema, cursor);
-  const asOf = scroll ? new Date(scroll.asOf) : now;
-  const terms = scroll?.terms ?? (await readTerms(context, viewerId));
+  index: LiveIndex,
+): (viewer: Member, query: DiscoverQuery) => Promise<Page<Match>> {
+  const queries = prepareQueries(context.db);
 
-  const ranks = await rankPeople(context.db, {
-    viewerId,
-    terms,
-    asOf,
-    now,
-    filters,
-    online: online === 'true' ? [...context.presence.everyoneOnline()] : undefined,
-    after: scroll?.after,
-    limit: limit + 1,
-  });
-  const { items, nextCursor } = pageFrom(ranks, limit, (after) => ({ asOf, terms, after }));
+  /** The index proposes and the database decides, so a stale index cannot break the block or age rules. */
+  async function find(viewerId: string, search: Search): Promise<Found[]> {
+    const mayHaveBeenListed = ({ rankEditedAt }: CardRow): boolean =>
+      search.after !== undefined && rankEditedAt !== null && rankEditedAt > search.asOf;
+    const found: Found[] = [];
+    // One to spare, since the viewer may be among them.
+    let next = { ...search, limit: search.limit + 1 };
+    for (let repairs = 0; ; ) {
+      const ranks = index.search(next);
+      const userIds = ranks.map(({ userId }) => userId);
+      const rows = await queries.cards(viewerId, userIds, search.now);
+      const stale = ranks.filter(({ userId, version }) => rows.get(userId)?.version !== version);
+      if (stale.length > 0 && repairs++ < MOST_REPAIRS) {
+        await index.refresh(stale.map(({ userId }) => userId));
+        continue;
+      }
+      for (const rank of ranks) {
+        const row = rows.get(rank.userId);
+        if (!row?.visible || row.version !== rank.version || mayHaveBeenListed(row)) continue;
+        const taken = rank.userId === viewerId || found.some((other) => other.row.userId === rank.userId);
+        if (!taken && found.push({ rank, row }) === search.limit) return found;
+      }
+      if (ranks.length < next.limit) return found;
+      next = { ...search, after: ranks.at(-1), limit: Math.min(next.limit * 2, MOST_CANDIDATES) };
+    }
+  }
 
-  const userIds = items.map(({ userId }) => userId);
-  const shown = await readPublicProfiles(context, viewerId, userIds);
-  const partners = await chatPartnersAmong(context, viewerId, userIds);
-  return {
-    nextCursor,
-    items: items.flatMap(({ userId, score }) => {
-      const profile = shown.get(userId);
-      return profile
-        ? [{ profile, score, reasons: matchReasons(terms, profile, asOf), chatting: partners.has(userId) }]
-        : [];
-    }),
+  return async ({ userId: viewerId, membership }, { cursor, limit, ...filters }) => {
+    const now = context.clock.now();
+    const scroll = decodeCursor(cursorSchema, cursor);
+    const { asOf, terms } = scroll ?? { asOf: now, terms: await queries.termsOf(viewerId) };
+    const ageGroup = ageGroupAt(now, membership.adultYear);
+    const search = { ageGroup, terms, asOf, now, filters, after: scroll?.after, limit: limit + 1 };
+
+    const { items, nextCursor } = pageFrom(await find(viewerId, search), limit, ({ rank }) => ({
+      asOf,
+      terms,
+      after: { score: rank.score, activeAt: new Date(rank.activeAt), userId: rank.userId },
+    }));
+    return {
+      nextCursor,
+      items: items.map(({ rank: { score }, row }) => {
+        const profile = publicProfileFrom(row, context.presence, now);
+        return { profile, score, reasons: matchReasons(terms, profile, asOf), chatting: row.chatting };
+      }),
+    };
   };
 }

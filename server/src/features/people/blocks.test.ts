@@ -1,5 +1,8 @@
+import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { profileInput } from '../../testing/clients';
 import { startTestServer } from '../../testing/server';
+import { users } from '../accounts/tables';
 
 let server;
 beforeAll(async () => {
@@ -44,4 +47,22 @@ test('someone out of reach can be blocked only by a chat partner', async () => {
   const tryToBlock = async ({ id }) => (await adult.post('/blocks', { userId: id })).status;
   expect(await Promise.all([teen, stranger, partner, partner].map(tryToBlock))).toEqual([404, 404, 204, 204]);
   expect((await adult.get('/blocks')).body.items).toMatchObject([{ userId: partner.id }]);
+});
+
+test('the list leads to the chat, and names nobody who is deleted or in the other age group', async () => {
+  const birth = { birthYear: server.clock.now().getUTCFullYear() - 18, hadBirthday: false };
+  const [blocker, grown, deleted, peer] = await Promise.all([1, 2, 3, 4].map(() => server.signUp(birth)));
+  const { body: chat } = await blocker.post('/conversations', { userId: grown.id });
+  for (const { id } of [peer, deleted, grown]) {
+    server.clock.advance(1000);
+    await blocker.post('/blocks', { userId: id });
+  }
+  await grown.post('/me/adulthood');
+  await grown.put('/me/profile', profileInput({ ...birth, displayName: 'A new name' }));
+  await server.context.db.update(users).set({ status: 'deleting' }).where(eq(users.id, deleted.id));
+  expect((await blocker.get('/blocks')).body.items).toMatchObject([
+    { userId: grown.id, displayName: null, conversationId: chat.id },
+    { userId: deleted.id, displayName: null, conversationId: null },
+    { userId: peer.id, displayName: 'Test learner', conversationId: null },
+  ]);
 });

@@ -1,23 +1,26 @@
-import { idField, Refusal, timeField, type Block, type Page } from '@sle/core';
-import { and, desc, eq, exists, or, sql } from 'drizzle-orm';
+import { ageGroupAt, idField, Refusal, timeField, type Block, type Page } from '@sle/core';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
+import type { Member } from '../../platform/caller';
 import type { Context } from '../../platform/context';
 import { decodeCursor, pageFrom } from '../../platform/cursor';
 import type { Database } from '../../platform/db';
 import { notFound } from '../../platform/failures';
+import { users } from '../accounts/tables';
 import { conversationMembers } from '../chat/tables';
 import { hasBlocked, withinReach } from './reach';
 import { blocks, profiles } from './tables';
 
-/** The list of blocks shows names, so only someone whom the blocker can see or already knows may go on it. */
+/** SQL: whether the first can see the second, has blocked them, or has a chat with them. */
+export function knows(userId: string, otherId: string, now: Date): SQL<boolean> {
+  const { userId: member, partnerId: partner } = conversationMembers;
+  return sql`(${withinReach(userId, otherId, now)} or ${hasBlocked(userId, otherId)}
+    or exists (select from ${conversationMembers} where ${member} = ${userId} and ${partner} = ${otherId}))`;
+}
+
+/** The list of blocks shows names, so a stranger out of reach may not go on it. */
 async function mayBlock(db: Database, blockerId: string, blockedId: string, now: Date): Promise<boolean> {
-  const conversation = db
-    .select()
-    .from(conversationMembers)
-    .where(and(eq(conversationMembers.userId, blockerId), eq(conversationMembers.partnerId, blockedId)));
-  const { rows } = await db.execute<{ allowed: boolean }>(
-    sql`select ${or(withinReach(blockerId, blockedId, now), hasBlocked(blockerId, blockedId), exists(conversation))} as allowed`,
-  );
+  const { rows } = await db.execute<{ allowed: boolean }>(sql`select ${knows(blockerId, blockedId, now)} as allowed`);
   return rows[0]?.allowed ?? false;
 }
 
@@ -38,14 +41,17 @@ export async function unblock({ db, bus }: Context, blockerId: string, blockedId
 }
 
 export async function listBlocks(
-  { db }: Context,
-  blockerId: string,
+  { db, clock }: Context,
+  { userId: blockerId, membership }: Member,
   { cursor, limit }: { cursor?: string; limit: number },
 ): Promise<Page<Block>> {
   const after = decodeCursor(z.tuple([timeField, idField]), cursor);
   const rows = await db
-    .select({ userId: blocks.blockedId, displayName: profiles.displayName, createdAt: blocks.createdAt })
+    .select({ userId: blocks.blockedId, displayName: profiles.displayName, createdAt: blocks.createdAt,
+      status: users.status, adultYear: users.adultYear, conversationId: conversationMembers.conversationId })
     .from(blocks)
+    .innerJoin(users, eq(users.id, blocks.blockedId))
+    .leftJoin(conversationMembers, and(eq(conversationMembers.userId, blockerId), eq(conversationMembers.partnerId, blocks.blockedId)))
     .leftJoin(profiles, eq(profiles.userId, blocks.blockedId))
     .where(
       and(
@@ -56,6 +62,11 @@ export async function listBlocks(
     )
     .orderBy(desc(blocks.createdAt), desc(blocks.blockedId))
     .limit(limit + 1);
-  const items = rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
+  const now = clock.now();
+  const items = rows.map(({ userId, displayName, conversationId, createdAt, status, adultYear }) => {
+    const sameGroup = ageGroupAt(now, adultYear ?? Infinity) === ageGroupAt(now, membership.adultYear);
+    const named = sameGroup && status !== 'deleting';
+    return { userId, displayName: named ? displayName : null, conversationId, createdAt: createdAt.toISOString() };
+  });
   return pageFrom(items, limit, (item) => [item.createdAt, item.userId]);
 }

@@ -4,13 +4,17 @@ import { notFound } from '../../platform/failures';
 import { trackActivity } from './activity';
 import { block, listBlocks, unblock } from './blocks';
 import { confirmAdulthood, savePreferences, saveProfile } from './own-profile';
+import { readPhoto, removePhoto, savePhoto } from './photos';
 import { readPublicProfiles } from './public-profiles';
+import { peopleData, reportableProfiles } from './user-content';
 
 export function startPeople(context: Context): void {
   const { router } = context;
   const { people } = routes;
 
   trackActivity(context);
+  context.personalData.push(peopleData(context));
+  context.reportables.set('user', reportableProfiles(context));
 
   router.serve(routes.catalog.catalog, async () => ({
     languages: [...languages],
@@ -21,6 +25,16 @@ export function startPeople(context: Context): void {
   router.serve(people.savePreferences, ({ caller, body }) => savePreferences(context, caller.userId, body));
   router.serve(people.confirmAdulthood, ({ caller }) => confirmAdulthood(context, caller));
 
+  router.serve(people.savePhoto, ({ caller, body }) => savePhoto(context, caller.userId, body));
+  router.serve(people.removePhoto, ({ caller }) => removePhoto(context, caller.userId));
+  router.serve(people.photo, async ({ caller, params, reply }) => {
+    const jpeg = await readPhoto(context, caller.userId, params.id);
+    return reply
+      .type('image/jpeg')
+      .headers({ 'cache-control': 'private, max-age=300', vary: 'authorization' })
+      .send(jpeg);
+  });
+
   router.serve(people.user, async ({ caller, params }) => {
     const profile = (await readPublicProfiles(context, caller.userId, [params.id])).get(params.id);
     if (!profile) throw notFound('user');
@@ -29,5 +43,5 @@ export function startPeople(context: Context): void {
 
   router.serve(people.block, ({ caller, body }) => block(context, caller.userId, body.userId));
   router.serve(people.unblock, ({ caller, params }) => unblock(context, caller.userId, params.userId));
-  router.serve(people.blocks, ({ caller, query }) => listBlocks(context, caller.userId, query));
+  router.serve(people.blocks, ({ caller, query }) => listBlocks(context, caller, query));
 }

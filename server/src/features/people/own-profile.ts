@@ -15,10 +15,10 @@ import {
 import { eq } from 'drizzle-orm';
 import type { Member } from '../../platform/caller';
 import type { Context } from '../../platform/context';
-import { takeTurns } from '../../platform/db';
+import { takeTurns, type Database } from '../../platform/db';
 import { notFound } from '../../platform/failures';
 import { users } from '../accounts/tables';
-import { profiles } from './tables';
+import { profiles, thisTransaction } from './tables';
 
 export async function readOwnProfile(
   { db, clock }: Context,
@@ -38,7 +38,13 @@ export async function readOwnProfile(
   };
 }
 
-async function announce(context: Context, userId: string): Promise<OwnProfile> {
+/** Makes every node's Discover index read this profile again. Any other write to it does so too. */
+export async function markChanged(db: Database, userId: string): Promise<void> {
+  await db.update(profiles).set({ changedIn: thisTransaction }).where(eq(profiles.userId, userId));
+}
+
+/** Tells every node and the user's other devices of a change, and gives the profile as it now is. */
+export async function announce(context: Context, userId: string): Promise<OwnProfile> {
   await context.bus.publish('user:changed', { userId });
   const profile = await readOwnProfile(context, userId);
   if (!profile) throw notFound('profile');
@@ -100,7 +106,10 @@ export async function confirmAdulthood(
   if (!mayConfirmAdulthood(now, membership.adultYear)) {
     throw new Refusal('conflict', 'This can be confirmed only once, in the year you turn 18');
   }
-  await context.db.update(users).set({ adultYear: now.getUTCFullYear() }).where(eq(users.id, userId));
+  await context.db.transaction(async (tx) => {
+    await tx.update(users).set({ adultYear: now.getUTCFullYear() }).where(eq(users.id, userId));
+    await markChanged(tx, userId);
+  });
   await context.bus.publish('user:adult', { userId });
   return announce(context, userId);
 }

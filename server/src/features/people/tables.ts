@@ -1,7 +1,10 @@
 import type { ChatPolicy, CorrectionStyle, Interest, ProfileLanguage } from '@sle/core';
-import { boolean, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { moment } from '../../platform/db/columns';
+import { sql } from 'drizzle-orm';
+import { bigint, boolean, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { bytes, moment } from '../../platform/db/columns';
 import { users } from '../accounts/tables';
+
+export const thisTransaction = sql`pg_current_xact_id()::text::bigint`;
 
 export const profiles = pgTable('profiles', {
   userId: uuid()
@@ -24,6 +27,18 @@ export const profiles = pgTable('profiles', {
   lastActiveAt: moment().notNull(),
   /** The last edit that could move them down in Discover. A scroll that began before it leaves them out. */
   rankEditedAt: moment(),
+  /** The transaction that last wrote the row, by which each node finds what its Discover index lacks. */
+  changedIn: bigint({ mode: 'number' })
+    .notNull()
+    .default(thisTransaction)
+    .$onUpdate(() => thisTransaction),
+}, (table) => [index().on(table.changedIn)]);
+
+export const photos = pgTable('photos', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id),
+  jpeg: bytes().notNull(),
 });
 
 export const blocks = pgTable(
