@@ -18,6 +18,12 @@ export async function chatAs(user, conversationId: string) {
         ...more,
       }),
     read: async (seq) => (await user.post(`${path}/read`, { seq })).body,
+    mute: async (muted) => (await user.put(`${path}/mute`, { muted })).body,
+    type: (typing = true) => socket.emitWithAck('chat:typing', { conversationId, typing }),
+    search: async (q) =>
+      (await user.get(`${path}/search?q=${encodeURIComponent(q)}`)).body.items.map(({ text }) => text),
+    changes: async (query) => (await user.get(`${path}/changes?${new URLSearchParams(query)}`)).body,
+    corrections: async () => (await user.get('/corrections/received')).body.items,
     conversation: async () => (await user.get(path)).body,
     list: async () => (await user.get('/conversations')).body,
     history: async () => (await user.get(`${path}/messages?limit=100`)).body.items,

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@sle/core';
 import { and, eq, gt, inArray, lte, ne, sql } from 'drizzle-orm';
+import { Batcher } from '../../platform/batcher';
 import type { Authenticator, Caller } from '../../platform/caller';
 import type { Context } from '../../platform/context';
 import { profiles } from '../people/tables';
@@ -65,15 +66,18 @@ export function createAuthenticator({
     const rows = await callersQuery.execute({ hashes, now: now.toISOString(), lapsedAt });
     const unnoted = rows.filter((row) => now.getTime() - row.lastUsedAt.getTime() > NOTE_USE_EVERY_MS);
     if (unnoted.length > 0) {
-      await db
-        .update(tokens)
-        .set({ lastUsedAt: now })
+      // Rows that another query is noting or revoking are skipped, so that two lists cannot deadlock.
+      const free = db
+        .select({ hash: tokens.hash })
+        .from(tokens)
         .where(
           inArray(
             tokens.hash,
             unnoted.map((row) => row.tokenHash),
           ),
-        );
+        )
+        .for('no key update', { skipLocked: true });
+      await db.update(tokens).set({ lastUsedAt: now }).where(inArray(tokens.hash, free));
     }
     return rows.map(({ userId, tokenHash, email, adultYear, profile, ...row }) => ({
       userId,
@@ -85,5 +89,16 @@ export function createAuthenticator({
     }));
   }
 
-  return { byTokenHashes, byToken: async (token) => (await byTokenHashes([hash('token', token)]))[0] };
+  // Requests that arrive together, as after an outage, share a query. It always starts after they arrived.
+  const lookUps = new Batcher<string, Caller | undefined>({
+    async run(hashes) {
+      const callers = new Map((await byTokenHashes(hashes)).map((caller) => [caller.tokenHash, caller]));
+      return hashes.map((tokenHash) => callers.get(tokenHash));
+    },
+    batchesAtOnce: 2,
+    largestBatch: 200,
+    capacity: 20_000,
+  });
+
+  return { byTokenHashes, byToken: (token) => lookUps.add(hash('token', token)) };
 }

@@ -1,73 +1,114 @@
-import { idField, timeField, type Conversation, type Page, type Partner } from '@sle/core';
-import { and, desc, eq, gt, not, or, sql, type SQL } from 'drizzle-orm';
+import { idField, timeField, type Conversation, type Page } from '@sle/core';
+import { and, desc, eq, not, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../platform/context';
 import { decodeCursor, pageFrom } from '../../platform/cursor';
+import type { Database } from '../../platform/db';
+import { perDatabase, slot } from '../../platform/db/statement';
 import { notFound } from '../../platform/failures';
 import { users } from '../accounts/tables';
 import { withinReach } from '../people/reach';
 import { profiles } from '../people/tables';
-import { memberRow } from './membership';
+import type { Paging } from './history';
+import { showsSignals } from './signals';
 import { conversationMembers as members, conversations, messages } from './tables';
-import { blockedPartner, unreadCount } from './unread';
-import { withCorrections } from './views';
+import { blockedPartner, unreadCorrections, unreadCount } from './unread';
+import { messageColumns, withCorrections } from './views';
 
-/** Someone out of reach keeps their name, so that the history makes sense, but shows nothing live. */
-function showPartner(
-  { presence }: Context,
-  profile: typeof profiles.$inferSelect,
-  reachable: boolean,
-): Partner {
-  const { userId, displayName, languages, correctionStyle } = profile;
-  const online = reachable && !profile.hidesPresence && presence.isOnline(userId);
-  return {
-    userId,
-    displayName,
-    languages,
-    correctionStyle,
-    avatarUrl: reachable ? profile.avatarUrl : null,
-    online,
-  };
-}
+const ownRows = eq(members.userId, sql.placeholder('userId'));
+const itsConversation = eq(conversations.id, members.conversationId);
+// An empty conversation is known only to whoever opened it.
+const knownToMember = sql`(${members.opened} or ${conversations.lastSeq} > 0)`;
+const newestFirst = [desc(conversations.activeAt), desc(conversations.id)];
+const { userId: partnerId, displayName, avatarUrl, languages, correctionStyle, hidesPresence } = profiles;
 
-async function select(
-  context: Context,
-  where: SQL | undefined,
-  limit: number,
-): Promise<(Conversation & { activeAt: Date })[]> {
-  const { db, clock } = context;
-  const rows = await db
+const seenSeq = sql<number>`case when ${showsSignals(members.partnerId, members.conversationId)} then (
+    select partner.read_seq from ${members} partner
+    where partner.user_id = ${members.partnerId} and partner.conversation_id = ${members.conversationId}
+  ) else 0 end`;
+
+const prepare = (db: Database, name: string, which: SQL) =>
+  db
     .select({
       id: conversations.id,
       rev: conversations.rev,
       activeAt: conversations.activeAt,
       readSeq: members.readSeq,
+      muted: members.muted,
+      seenSeq,
       unread: unreadCount,
-      reachable: withinReach(members.userId, members.partnerId, clock.now()),
+      unreadCorrections,
+      reachable: withinReach(members.userId, members.partnerId, sql.placeholder('now')),
       status: users.status,
-      profile: profiles,
-      last: messages,
+      profile: { userId: partnerId, displayName, avatarUrl, languages, correctionStyle, hidesPresence },
+      last: messageColumns,
     })
     .from(members)
-    .innerJoin(conversations, eq(conversations.id, members.conversationId))
+    .innerJoin(conversations, itsConversation)
     .innerJoin(users, eq(users.id, members.partnerId))
     .leftJoin(profiles, eq(profiles.userId, members.partnerId))
     .leftJoin(
       messages,
       and(eq(messages.conversationId, conversations.id), eq(messages.seq, conversations.lastSeq)),
     )
-    .where(where)
-    .orderBy(desc(conversations.activeAt), desc(conversations.id))
-    .limit(limit);
+    .where(and(ownRows, which))
+    .orderBy(...newestFirst)
+    .prepare(name);
 
+const oneQuery = perDatabase((db) =>
+  prepare(db, 'conversation', eq(members.conversationId, sql.placeholder('conversationId'))),
+);
+
+const withQuery = perDatabase((db) =>
+  prepare(
+    db,
+    'conversation with',
+    sql`${members.partnerId} = ${slot('otherId', 'uuid')} and ${knownToMember}`,
+  ),
+);
+
+// The page is chosen first, so that only its own conversations are joined and counted.
+const pageQuery = perDatabase((db) => {
+  const page = db
+    .select({ id: conversations.id })
+    .from(members)
+    .innerJoin(conversations, itsConversation)
+    .where(
+      and(
+        ownRows,
+        knownToMember,
+        not(blockedPartner),
+        sql`(${conversations.activeAt}, ${conversations.id}) < (coalesce(${slot('activeAt', 'timestamptz')}, 'infinity'), ${slot('id', 'uuid')})`,
+      ),
+    )
+    .orderBy(...newestFirst)
+    .limit(sql.placeholder('limit'));
+  return prepare(db, 'page of conversations', sql`${members.conversationId} = any(array${page})`);
+});
+
+async function select(
+  { db, clock, presence }: Context,
+  query: typeof oneQuery,
+  values: Record<string, unknown>,
+): Promise<(Conversation & { activeAt: Date })[]> {
+  const rows = await query(db).execute({ ...values, now: clock.now().toISOString() });
   const show = await withCorrections(
     db,
     rows.flatMap(({ last }) => last ?? []),
   );
+  // Someone out of reach keeps their name, so that the history makes sense, but shows nothing live.
   return rows.map(({ reachable, status, profile, last, ...conversation }) => ({
     ...conversation,
-    partner: profile && status !== 'deleting' ? showPartner(context, profile, reachable) : null,
+    partner:
+      profile && status !== 'deleting'
+        ? {
+            ...profile,
+            avatarUrl: reachable ? profile.avatarUrl : null,
+            online: reachable && !profile.hidesPresence && presence.isOnline(profile.userId),
+          }
+        : null,
     lastMessage: last && show(last),
+    seenSeq: reachable ? conversation.seenSeq : 0,
     readOnly: !reachable,
   }));
 }
@@ -77,7 +118,17 @@ export async function readConversation(
   userId: string,
   conversationId: string,
 ): Promise<Conversation> {
-  const [conversation] = await select(context, memberRow(userId, conversationId), 1);
+  const [conversation] = await select(context, oneQuery, { userId, conversationId });
+  if (!conversation) throw notFound('conversation');
+  return conversation;
+}
+
+export async function readConversationWith(
+  context: Context,
+  userId: string,
+  otherId: string,
+): Promise<Conversation> {
+  const [conversation] = await select(context, withQuery, { userId, otherId });
   if (!conversation) throw notFound('conversation');
   return conversation;
 }
@@ -85,15 +136,10 @@ export async function readConversation(
 export async function listConversations(
   context: Context,
   userId: string,
-  { cursor, limit }: { cursor?: string; limit: number },
+  { cursor, limit }: Paging,
 ): Promise<Page<Conversation>> {
   const after = decodeCursor(z.tuple([timeField, idField]), cursor);
-  const listed = and(
-    eq(members.userId, userId),
-    or(eq(members.opened, true), gt(conversations.lastSeq, 0)),
-    not(blockedPartner),
-    after &&
-      sql`(${conversations.activeAt}, ${conversations.id}) < (${new Date(after[0]).toISOString()}::timestamptz, ${after[1]}::uuid)`,
-  );
-  return pageFrom(await select(context, listed, limit + 1), limit, ({ activeAt, id }) => [activeAt, id]);
+  const [activeAt, id] = after ?? [null, null];
+  const rows = await select(context, pageQuery, { userId, activeAt, id, limit: limit + 1 });
+  return pageFrom(rows, limit, (last) => [last.activeAt, last.id]);
 }

@@ -6,82 +6,82 @@ import {
   ruleMessages,
   type Correction,
   type CorrectionInput,
+  type Message,
 } from '@sle/core';
 import { and, eq } from 'drizzle-orm';
 import type { Member } from '../../platform/caller';
 import type { Context } from '../../platform/context';
 import type { Database } from '../../platform/db';
 import { notFound } from '../../platform/failures';
+import { recordActions } from '../practice/record';
+import { requireMessage } from './history';
 import { correctionLimit, enforce } from './limits';
 import { reachablePartner } from './membership';
-import { conversationMembers as members, corrections, messages } from './tables';
+import { corrections } from './tables';
 import { showCorrection } from './views';
-import { advance, countAsPractice, inTurn } from './writing';
+import { inTurn, lockConversation, practiceActionOf, revise } from './writing';
 
-async function findTarget(
-  tx: Database,
-  authorId: string,
-  { targetType, targetId }: CorrectionInput,
-): Promise<{ conversationId: string; original: string }> {
-  if (targetType !== 'message') throw notFound('writing entry');
-  const [target] = await tx
-    .select({ conversationId: messages.conversationId, senderId: messages.senderId, original: messages.text })
-    .from(messages)
-    .innerJoin(
-      members,
-      and(eq(members.conversationId, messages.conversationId), eq(members.userId, authorId)),
-    )
-    .where(and(eq(messages.id, targetId), eq(messages.state, 'sent')));
-  if (!target) throw notFound('message');
+async function lockTarget(tx: Database, authorId: string, targetId: string): Promise<Message> {
+  await lockConversation(tx, (await requireMessage(tx, authorId, targetId)).conversationId);
+  // Read again under the lock, since it may just have been hidden or erased.
+  const target = await requireMessage(tx, authorId, targetId);
+  if (target.state !== 'sent') throw notFound('message');
   if (target.senderId === authorId)
     throw new Refusal('forbidden', "You can correct only your partner's messages");
   return target;
 }
 
-/** A repeated `clientId` gives the stored correction and changes nothing. */
-export async function postCorrection(
+/** Corrects a message. A repeated `clientId` gives the stored correction and changes nothing. */
+export async function correctMessage(
   context: Context,
   author: Member,
   input: CorrectionInput,
 ): Promise<Correction> {
   const { userId: authorId } = author;
-  const { clientId, targetType, targetId, corrected } = input;
+  const { clientId, targetId, corrected } = input;
 
-  const { correction, audience } = await inTurn(context, authorId, async (tx, now) => {
+  const { correction, message } = await inTurn(context, authorId, async (tx, now) => {
     const [stored] = await tx
       .select()
       .from(corrections)
       .where(and(eq(corrections.authorId, authorId), eq(corrections.clientId, clientId)));
     if (stored) return { correction: showCorrection(stored) };
 
-    const { conversationId, original } = await findTarget(tx, authorId, input);
-    const partnerId = await reachablePartner(tx, authorId, conversationId, now);
+    const target = await lockTarget(tx, authorId, targetId);
+    const { conversationId, text: original } = target;
+    await reachablePartner(tx, authorId, conversationId, now);
     if (changesNothing(original, corrected)) {
       throw new Refusal('invalid', `corrected: ${ruleMessages.unchanged}`, { reason: 'unchanged' });
     }
     await enforce(tx, correctionLimit, authorId, now);
-    const diff = diffTexts(original, corrected);
-    const { rev } = await advance(tx, conversationId, 'correction', now);
     const row = {
       id: randomUUID(),
       conversationId,
-      targetType,
+      targetType: 'message' as const,
       targetId,
       authorId,
       clientId,
-      rev,
+      rev: await revise(tx, conversationId, [targetId], now),
       original,
       corrected,
       note: input.note || null,
-      diff,
+      diff: diffTexts(original, corrected),
+      hidden: false,
       createdAt: now,
     };
     await tx.insert(corrections).values(row);
-    await tx.update(messages).set({ rev }).where(eq(messages.id, targetId));
-    await countAsPractice(tx, author, input, now);
-    return { correction: showCorrection(row), audience: [authorId, partnerId] };
+    await recordActions(tx, [practiceActionOf(author, input, now)], now);
+    const made = showCorrection(row);
+    return {
+      correction: made,
+      message: { ...target, rev: row.rev, corrections: [...target.corrections, made] },
+    };
   });
 
-  if (audience) context.sockets.send(audience, 'correction:new', correction);
+  if (message) {
+    const audience = [authorId, message.senderId];
+    context.sockets.send(audience, 'message:changed', message);
+    context.sockets.send(audience, 'correction:new', correction);
+  }
   return correction;
 }

@@ -1,45 +1,100 @@
 import type { Message, Page } from '@sle/core';
-import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, lt, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../platform/context';
 import { decodeCursor, pageFrom } from '../../platform/cursor';
-import { requireMember } from './membership';
-import { messages } from './tables';
-import { withCorrections } from './views';
+import type { Database } from '../../platform/db';
+import { perDatabase, slot } from '../../platform/db/statement';
+import { notFound } from '../../platform/failures';
+import { memberRow, requireMember } from './membership';
+import { conversationMembers as members, messages } from './tables';
+import { messageColumns, showMessages } from './views';
 
-const positionSchema = z.int32().positive();
+export const positionSchema = z.int32().positive();
+
+export interface Paging {
+  cursor?: string;
+  limit: number;
+}
+
+const inConversation = eq(messages.conversationId, sql.placeholder('conversationId'));
+
+const olderQuery = perDatabase((db) =>
+  db
+    .select(messageColumns)
+    .from(messages)
+    .where(and(inConversation, lt(messages.seq, slot('before', 'bigint'))))
+    .orderBy(desc(messages.seq))
+    .limit(sql.placeholder('limit'))
+    .prepare('older messages'),
+);
+
+const changedQuery = perDatabase((db) =>
+  db
+    .select(messageColumns)
+    .from(messages)
+    .where(and(inConversation, gt(messages.rev, slot('after', 'bigint'))))
+    .orderBy(messages.rev)
+    .limit(sql.placeholder('limit'))
+    .prepare('changed messages'),
+);
+
+const revisionQuery = perDatabase((db) =>
+  db
+    .select({ rev: messages.rev })
+    .from(messages)
+    .where(and(inConversation, eq(messages.id, sql.placeholder('id'))))
+    .prepare('revision of message'),
+);
+
+export async function readMessages(db: Database, ids: readonly string[]): Promise<Message[]> {
+  if (ids.length === 0) return [];
+  return showMessages(db, await db.select(messageColumns).from(messages).where(inArray(messages.id, ids)));
+}
+
+/** The message, if it is in one of the user's conversations. */
+export async function findMessage(db: Database, userId: string, id: string): Promise<Message | undefined> {
+  const rows = await db
+    .select(messageColumns)
+    .from(messages)
+    .innerJoin(members, memberRow(userId, messages.conversationId))
+    .where(eq(messages.id, id));
+  return (await showMessages(db, rows))[0];
+}
+
+export async function requireMessage(db: Database, userId: string, id: string): Promise<Message> {
+  const message = await findMessage(db, userId, id);
+  if (!message) throw notFound('message');
+  return message;
+}
 
 export async function listMessages(
   { db }: Context,
   userId: string,
   conversationId: string,
-  { cursor, limit }: { cursor?: string; limit: number },
+  { cursor, limit, before: start }: Paging & { before?: number },
 ): Promise<Page<Message>> {
-  const before = decodeCursor(positionSchema, cursor);
+  const before = decodeCursor(positionSchema, cursor) ?? start ?? Number.MAX_SAFE_INTEGER;
   await requireMember(db, userId, conversationId);
-  const rows = await db
-    .select()
-    .from(messages)
-    .where(and(eq(messages.conversationId, conversationId), before ? lt(messages.seq, before) : undefined))
-    .orderBy(desc(messages.seq))
-    .limit(limit + 1);
-  return pageFrom(rows.map(await withCorrections(db, rows)), limit, ({ seq }) => seq);
+  const rows = await olderQuery(db).execute({ conversationId, before, limit: limit + 1 });
+  return pageFrom(await showMessages(db, rows), limit, ({ seq }) => seq);
 }
 
-/** What a device that knows the revision `since` has missed. */
+/**
+ * What a device that knows the revision `since` has missed. Revisions only rise, so a conversation or
+ * an `anchor` message that has not reached `since` means that the database has gone back to a backup.
+ */
 export async function listChangedMessages(
   { db }: Context,
   userId: string,
   conversationId: string,
-  { since, cursor, limit }: { since: number; cursor?: string; limit: number },
-): Promise<Page<Message>> {
+  { since, anchor, cursor, limit }: Paging & { since: number; anchor?: string },
+): Promise<Page<Message> & { reset: boolean }> {
   const after = decodeCursor(positionSchema, cursor) ?? since;
-  await requireMember(db, userId, conversationId);
-  const rows = await db
-    .select()
-    .from(messages)
-    .where(and(eq(messages.conversationId, conversationId), sql`${messages.rev} > ${after}::bigint`))
-    .orderBy(messages.rev)
-    .limit(limit + 1);
-  return pageFrom(rows.map(await withCorrections(db, rows)), limit, ({ rev }) => rev);
+  const conversation = await requireMember(db, userId, conversationId);
+  const [reached] = anchor ? await revisionQuery(db).execute({ conversationId, id: anchor }) : [conversation];
+  const reset = !reached || reached.rev < since;
+  if (reset || after >= conversation.rev) return { items: [], nextCursor: null, reset };
+  const rows = await changedQuery(db).execute({ conversationId, after, limit: limit + 1 });
+  return { ...pageFrom(await showMessages(db, rows), limit, ({ rev }) => rev), reset };
 }

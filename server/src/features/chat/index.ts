@@ -1,69 +1,98 @@
-import { chatLimits, events, routes } from '@sle/core';
+import { chatLimits, routes } from '@sle/core';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../platform/context';
 import { countSetting, readSettings } from '../../platform/settings';
-import { listConversations, readConversation } from './conversations';
-import { postCorrection } from './correct';
-import { listChangedMessages, listMessages } from './history';
+import { listConversations, readConversation, readConversationWith } from './conversations';
+import { serveCorrections } from './corrections-route';
+import { announceChange, startHeartbeat } from './heartbeat';
+import { listChangedMessages, listMessages, requireMessage } from './history';
 import { Lanes } from './lanes';
 import { messageLimit } from './limits';
 import { conversationBetween, openConversation } from './pairs';
+import { chatData } from './personal-data';
 import { sharePresence } from './presence';
-import { sendMessage } from './send';
+import { reportableMessages } from './reports';
+import { searchMessages } from './search';
+import { serveSends } from './send';
+import { serveTyping } from './signals';
 import { conversationMembers } from './tables';
-import { markRead, totalUnread } from './unread';
+import { markRead, readTotals, setMuted } from './unread';
 
 const settingsSchema = z.object({ MESSAGES_PER_MINUTE: countSetting.default(chatLimits.messagesPerMinute) });
 
-export function startChat(context: Context): void {
-  const { router, sockets, bus, db } = context;
+function serveConversations(context: Context, writes: Lanes): void {
+  const { router } = context;
   const { chat } = routes;
-  const limit = messageLimit(readSettings(settingsSchema, context.env).MESSAGES_PER_MINUTE);
 
-  // A lane per user keeps a burst in the order it was sent, on one database connection.
-  const writes = new Lanes();
-  context.onClose(() => writes.settled());
-
-  sockets.serve(events.chat.send, async (input, { caller }) => {
-    const message = await writes.run(caller.userId, () => sendMessage(context, limit, caller, input));
-    return { id: message.id, state: 'sent' as const, seq: message.seq, message };
-  });
-  router.serve(chat.correct, ({ caller, body }) =>
-    writes.run(caller.userId, () => postCorrection(context, caller, body)),
-  );
   router.serve(chat.openConversation, async ({ caller: { userId }, body }) => {
     const id = await writes.run(userId, () => openConversation(context, userId, body.userId));
     return readConversation(context, userId, id);
   });
-
   router.serve(chat.conversations, async ({ caller, query }) => ({
+    // The stamp is read first, so that it never vouches for a change that the page lacks.
+    ...(await readTotals(context, caller.userId)),
     ...(await listConversations(context, caller.userId, query)),
-    totalUnread: await totalUnread(context, caller.userId),
   }));
   router.serve(chat.conversation, ({ caller, params }) =>
     readConversation(context, caller.userId, params.id),
   );
+  router.serve(chat.conversationWith, ({ caller, params }) =>
+    readConversationWith(context, caller.userId, params.userId),
+  );
+  router.serve(chat.markRead, async ({ caller, params, body }) => {
+    await markRead(context, caller.userId, params.id, body.seq);
+    return readConversation(context, caller.userId, params.id);
+  });
+  router.serve(chat.mute, async ({ caller, params, body }) => {
+    await setMuted(context, caller.userId, params.id, body.muted);
+    return readConversation(context, caller.userId, params.id);
+  });
+}
+
+function serveHistory(context: Context): void {
+  const { router, db } = context;
+  const { chat } = routes;
+
+  router.serve(chat.message, ({ caller, params }) => requireMessage(db, caller.userId, params.id));
   router.serve(chat.messages, ({ caller, params, query }) =>
     listMessages(context, caller.userId, params.id, query),
   );
   router.serve(chat.changedMessages, ({ caller, params, query }) =>
     listChangedMessages(context, caller.userId, params.id, query),
   );
-  router.serve(chat.markRead, async ({ caller, params, body }) => {
-    await markRead(context, caller.userId, params.id, body.seq);
-    return readConversation(context, caller.userId, params.id);
-  });
+  router.serve(chat.searchMessages, ({ caller, params, query }) =>
+    searchMessages(context, caller.userId, params.id, query),
+  );
+}
 
+function followReach(context: Context): void {
+  const { bus, db } = context;
   bus.subscribe('block:changed', async ({ blockerId, blockedId }, { local }) => {
     const conversationId = local && (await conversationBetween(db, blockerId, blockedId));
-    if (conversationId) sockets.send([blockerId, blockedId], 'conversation:changed', { conversationId });
+    if (conversationId) await announceChange(context, [blockerId, blockedId], conversationId);
   });
   bus.subscribe('user:adult', async ({ userId }, { local }) => {
     if (!local) return;
     const chats = await db.select().from(conversationMembers).where(eq(conversationMembers.userId, userId));
     for (const { partnerId, conversationId } of chats)
-      sockets.send([userId, partnerId], 'conversation:changed', { conversationId });
+      await announceChange(context, [userId, partnerId], conversationId);
   });
+}
+
+export function startChat(context: Context): void {
+  // A lane per user keeps a burst in the order it was sent, on one database connection.
+  const writes = new Lanes();
+  context.onClose(() => writes.settled());
+
+  serveSends(context, messageLimit(readSettings(settingsSchema, context.env).MESSAGES_PER_MINUTE));
+  serveCorrections(context, writes);
+  serveConversations(context, writes);
+  serveHistory(context);
+  serveTyping(context);
   sharePresence(context);
+  followReach(context);
+  startHeartbeat(context);
+  context.personalData.push(chatData(context));
+  context.reportables.set('message', reportableMessages(context));
 }

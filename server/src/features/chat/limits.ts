@@ -1,23 +1,25 @@
-import { chatLimits, DAY_MS, MINUTE_MS } from '@sle/core';
+import { chatLimits, DAY_MS, MINUTE_MS, type Refusal } from '@sle/core';
 import { and, desc, eq, gt } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { Database } from '../../platform/db';
 import { rateLimited } from '../../platform/failures';
-import { conversations, corrections, messages } from './tables';
+import { conversations, corrections } from './tables';
 
 export interface Limit {
-  owner: AnyPgColumn;
-  createdAt: AnyPgColumn<{ data: Date; notNull: true }>;
   allowed: number;
   windowMs: number;
   message: string;
   reason: string;
 }
 
+/** A limit on the rows of one table. */
+export interface RowLimit extends Limit {
+  owner: AnyPgColumn;
+  createdAt: AnyPgColumn<{ data: Date; notNull: true }>;
+}
+
 export function messageLimit(allowed: number): Limit {
   return {
-    owner: messages.senderId,
-    createdAt: messages.createdAt,
     allowed,
     windowMs: MINUTE_MS,
     message: `You can send ${allowed} messages a minute`,
@@ -25,7 +27,7 @@ export function messageLimit(allowed: number): Limit {
   };
 }
 
-export const correctionLimit: Limit = {
+export const correctionLimit: RowLimit = {
   owner: corrections.authorId,
   createdAt: corrections.createdAt,
   allowed: chatLimits.correctionsPerMinute,
@@ -34,7 +36,7 @@ export const correctionLimit: Limit = {
   reason: 'correction_limit',
 };
 
-export const conversationLimit: Limit = {
+export const conversationLimit: RowLimit = {
   owner: conversations.openerId,
   createdAt: conversations.createdAt,
   allowed: chatLimits.newConversationsPerDay,
@@ -43,11 +45,16 @@ export const conversationLimit: Limit = {
   reason: 'conversation_limit',
 };
 
+/** The refusal for a full window, which has room again when what was stored at `oldestMs` leaves it. */
+export function limitReached(limit: Limit, oldestMs: number, now: Date): Refusal {
+  return rateLimited(limit.message, oldestMs + limit.windowMs - now.getTime(), limit.reason);
+}
+
 /**
  * Refuses when the user's stored rows already fill the window. Counting rows makes the limit exact
  * across nodes and restarts, and makes repeats and refusals free. Hold the user's turn while calling.
  */
-export async function enforce(tx: Database, limit: Limit, userId: string, now: Date): Promise<void> {
+export async function enforce(tx: Database, limit: RowLimit, userId: string, now: Date): Promise<void> {
   const windowStart = now.getTime() - limit.windowMs;
   const [oldest] = await tx
     .select({ createdAt: limit.createdAt })
@@ -56,5 +63,5 @@ export async function enforce(tx: Database, limit: Limit, userId: string, now: D
     .orderBy(desc(limit.createdAt))
     .offset(limit.allowed - 1)
     .limit(1);
-  if (oldest) throw rateLimited(limit.message, oldest.createdAt.getTime() - windowStart, limit.reason);
+  if (oldest) throw limitReached(limit, oldest.createdAt.getTime(), now);
 }

@@ -6,6 +6,7 @@ import { takeTurns, type Database } from '../../platform/db';
 import { notFound } from '../../platform/failures';
 import { mayReach } from '../people/reach';
 import { profiles } from '../people/tables';
+import { oneMoreChange } from './heartbeat';
 import { conversationLimit, enforce } from './limits';
 import { memberRow } from './membership';
 import { conversationMembers as members, conversations } from './tables';
@@ -56,7 +57,7 @@ export async function openConversation(context: Context, userId: string, partner
     await takeTurns(tx, `pair ${pairOf(userId, partnerId)}`);
     const id =
       (await conversationBetween(tx, userId, partnerId)) ?? (await create(tx, userId, partnerId, now));
-    await tx.update(members).set({ opened: true }).where(memberRow(userId, id));
+    await tx.update(members).set({ opened: true, changes: oneMoreChange }).where(memberRow(userId, id));
     return id;
   });
   context.sockets.send([userId], 'conversation:changed', { conversationId });

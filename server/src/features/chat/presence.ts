@@ -1,10 +1,20 @@
 import type { ServerEvents } from '@sle/core';
-import { and, eq } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
+import { Batcher } from '../../platform/batcher';
 import type { Context } from '../../platform/context';
+import { slot, statement } from '../../platform/db/statement';
 import { withinReach } from '../people/reach';
-import { profiles } from '../people/tables';
-import { Lanes } from './lanes';
-import { conversationMembers as members } from './tables';
+
+type Change = ServerEvents['presence'];
+
+const readAudiences = statement<{ userId: string; hidden: boolean | null; partnerIds: string[] }>(
+  'audiences of presence',
+  sql`select mover as "userId", (select hides_presence from profiles where user_id = mover) as hidden, array(
+      select partner_id::text from conversation_members chat
+      where chat.user_id = mover and ${withinReach(sql`mover`, sql`chat.partner_id`, sql.placeholder('now'))}
+    ) as "partnerIds"
+    from unnest(${slot('userIds', 'uuid[]')}) mover`,
+);
 
 /**
  * Tells chat partners within reach when someone comes or goes. Every node hears of every change,
@@ -12,40 +22,46 @@ import { conversationMembers as members } from './tables';
  */
 export function sharePresence({ db, clock, log, bus, presence, sockets, onClose }: Context): void {
   const shownOnline = new Set<string>();
-  const lanes = new Lanes();
   let closed = false;
 
-  async function showsPresence(userId: string): Promise<boolean> {
-    return (
-      (await db.$count(profiles, and(eq(profiles.userId, userId), eq(profiles.hidesPresence, false)))) > 0
-    );
-  }
-
-  async function announce(userId: string, inForeground: boolean): Promise<void> {
+  async function announce(changes: Change[]): Promise<void> {
     if (closed) return;
-    const online = inForeground && (await showsPresence(userId));
-    // Silence when nothing shown changes, since even `online: false` would give a hidden user away.
-    if (online === shownOnline.has(userId)) return;
-    shownOnline[online ? 'add' : 'delete'](userId);
-    const partners = await db
-      .select({ id: members.partnerId })
-      .from(members)
-      .where(and(eq(members.userId, userId), withinReach(userId, members.partnerId, clock.now())));
-    const change: ServerEvents['presence'] = { userId, online };
-    for (const { socket } of partners.flatMap(({ id }) => sockets.devicesOf(id)))
-      socket.emit('presence', change);
+    const userIds = [...new Set(changes.map(({ userId }) => userId))];
+    const rows = await readAudiences(db, { userIds, now: clock.now().toISOString() });
+    const audiences = new Map(rows.map((row) => [row.userId, row]));
+    for (const { userId, online: inForeground } of changes) {
+      const audience = audiences.get(userId);
+      const online = inForeground && audience?.hidden === false;
+      // Silence when nothing shown changes, since even `online: false` would give a hidden user away.
+      if (online === shownOnline.has(userId)) continue;
+      shownOnline[online ? 'add' : 'delete'](userId);
+      for (const { socket } of audience?.partnerIds.flatMap((id) => sockets.devicesOf(id)) ?? [])
+        socket.emit('presence', { userId, online } satisfies Change);
+    }
   }
 
-  function enqueue(userId: string, inForeground: boolean): void {
-    lanes
-      .run(userId, () => announce(userId, inForeground))
-      .catch((err: unknown) => log.warn({ err }, 'A change of presence was not announced'));
+  const queue = new Batcher<Change, void>({
+    async run(changes) {
+      await announce(changes).catch((err: unknown) =>
+        log.warn({ err }, 'Changes of presence were not announced'),
+      );
+      return changes.map(() => undefined);
+    },
+    batchesAtOnce: 1,
+    largestBatch: 200,
+    capacity: 50_000,
+  });
+
+  function enqueue(userId: string, online: boolean): void {
+    queue
+      .add({ userId, online })
+      .catch((err: unknown) => log.debug({ err }, 'A change of presence was shed'));
   }
 
   presence.onChange(enqueue);
   bus.subscribe('user:changed', ({ userId }) => enqueue(userId, presence.isOnline(userId)));
   onClose(() => {
     closed = true;
-    return lanes.settled();
+    return queue.settled();
   });
 }

@@ -1,12 +1,13 @@
 import { DAY_MS } from '@sle/core';
-import { eq } from 'drizzle-orm';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { eq, sql } from 'drizzle-orm';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { chatAs, everyItem, startChatting } from '../../testing/chat';
 import { startTestServer } from '../../testing/server';
 import { encodeCursor } from '../../platform/cursor';
 import { practiceDays } from '../practice/tables';
 import { messageLimit } from './limits';
-import { sendMessage } from './send';
+import { onMessageStored } from './send';
+import { storeMessages } from './store';
 
 let server;
 beforeAll(async () => {
@@ -16,6 +17,7 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 const upTo = (count) => Array.from({ length: count }, (_, index) => index + 1);
+const store = (allowed, sends) => storeMessages(server.context, messageLimit(allowed), sends);
 
 test('a message reaches every device of both members, as typed', async () => {
   const { a, b, id } = await startChatting(server);
@@ -94,12 +96,69 @@ test('exactly 30 in any 60 seconds; repeats and refusals cost nothing', async ()
 test('the limit and clientId hold for writes that overlap, as those of several nodes do', async () => {
   const { a, id } = await startChatting(server);
   const [{ caller }] = server.context.sockets.devicesOf(a.id);
-  const send = (clientId) =>
-    sendMessage(server.context, messageLimit(3), caller, { clientId, conversationId: id, text: 'Hi' });
+  const send = async (clientId) =>
+    (await store(3, [{ sender: caller, input: { clientId, conversationId: id, text: 'Hi' } }])).outcomes[0];
   const repeats = await Promise.all(upTo(4).map(() => send('same')));
   expect(repeats.map(({ seq }) => seq)).toEqual([1, 1, 1, 1]);
-  const results = await Promise.allSettled(upTo(6).map((n) => send(`${n}`)));
-  expect(results.filter(({ status }) => status === 'fulfilled')).toHaveLength(2);
+  const outcomes = await Promise.all(upTo(6).map((n) => send(`${n}`)));
+  expect(outcomes.filter(({ state }) => state === 'sent')).toHaveLength(2);
+});
+
+test('batches that name the same conversations in opposite orders do not deadlock', async () => {
+  const chats = await Promise.all(upTo(6).map(() => startChatting(server)));
+  const batch = (side, round) =>
+    chats.map((chat) => ({
+      sender: server.context.sockets.devicesOf(chat[side].id)[0].caller,
+      input: { clientId: `${round}`, conversationId: chat.id, text: 'Hi' },
+    }));
+  await Promise.all(
+    upTo(8).flatMap((round) => [store(30, batch('a', round)), store(30, batch('b', round).reverse())]),
+  );
+  for (const { a } of chats) expect((await a.history()).map(({ seq }) => seq).reverse()).toEqual(upTo(16));
+});
+
+test('messages stored before their sender had a counter count towards the limit', async () => {
+  const { a } = await startChatting(server);
+  await Promise.all(upTo(30).map((n) => a.send(`${n}`)));
+  await server.context.db.execute(sql`delete from message_senders`);
+  expect(await a.send('One too many')).toMatchObject({ error: { code: 'rate_limited' } });
+});
+
+test('a message that the database rejects fails alone', async ({ onTestFinished }) => {
+  const { db } = server.context;
+  const quiet = vi.spyOn(console, 'error').mockImplementation(() => undefined);
+  await db.execute(sql`alter table messages add constraint no_poison check (text <> 'poison')`);
+  onTestFinished(async () => {
+    quiet.mockRestore();
+    await db.execute(sql`alter table messages drop constraint no_poison`);
+  });
+  const { a, b } = await startChatting(server);
+  const acks = await Promise.all(['one', 'two', 'poison', 'three', 'four'].map((text) => a.send(text)));
+  expect(acks.map(({ seq, error }) => seq ?? error.code)).toEqual([1, 2, 'internal', 3, 4]);
+  expect(await a.actions()).toBe(4);
+  await b.caughtUp();
+  expect(b.socket.received('message:new')).toHaveLength(4);
+});
+
+test('text that looks like array syntax is stored as typed', async () => {
+  const { a } = await startChatting(server);
+  const texts = ['NULL', '{"a",b}', 'back\\slash \\" end\\', "it's"];
+  await Promise.all(texts.map((text) => a.send(text, { clientId: text })));
+  expect((await a.history()).reverse()).toMatchObject(texts.map((text) => ({ text, clientId: text })));
+});
+
+test('listeners hear of each new message once, and whether its recipient muted the chat', async () => {
+  const { a, b } = await startChatting(server);
+  const heard = [];
+  onMessageStored(server.context, (stored) => heard.push(stored));
+  await b.mute(true);
+  const sent = await a.send('Hi', { clientId: 'once' });
+  await a.send('Hi', { clientId: 'once' });
+  const reply = await b.send('Hello');
+  expect(heard).toEqual([
+    { message: sent.message, recipientId: b.id, muted: true },
+    { message: reply.message, recipientId: a.id, muted: false },
+  ]);
 });
 
 test('MESSAGES_PER_MINUTE sets the limit', async ({ onTestFinished }) => {

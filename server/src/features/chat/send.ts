@@ -1,49 +1,79 @@
-import { randomUUID } from 'node:crypto';
-import type { Message, MessageInput } from '@sle/core';
-import { and, eq } from 'drizzle-orm';
-import type { Member } from '../../platform/caller';
+import { events, Refusal, type Message } from '@sle/core';
+import { Batcher, overloaded } from '../../platform/batcher';
 import type { Context } from '../../platform/context';
-import { enforce, type Limit } from './limits';
-import { reachablePartner } from './membership';
-import { messages } from './tables';
-import { showMessage, withCorrections } from './views';
-import { advance, countAsPractice, inTurn } from './writing';
+import { problemFor } from '../../platform/failures';
+import type { Limit } from './limits';
+import { storeMessages, type Send, type StoredMessage } from './store';
 
-/** Resolves once the message is committed. A repeated `clientId` gives the stored message and changes nothing. */
-export async function sendMessage(
-  context: Context,
-  limit: Limit,
-  sender: Member,
-  input: MessageInput,
-): Promise<Message> {
-  const { userId: senderId } = sender;
-  const { clientId, conversationId, text } = input;
+type StoredListener = (stored: StoredMessage) => void;
 
-  const { message, audience } = await inTurn(context, senderId, async (tx, now) => {
-    const [stored] = await tx
-      .select()
-      .from(messages)
-      .where(and(eq(messages.senderId, senderId), eq(messages.clientId, clientId)));
-    if (stored) return { message: (await withCorrections(tx, [stored]))(stored) };
+const LARGEST_BATCH = 250;
+const WAITING_IN_ALL = 5000;
+// So that one account cannot fill the queue.
+const WAITING_PER_SENDER = 200;
 
-    const partnerId = await reachablePartner(tx, senderId, conversationId, now);
-    await enforce(tx, limit, senderId, now);
-    const position = await advance(tx, conversationId, 'message', now);
-    const row = {
-      id: randomUUID(),
-      conversationId,
-      senderId,
-      clientId,
-      text,
-      ...position,
-      state: 'sent' as const,
-      createdAt: now,
-    };
-    await tx.insert(messages).values(row);
-    await countAsPractice(tx, sender, input, now);
-    return { message: showMessage(row), audience: [senderId, partnerId] };
+const listenersOf = new WeakMap<Context, StoredListener[]>();
+
+/** Calls the listener once for each new message, after its commit, on the node that stored it. Keep it quick. */
+export function onMessageStored(context: Context, listener: StoredListener): void {
+  listenersOf.set(context, [...(listenersOf.get(context) ?? []), listener]);
+}
+
+function announce(context: Context, stored: StoredMessage): void {
+  context.sockets.send([stored.recipientId, stored.message.senderId], 'message:new', stored.message);
+  for (const listener of listenersOf.get(context) ?? []) {
+    try {
+      listener(stored);
+    } catch (err) {
+      context.log.error({ err }, 'A listener to stored messages failed');
+    }
+  }
+}
+
+/** When the database rejects a batch, each half is tried alone, so that only the message at fault fails. */
+async function commit(context: Context, limit: Limit, sends: Send[]): Promise<(Message | Refusal)[]> {
+  try {
+    const { outcomes, stored } = await storeMessages(context, limit, sends);
+    for (const each of stored) announce(context, each);
+    return outcomes;
+  } catch (error) {
+    const problem = problemFor(error, context.log);
+    if (sends.length === 1 || problem.code === 'unavailable') return sends.map(() => Refusal.from(problem));
+    const half = sends.length >> 1;
+    return [
+      ...(await commit(context, limit, sends.slice(0, half))),
+      ...(await commit(context, limit, sends.slice(half))),
+    ];
+  }
+}
+
+/** Serves `message:send` by group commit: sends that arrive together share a transaction and its disk write. */
+export function serveSends(context: Context, limit: Limit): void {
+  const queue = new Batcher<Send, Message>({
+    run: (sends) => commit(context, limit, sends),
+    // The embedded database runs one transaction at a time.
+    batchesAtOnce: context.config.DATABASE_URL ? 3 : 1,
+    largestBatch: LARGEST_BATCH,
+    capacity: WAITING_IN_ALL,
+    keysOf: ({ sender, input }) => [sender.userId, input.conversationId],
   });
+  context.onClose(() => queue.settled());
 
-  if (audience) context.sockets.send(audience, 'message:new', message);
-  return message;
+  const waiting = new Map<string, number>();
+  function countWaiting(userId: string, change: 1 | -1): number {
+    const count = (waiting.get(userId) ?? 0) + change;
+    if (count > 0) waiting.set(userId, count);
+    else waiting.delete(userId);
+    return count;
+  }
+
+  context.sockets.serve(events.chat.send, async (input, { caller: sender }) => {
+    try {
+      if (countWaiting(sender.userId, 1) > WAITING_PER_SENDER) throw overloaded();
+      const message = await queue.add({ sender, input });
+      return { id: message.id, state: 'sent' as const, seq: message.seq, message };
+    } finally {
+      countWaiting(sender.userId, -1);
+    }
+  });
 }

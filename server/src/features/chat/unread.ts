@@ -1,44 +1,74 @@
+import type { Conversation } from '@sle/core';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
+import { perDatabase } from '../../platform/db/statement';
 import { hasBlocked } from '../people/reach';
+import { noteChange, oneMoreChange, stampOfChats } from './heartbeat';
 import { memberRow } from './membership';
+import { signalledPartner } from './signals';
 import { conversationMembers as members, conversations, corrections, messages } from './tables';
 
-/** SQL, over a member joined to the conversation: whether they have blocked its other member. */
+// The SQL here is over a member joined to the conversation.
+
+/** Whether they have blocked its other member. */
 export const blockedPartner = hasBlocked(members.userId, members.partnerId);
 
-/** SQL, over a member joined to the conversation. It is counted from the marks, so it cannot drift. */
-export const unreadCount = sql<number>`(case when ${members.readRev} = ${conversations.rev} or ${blockedPartner} then 0 else
+const nothingUnread = sql`${members.readRev} = ${conversations.rev} or ${blockedPartner}
+  or (select status from users partner where partner.id = ${members.partnerId}) = 'deleting'`;
+
+const correctionsUnread = sql`${corrections} unread
+  where unread.conversation_id = ${members.conversationId} and unread.rev > ${members.readRev}
+    and unread.author_id = ${members.partnerId} and not unread.hidden`;
+
+/** It is counted from the marks, so it cannot drift. */
+export const unreadCount = sql<number>`(case when ${nothingUnread} then 0 else
   (select count(*) from ${messages} unread
     where unread.conversation_id = ${members.conversationId} and unread.seq > ${members.readSeq}
       and unread.sender_id = ${members.partnerId} and unread.state = 'sent')
-  + (select count(*) from ${corrections} unread
-    where unread.conversation_id = ${members.conversationId} and unread.rev > ${members.readRev}
-      and unread.author_id = ${members.partnerId})
+  + (select count(*) from ${correctionsUnread})
   end)::int`;
 
-export async function totalUnread({ db }: Context, userId: string): Promise<number> {
-  const [row] = await db
-    .select({ total: sql<number | null>`sum(${unreadCount})::int` })
+export const unreadCorrections = sql<
+  Conversation['unreadCorrections']
+>`case when ${nothingUnread} then '[]' else
+  (select coalesce(json_agg(json_build_object('messageId', target.id, 'seq', target.seq) order by target.seq), '[]')
+    from ${messages} target where target.id = any(array(select target_id from ${correctionsUnread})))
+  end`;
+
+const totalsQuery = perDatabase((db) =>
+  db
+    .select({
+      totalUnread: sql<number>`coalesce(sum(${unreadCount}) filter (where not ${members.muted}), 0)::int`,
+      stamp: stampOfChats,
+    })
     .from(members)
     .innerJoin(conversations, eq(conversations.id, members.conversationId))
-    .where(eq(members.userId, userId));
-  return row?.total ?? 0;
+    .where(eq(members.userId, sql.placeholder('userId')))
+    .prepare('totals of chats'),
+);
+
+export async function readTotals(
+  { db }: Context,
+  userId: string,
+): Promise<{ totalUnread: number; stamp: string }> {
+  const [totals] = await totalsQuery(db).execute({ userId });
+  return totals ?? { totalUnread: 0, stamp: '0' };
 }
 
-/** Moves the mark forward, never past the newest message, and tells the user's devices if it moved. */
+/** Moves the mark forward, never past the newest message, and tells the devices that may know if it moved. */
 export async function markRead(
-  { db, sockets }: Context,
+  context: Context,
   userId: string,
   conversationId: string,
   seq: number,
 ): Promise<void> {
+  const { db, sockets } = context;
   const upTo = sql`least(${seq}::bigint, ${conversations.lastSeq})`;
   const readSeq = sql`greatest(${members.readSeq}, ${upTo})`;
   const readRev = sql`greatest(${members.readRev}, case when ${upTo} = ${conversations.lastSeq} then ${conversations.rev} end)`;
-  const moved = await db
+  const [moved] = await db
     .update(members)
-    .set({ readSeq, readRev })
+    .set({ readSeq, readRev, changes: oneMoreChange })
     .from(conversations)
     .where(
       and(
@@ -47,6 +77,26 @@ export async function markRead(
         sql`(${readSeq} > ${members.readSeq} or ${readRev} > ${members.readRev})`,
       ),
     )
-    .returning({ readSeq: members.readSeq });
-  if (moved.length > 0) sockets.send([userId], 'conversation:changed', { conversationId });
+    .returning({ seenSeq: members.readSeq });
+  if (!moved) return;
+  sockets.send([userId], 'conversation:changed', { conversationId });
+
+  const partnerId = await signalledPartner(context, userId, conversationId);
+  if (!partnerId) return;
+  await noteChange(db, partnerId, conversationId);
+  sockets.send([partnerId], 'conversation:seen', { conversationId, ...moved });
+}
+
+export async function setMuted(
+  { db, sockets }: Context,
+  userId: string,
+  conversationId: string,
+  muted: boolean,
+): Promise<void> {
+  const changed = await db
+    .update(members)
+    .set({ muted, changes: oneMoreChange })
+    .where(and(memberRow(userId, conversationId), eq(members.muted, !muted)))
+    .returning({ muted: members.muted });
+  if (changed.length > 0) sockets.send([userId], 'conversation:changed', { conversationId });
 }

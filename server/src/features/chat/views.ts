@@ -1,13 +1,16 @@
 import type { Correction, Message } from '@sle/core';
-import { inArray } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { Database } from '../../platform/db';
-import { corrections, type messages } from './tables';
+import { corrections, messages } from './tables';
 
-type MessageRow = typeof messages.$inferSelect;
+export type MessageRow = Omit<typeof messages.$inferSelect, 'searchText'>;
 type CorrectionRow = typeof corrections.$inferSelect;
 
-export function showCorrection({ rev: _rev, createdAt, ...row }: CorrectionRow): Correction {
-  return { ...row, createdAt: createdAt.toISOString() };
+const { id, conversationId, senderId, clientId, seq, rev, text, state, createdAt } = messages;
+export const messageColumns = { id, conversationId, senderId, clientId, seq, rev, text, state, createdAt };
+
+export function showCorrection({ rev: _rev, hidden: _hidden, ...row }: CorrectionRow): Correction {
+  return { ...row, createdAt: row.createdAt.toISOString() };
 }
 
 /** A hidden message keeps its place but shows neither its text nor corrections, which quote it. */
@@ -21,20 +24,29 @@ export function showMessage(row: MessageRow, ofMessage: readonly CorrectionRow[]
   };
 }
 
-/** Reads the corrections of all the rows at once, and gives the function that shows any one of them. */
+/**
+ * Reads the corrections of all the rows at once, and gives the function that shows any one of them.
+ * A correction made since a row was read is left to that message's next revision.
+ */
 export async function withCorrections(
   db: Database,
   rows: readonly MessageRow[],
 ): Promise<(row: MessageRow) => Message> {
-  const ids = rows.map(({ id }) => id);
+  // Only a correction or a removal makes `rev` run ahead of `seq`.
+  const ids = rows.filter((row) => row.rev > row.seq).map((row) => row.id);
+  if (ids.length === 0) return (row) => showMessage(row);
   const found = await db
     .select()
     .from(corrections)
-    .where(inArray(corrections.targetId, ids))
+    .where(and(inArray(corrections.targetId, ids), eq(corrections.hidden, false)))
     .orderBy(corrections.rev);
   return (row) =>
     showMessage(
       row,
-      found.filter(({ targetId }) => targetId === row.id),
+      found.filter((correction) => correction.targetId === row.id && correction.rev <= row.rev),
     );
+}
+
+export async function showMessages(db: Database, rows: readonly MessageRow[]): Promise<Message[]> {
+  return rows.map(await withCorrections(db, rows));
 }

@@ -2,12 +2,12 @@ import { eq, sql } from 'drizzle-orm';
 import type { Member } from '../../platform/caller';
 import { utcOffsetIn } from '../../platform/clock';
 import type { Context } from '../../platform/context';
-import { takeTurns, type Database } from '../../platform/db';
+import { arrayOf, takeTurns, type Database } from '../../platform/db';
 import { notFound } from '../../platform/failures';
-import { recordActions } from '../practice/record';
+import type { PracticeAction } from '../practice/record';
 import { conversations } from './tables';
 
-/** A transaction that no other chat write by this user overlaps, on any node. */
+/** A transaction that none of this user's other corrections or new conversations overlaps, on any node. */
 export function inTurn<Result>(
   { db, clock }: Context,
   userId: string,
@@ -19,34 +19,41 @@ export function inTurn<Result>(
   });
 }
 
-/** Takes the conversation's next revision, and for a message its next `seq`. */
-export async function advance(
-  tx: Database,
-  conversationId: string,
-  by: 'message' | 'correction',
-  now: Date,
-): Promise<{ seq: number; rev: number }> {
-  const [position] = await tx
-    .update(conversations)
-    .set({
-      rev: sql`${conversations.rev} + 1`,
-      lastSeq: by === 'message' ? sql`${conversations.lastSeq} + 1` : undefined,
-      activeAt: now,
-    })
+/** Take this before reading a message in order to change it. */
+export async function lockConversation(tx: Database, conversationId: string): Promise<void> {
+  await tx
+    .select({ id: conversations.id })
+    .from(conversations)
     .where(eq(conversations.id, conversationId))
-    .returning({ seq: conversations.lastSeq, rev: conversations.rev });
-  if (!position) throw notFound('conversation');
-  return position;
+    .for('no key update');
 }
 
-/** Counts a message or correction on the day when it was written. */
-export function countAsPractice(
+/** Gives each changed message a revision of its own, which is how catch-up finds it. Returns the last. */
+export async function revise(
   tx: Database,
+  conversationId: string,
+  messageIds: readonly string[],
+  activeAt?: Date,
+): Promise<number> {
+  const [conversation] = await tx
+    .update(conversations)
+    .set({ rev: sql`${conversations.rev} + ${messageIds.length}`, activeAt })
+    .where(eq(conversations.id, conversationId))
+    .returning({ rev: conversations.rev });
+  if (!conversation) throw notFound('conversation');
+  await tx.execute(sql`
+    update messages set rev = ${conversation.rev - messageIds.length}::int + place
+    from unnest(${arrayOf('uuid', messageIds)}) with ordinality as changed (id, place)
+    where messages.id = changed.id`);
+  return conversation.rev;
+}
+
+/** A message or correction counts on the day when it was written. */
+export function practiceActionOf(
   { userId, membership }: Member,
   input: { queuedAt?: string; utcOffsetMinutes?: number },
   now: Date,
-): Promise<void> {
+): PracticeAction {
   const at = new Date(Math.min(input.queuedAt ? Date.parse(input.queuedAt) : Infinity, now.getTime()));
-  const utcOffsetMinutes = input.utcOffsetMinutes ?? utcOffsetIn(membership.timezone, at);
-  return recordActions(tx, [{ userId, at, utcOffsetMinutes }], now);
+  return { userId, at, utcOffsetMinutes: input.utcOffsetMinutes ?? utcOffsetIn(membership.timezone, at) };
 }

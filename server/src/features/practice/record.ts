@@ -1,6 +1,7 @@
-import { addDays, localDateAt, streakFrom } from '@sle/core';
+import { addDays, DAY_MS, localDateAt, streakFrom } from '@sle/core';
 import { sql } from 'drizzle-orm';
 import { arrayOf, type Database } from '../../platform/db';
+import { slot, statement } from '../../platform/db/statement';
 import { streaks } from './tables';
 
 export interface PracticeAction {
@@ -11,6 +12,36 @@ export interface PracticeAction {
 }
 
 const LATE_DAYS_ALLOWED = 7;
+
+interface UserDay {
+  userId: string;
+  day: string;
+}
+
+const userDays = sql`unnest(${slot('userIds', 'uuid[]')}, ${slot('days', 'text[]')}) as given (user_id, local_date)`;
+
+function columnsOf(rows: UserDay[]): Record<string, string[]> {
+  return { userIds: rows.map(({ userId }) => userId), days: rows.map(({ day }) => day) };
+}
+
+/** Adds one action for each row, and gives the days that reach their goal by it. */
+const addActions = statement<UserDay>(
+  'add practice actions',
+  sql`with days as (
+      insert into practice_days (user_id, local_date, actions)
+      select user_id, local_date, count(*) from ${userDays} group by 1, 2 order by 1, 2
+      on conflict (user_id, local_date) do update set actions = practice_days.actions + excluded.actions
+      returning *
+    )
+    select user_id as "userId", local_date as day from days
+    where not goal_met and actions >= (select daily_goal from profiles where profiles.user_id = days.user_id)
+    order by 1`,
+);
+
+const markGoalsMet = statement(
+  'mark goals met',
+  sql`update practice_days set goal_met = true where (user_id, local_date) in (select * from ${userDays})`,
+);
 
 export async function rebuildStreaks(tx: Database, userIds: string[]): Promise<void> {
   // Locking the rows first makes the read below see a day that another transaction has just met.
@@ -43,43 +74,17 @@ export async function recordActions(
   actions: readonly PracticeAction[],
   now: Date,
 ): Promise<void> {
-  const counted = actions
-    .map(({ userId, at, utcOffsetMinutes }) => ({
-      userId,
-      day: localDateAt(at < now ? at : now, utcOffsetMinutes),
-      today: localDateAt(now, utcOffsetMinutes),
-    }))
-    .filter(({ day, today }) => day === today || day >= addDays(today, -LATE_DAYS_ALLOWED));
+  const counted = actions.flatMap(({ userId, at, utcOffsetMinutes }) => {
+    const day = localDateAt(at < now ? at : now, utcOffsetMinutes);
+    const isRecent = now.getTime() - at.getTime() < DAY_MS;
+    return isRecent || day >= addDays(localDateAt(now, utcOffsetMinutes), -LATE_DAYS_ALLOWED)
+      ? { userId, day }
+      : [];
+  });
   if (counted.length === 0) return;
 
-  const { rows: reached } = await tx.execute<{ userId: string; day: string }>(sql`
-    with days as (
-      insert into practice_days (user_id, local_date, actions)
-      select user_id, local_date, count(*)
-      from unnest(${arrayOf(
-        'uuid',
-        counted.map(({ userId }) => userId),
-      )}, ${arrayOf(
-        'text',
-        counted.map(({ day }) => day),
-      )})
-        as action (user_id, local_date)
-      group by 1, 2 order by 1, 2
-      on conflict (user_id, local_date) do update set actions = practice_days.actions + excluded.actions
-      returning *
-    )
-    select user_id as "userId", local_date as day from days
-    where not goal_met and actions >= (select daily_goal from profiles where profiles.user_id = days.user_id)
-    order by 1`);
+  const reached = await addActions(tx, columnsOf(counted));
   if (reached.length === 0) return;
-
-  const userIds = reached.map(({ userId }) => userId);
-  await tx.execute(sql`
-    update practice_days set goal_met = true
-    where (user_id, local_date) in (
-      select * from unnest(${arrayOf('uuid', userIds)}, ${arrayOf(
-        'text',
-        reached.map(({ day }) => day),
-      )}))`);
-  await rebuildStreaks(tx, [...new Set(userIds)]);
+  await markGoalsMet(tx, columnsOf(reached));
+  await rebuildStreaks(tx, [...new Set(reached.map(({ userId }) => userId))]);
 }

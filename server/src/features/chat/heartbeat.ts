@@ -1,0 +1,61 @@
+import { chatLimits, type ServerEvents } from '@sle/core';
+import { eq, sql } from 'drizzle-orm';
+import type { Context } from '../../platform/context';
+import type { Database } from '../../platform/db';
+import { slot, statement } from '../../platform/db/statement';
+import type { Device } from '../../platform/sockets';
+import { memberRow } from './membership';
+import { conversationMembers as members, conversations } from './tables';
+
+export const HEARTBEAT_JOB = 'chat heartbeat';
+const USERS_AT_ONCE = 200;
+
+/** SQL, over a user's members joined to their conversations. Each term only rises, so any change shows. */
+export const stampOfChats = sql<string>`coalesce(sum(${conversations.rev}::bigint + ${members.changes}), 0)::text`;
+
+export const oneMoreChange = sql`${members.changes} + 1`;
+
+const readStamps = statement<{ userId: string; stamp: string }>(
+  'stamps',
+  sql`select connected as "userId", (
+      select ${stampOfChats} from ${members} join ${conversations} on ${eq(conversations.id, members.conversationId)}
+      where ${members.userId} = connected
+    ) as stamp
+    from unnest(${slot('userIds', 'uuid[]')}) connected`,
+);
+
+/** Moves the user's stamp for a change that takes no revision. */
+export async function noteChange(db: Database, userId: string, conversationId: string): Promise<void> {
+  await db.update(members).set({ changes: oneMoreChange }).where(memberRow(userId, conversationId));
+}
+
+/** Tells the users' devices to read the conversation again, now and through their next heartbeat. */
+export async function announceChange(
+  { db, sockets }: Context,
+  userIds: string[],
+  conversationId: string,
+): Promise<void> {
+  for (const userId of userIds) await noteChange(db, userId, conversationId);
+  sockets.send(userIds, 'conversation:changed', { conversationId });
+}
+
+/**
+ * An event is lost if Redis is away, or if a node dies just after a commit. So each node reads its
+ * users' stamps from the database, and tells every device whose stamp has moved.
+ */
+export function startHeartbeat({ db, jobs, sockets }: Context): void {
+  const told = new WeakMap<Device, string>();
+  jobs.onEveryNode(HEARTBEAT_JOB, chatLimits.heartbeatMs, async () => {
+    const connected = sockets.connectedUsers();
+    for (let start = 0; start < connected.length; start += USERS_AT_ONCE) {
+      const stamps = await readStamps(db, { userIds: connected.slice(start, start + USERS_AT_ONCE) });
+      for (const { userId, stamp } of stamps) {
+        for (const device of sockets.devicesOf(userId)) {
+          if (told.get(device) === stamp) continue;
+          told.set(device, stamp);
+          device.socket.emit('chat:heartbeat', { stamp } satisfies ServerEvents['chat:heartbeat']);
+        }
+      }
+    }
+  });
+}
