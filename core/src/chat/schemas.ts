@@ -81,9 +81,9 @@ export const conversationSchema = z.object({
   partner: partnerSchema.nullable().describe('Null once they have deleted their account'),
   lastMessage: messageSchema.nullable(),
   unread: z.int().describe("The partner's messages and corrections that you have not read"),
-  unreadCorrections: z
-    .array(z.object({ messageId: z.string(), seq: z.int() }))
-    .describe('Your messages whose corrections you have not read, by rising `seq`'),
+  correctedSeqs: z
+    .array(z.int())
+    .describe('The `seq` of your first 20 messages with corrections that you have not read'),
   readOnly: z.boolean().describe('The partner is out of reach, so nothing can be sent'),
   readSeq: z.int().describe('Your read mark'),
   seenSeq: z.int().describe("The partner's read mark; 0 until they have written, and while it is not shared"),

@@ -12,7 +12,7 @@ import { profiles } from '../people/tables';
 import type { Paging } from './history';
 import { showsSignals } from './signals';
 import { conversationMembers as members, conversations, messages } from './tables';
-import { blockedPartner, unreadCorrections, unreadCount } from './unread';
+import { blockedPartner, correctedSeqs, unreadCount } from './unread';
 import { messageColumns, withCorrections } from './views';
 
 const ownRows = eq(members.userId, sql.placeholder('userId'));
@@ -37,7 +37,7 @@ const prepare = (db: Database, name: string, which: SQL) =>
       muted: members.muted,
       seenSeq,
       unread: unreadCount,
-      unreadCorrections,
+      correctedSeqs,
       reachable: withinReach(members.userId, members.partnerId, sql.placeholder('now')),
       status: users.status,
       profile: { userId: partnerId, displayName, avatarUrl, languages, correctionStyle, hidesPresence },

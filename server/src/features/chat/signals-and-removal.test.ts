@@ -120,14 +120,14 @@ test('corrections received are listed, and unread ones name their message', asyn
   }
   expect(await a.conversation()).toMatchObject({
     unread: 2,
-    unreadCorrections: [{ messageId: old.id, seq: 1 }],
+    correctedSeqs: [1],
   });
   expect((await received(a, 'message:changed')).at(-1)).toEqual((await a.get(`/messages/${old.id}`)).body);
   expect(await everyItem(a, '/corrections/received?limit=1')).toMatchObject([
     { corrected: 'I came home', seq: 1, author: { displayName: 'Teacher' } },
     { corrected: 'I went home' },
   ]);
-  expect(await a.read(2)).toMatchObject({ unread: 0, unreadCorrections: [] });
+  expect(await a.read(2)).toMatchObject({ unread: 0, correctedSeqs: [] });
   expect((await (await server.signUp()).get(`/messages/${old.id}`)).status).toBe(404);
 });
 
@@ -209,7 +209,7 @@ describe('removal', () => {
     await reportable().hide(sent.id, b.id);
     await correct();
     expect(await a.changes({ since: 2 })).toMatchObject({ items: [{ text: 'I goed', corrections: [] }] });
-    expect(await a.conversation()).toMatchObject({ unread: 0, unreadCorrections: [] });
+    expect(await a.conversation()).toMatchObject({ unread: 0, correctedSeqs: [] });
     expect(await a.corrections()).toEqual([]);
   });
 

@@ -1,4 +1,3 @@
-import type { Conversation } from '@sle/core';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { perDatabase } from '../../platform/db/statement';
@@ -28,12 +27,10 @@ export const unreadCount = sql<number>`(case when ${nothingUnread} then 0 else
   + (select count(*) from ${correctionsUnread})
   end)::int`;
 
-export const unreadCorrections = sql<
-  Conversation['unreadCorrections']
->`case when ${nothingUnread} then '[]' else
-  (select coalesce(json_agg(json_build_object('messageId', target.id, 'seq', target.seq) order by target.seq), '[]')
-    from ${messages} target where target.id = any(array(select target_id from ${correctionsUnread})))
-  end`;
+export const correctedSeqs = sql<number[]>`case when ${nothingUnread} then '{}' else array(
+    select target.seq from ${messages} target
+    where target.id = any(array(select target_id from ${correctionsUnread})) order by target.seq limit 20
+  ) end`;
 
 const totalsQuery = perDatabase((db) =>
   db
