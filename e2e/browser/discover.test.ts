@@ -1,4 +1,6 @@
+import sharp from 'sharp';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
+import { INDEX_JOB } from '../../server/src/features/discover';
 import { addSampleProfiles } from '../../server/src/features/discover/samples';
 import { startTestServer } from '../../server/src/testing/server';
 import { button, screenshot, shown, startBrowser } from '../support/browser';
@@ -26,7 +28,7 @@ afterAll(() => Promise.all([browser.stop(), server.stop()]));
 
 const card = (page, name: string) => button(page, new RegExp(name));
 
-test('acceptance check 2', async () => {
+test('acceptance check 2: a two-way match is listed first, and filters narrow the list', async () => {
   const page = await browser.open(server, { user: alex });
   const top = async (name) => (await card(page, name).boundingBox()).y;
   await expect.poll(async () => (await top('Chris')) - (await top('Beatriz'))).toBeGreaterThan(0);
@@ -44,7 +46,7 @@ test('acceptance check 2', async () => {
   await card(page, 'Chris').waitFor();
 });
 
-test('acceptance check 11', async () => {
+test('acceptance check 11: teens and adults do not see each other', async () => {
   const teen = await server.signUp({ displayName: 'Tam', birthYear: new Date().getUTCFullYear() - 15 });
   const [teenPage, adultPage] = await Promise.all([teen, alex].map((user) => browser.open(server, { user })));
   await shown(teenPage, EMPTY).waitFor();
@@ -56,7 +58,7 @@ test('acceptance check 11', async () => {
   await shown(adultPage, 'This profile is not available').waitFor();
 });
 
-test('blocking takes someone out of Discover, and unblocking brings them back', async () => {
+test('acceptance check 3: blocking takes someone out of Discover, and unblocking brings them back', async () => {
   const page = await browser.open(server, { user: alex });
   await card(page, 'Beatriz').click();
   await button(page, 'Say hi').waitFor();
@@ -110,9 +112,70 @@ test('Say hi opens a chat, unless the other person takes no new ones', async () 
   ]);
 });
 
+test('a blocked person can be reported, and their chat read', async () => {
+  const [user, pest] = await Promise.all(['Eve', 'Pest'].map((displayName) => server.signUp({ displayName })));
+  const conversationId = (await pest.post('/conversations', { userId: user.id })).body.id;
+  const socket = await pest.connect();
+  await socket.emitWithAck('message:send', { clientId: 'one', conversationId, text: 'Buy my course' });
+  socket.close();
+
+  const page = await browser.open(server, { user, path: `users/${pest.id}` });
+  await button(page, 'Report').click();
+  await page.getByRole('radio', { name: /Spam/ }).waitFor();
+  await user.post('/blocks', { userId: pest.id });
+  await page.goto(`${server.url}/app/settings/blocked`);
+  await button(page, /^Report/).waitFor();
+  await screenshot(page, 'blocked-users-chat');
+  await button(page, /View chat/).click();
+  await shown(page, /Buy my course/).waitFor();
+  expect(await page.getByRole('textbox').count()).toBe(0);
+});
+
+test('a photo chosen in Edit profile shows to others until it is removed', async () => {
+  const page = await browser.open(server, { user: bea, path: 'settings' });
+  await button(page, /Edit profile/).click();
+  async function choose(buffer) {
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Add a photo').click()]);
+    await chooser.setFiles({ name: 'me.png', mimeType: 'image/png', buffer });
+  }
+  await choose(Buffer.from('not a picture'));
+  await shown(page, /That file could not be read/).waitFor();
+  await choose(await sharp({ create: { width: 90, height: 60, channels: 3, background: 'teal' } }).png().toBuffer());
+  await button(page, 'Change photo').waitFor();
+  await screenshot(page, 'edit-profile-photo');
+
+  const other = await browser.open(server, { user: alex });
+  const photo = card(other, 'Beatriz').locator('img').last();
+  await expect.poll(() => photo.evaluate((image) => image.naturalWidth)).toBe(384);
+  await screenshot(other, 'discover-photo');
+
+  await button(page, 'Remove photo').click();
+  await button(page.locator('[aria-modal]'), 'Remove photo').click();
+  await button(page, 'Add a photo').waitFor();
+  expect((await alex.get(`/users/${bea.id}`)).body.avatarUrl).toBeNull();
+});
+
+test('the last list shows after a restart without the server, and catches up when it returns', async () => {
+  const page = await browser.open(server, { user: alex });
+  await card(page, 'Beatriz').waitFor();
+  // Everything but the app's own files fails, as on a phone without a network.
+  const isData = ({ pathname }) => !pathname.startsWith('/app/');
+  await page.route(isData, (route) => route.abort());
+  await page.reload();
+  await button(page, 'Retry').waitFor();
+  expect(await card(page, 'Beatriz').count()).toBe(1);
+  await screenshot(page, 'discover-offline');
+
+  await server.signUp({ displayName: 'Newcomer', speaks: ['es'], learning: ['en'] });
+  await page.unroute(isData);
+  await button(page, 'Retry').click();
+  await card(page, 'Newcomer').waitFor();
+});
+
 test('scrolling reaches the last page', async () => {
   const viewer = await server.signUp({ displayName: 'Dana', speaks: ['de'], learning: ['fr'] });
   await addSampleProfiles(server.context.db, { count: 22, ageGroup: 'adult' }, server.clock.now());
+  await server.context.jobs.run(INDEX_JOB);
   const last = await server.signUp({ displayName: 'Last in line', speaks: ['de'], interests: ['chess'] });
   await last.patch('/me/preferences', { hidesPresence: true });
 

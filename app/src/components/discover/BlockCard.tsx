@@ -1,14 +1,17 @@
 import type { Block } from '@sle/core';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnblock } from '../../hooks/discover/blocks';
 import { formatDay } from '../../lib/dates';
 import { Avatar } from '../people/Avatar';
-import { AppText, Button, Card, Column, ErrorBanner, Row, UserText } from '../ui';
+import { AppText, Button, Card, Column, ErrorBanner, ListRow, Row, UserText } from '../ui';
 
-export function BlockCard({ block: { userId, displayName, createdAt } }: { block: Block }): ReactElement {
+export function BlockCard({ block }: { block: Block }): ReactElement {
+  const { userId, displayName, conversationId, createdAt } = block;
   const { t } = useTranslation();
-  const name = displayName ?? t('common.deletedUser');
+  const navigation = useNavigation();
+  const name = displayName ?? t('discover.unavailableUser');
   const { run, busy, error } = useUnblock(userId, name);
   return (
     <Card>
@@ -30,6 +33,22 @@ export function BlockCard({ block: { userId, displayName, createdAt } }: { block
         />
       </Row>
       <ErrorBanner error={error} />
+      <Column gap="none">
+        {conversationId !== null && (
+          <ListRow
+            icon="chatbubbles-outline"
+            label={t('discover.viewChat')}
+            detail={t('discover.viewChatHint')}
+            onPress={() => navigation.navigate('Chat', { conversationId })}
+          />
+        )}
+        <ListRow
+          icon="flag-outline"
+          label={t('discover.report')}
+          aria-label={t('discover.reportName', { name })}
+          onPress={() => navigation.navigate('Report', { targetType: 'user', targetId: userId })}
+        />
+      </Column>
     </Card>
   );
 }

@@ -1,4 +1,5 @@
 import type { Interest, PublicProfile } from '@sle/core';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -79,12 +80,19 @@ function InterestGroup({ label, tone, interests }: InterestGroupProps): ReactEle
   );
 }
 
-function BlockRow({ profile }: ProfileProps): ReactElement {
+function SafetyActions({ profile }: ProfileProps): ReactElement {
+  const { userId } = profile;
+  const navigation = useNavigation();
   const { t } = useTranslation();
   const { run, busy, error } = useBlock(profile);
   return (
     <Card style={styles.slim}>
       <ErrorBanner error={error} />
+      <ListRow
+        icon="flag-outline"
+        label={t('discover.report')}
+        onPress={() => navigation.navigate('Report', { targetType: 'user', targetId: userId, userId })}
+      />
       <ListRow
         danger
         icon="ban-outline"
@@ -119,7 +127,7 @@ export function ProfileDetails({ profile }: ProfileProps): ReactElement {
           interests={profile.interests.filter((interest) => !shared.includes(interest))}
         />
       </Card>
-      {isOther && <BlockRow profile={profile} />}
+      {isOther && <SafetyActions profile={profile} />}
     </>
   );
 }
@@ -127,5 +135,5 @@ export function ProfileDetails({ profile }: ProfileProps): ReactElement {
 const styles = StyleSheet.create({
   centred: { alignItems: 'center' },
   name: { maxWidth: '100%' },
-  slim: { paddingVertical: 4 },
+  slim: { paddingVertical: 4, gap: 0 },
 });

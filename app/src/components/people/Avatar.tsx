@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { radius, themed, useTheme, type Tone } from '../../lib/theme';
 import { Icon } from '../ui';
+import { Photo } from './Photo';
 
 interface AvatarProps {
   /** Null for someone who is gone. */
@@ -31,6 +32,8 @@ export function Avatar({ person, size = 48 }: AvatarProps): ReactElement {
       ) : (
         <Icon name="person" size={size / 2} />
       )}
+      {/* The key keeps a recycled row from showing the last person's photo. */}
+      {person?.avatarUrl ? <Photo key={person.avatarUrl} path={person.avatarUrl} /> : null}
       {person?.online && <View style={styles.online} />}
     </View>
   );

@@ -2,6 +2,7 @@ import { routes, type Match } from '@sle/core';
 import { useSession } from '../account';
 import type { MatchFilters } from './filters';
 import { peopleKeys } from './keys';
+import { useLastList } from './last-list';
 import { usePaged, type PagedQuery } from './paged';
 
 const flag = (on?: boolean): 'true' | undefined => (on ? 'true' : undefined);
@@ -15,7 +16,10 @@ export function useMatches({ lang, online, learnsMine, levels, interests }: Matc
     level: levels?.join(),
     interest: interests?.join(),
   };
-  return usePaged([...peopleKeys.matches, filters], (cursor, signal) =>
+  const queryKey = [...peopleKeys.matches, filters];
+  const query = usePaged(queryKey, (cursor, signal) =>
     api(routes.discover.matches, { query: { ...filters, cursor }, signal }),
   );
+  useLastList(queryKey, query.data);
+  return query;
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { InterestFields } from '../../components/account/InterestFields';
 import { LanguageFields } from '../../components/account/LanguageFields';
 import { NameField } from '../../components/account/NameField';
+import { PhotoField } from '../../components/people/PhotoField';
 import { Banner, Button, Card, ErrorBanner, Page } from '../../components/ui';
 import { useOwnProfile, useSaveProfile } from '../../hooks/account';
 import { useDiscardGuard } from '../../hooks/discard-guard';
@@ -30,6 +31,7 @@ export function EditProfileScreen(): ReactElement {
   return (
     <Page>
       <Card>
+        <PhotoField />
         <NameField control={control} />
       </Card>
       <LanguageFields control={control} />

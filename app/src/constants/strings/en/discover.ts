@@ -44,6 +44,15 @@ export const discover = {
   sayHi: 'Say hi',
   unavailable: 'This profile is not available',
   backToDiscover: 'Go to Discover',
+  addPhoto: 'Add a photo',
+  changePhoto: 'Change photo',
+  removePhoto: 'Remove photo',
+  removePhotoTitle: 'Remove your photo?',
+  removePhotoMessage: 'People will see your initials instead.',
+  photoHint: 'A photo is optional. Only your age group can see it, and its location data is removed.',
+  photoSaved: 'Photo saved',
+  report: 'Report',
+  reportName: 'Report {{name}}',
   block: 'Block',
   blockTitle: 'Block {{name}}?',
   blockMessage:
@@ -53,9 +62,14 @@ export const discover = {
   blockedOn: 'Blocked: {{day}}',
   nobodyBlocked: 'You have not blocked anyone',
   nobodyBlockedHint: 'To block someone, open their profile and choose Block.',
+  unavailableUser: 'Unavailable user',
+  viewChat: 'View chat',
+  viewChatHint: 'Read it, or report a message',
   unblock: 'Unblock',
   unblockName: 'Unblock {{name}}',
   unblocked: '{{name}} is unblocked',
 } as const;
 
-export const discoverReasons = { chat_policy: 'This person limits who can start a chat with them.' } as const;
+export const discoverReasons = { chat_policy: 'This person limits who can start a chat with them.',
+ photo_unreadable: 'That file could not be read. Choose a JPEG, PNG or WebP picture.',
+ photo_too_large: 'That picture is too large. Choose one of up to 10 MB and 50 megapixels.' } as const;

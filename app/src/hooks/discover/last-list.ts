@@ -1,0 +1,46 @@
+import type { Match, Page } from '@sle/core';
+import { hashKey, type InfiniteData, type QueryKey } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useSession } from '../account';
+
+const STORAGE_KEY = 'discover-list';
+const MOST_KEPT = 60;
+
+interface LastList {
+  queryHash: string;
+  matches: Match[];
+}
+
+/**
+ * Keeps the top of the list last shown, and shows it until the server answers. Only one list is
+ * kept, whatever the filters, so that browsing cannot push chats out of the device's cache.
+ */
+export function useLastList(queryKey: QueryKey, matches: Match[] | undefined): void {
+  const { queries, storage } = useSession();
+  const queryHash = hashKey(queryKey);
+
+  useEffect(() => {
+    async function restore(): Promise<void> {
+      const last = await storage.cache.get<LastList>(STORAGE_KEY);
+      const query = queries.getQueryCache().get(queryHash);
+      if (last?.queryHash !== queryHash || !query || query.state.data !== undefined) return;
+      const list: InfiniteData<Page<Match>> = {
+        pages: [{ items: last.matches, nextCursor: null }],
+        pageParams: [undefined],
+      };
+      queries.setQueryData(query.queryKey, list, { updatedAt: 0 });
+    }
+    // Without the copy, the screen waits for the server as it does the first time.
+    restore().catch(() => undefined);
+  }, [queries, storage, queryHash]);
+
+  useEffect(() => {
+    if (!matches) return;
+    const last: LastList = {
+      queryHash,
+      // Nobody is known to be online by the time that this is read.
+      matches: matches.slice(0, MOST_KEPT).map((match) => ({ ...match, profile: { ...match.profile, online: false } })),
+    };
+    storage.cache.set(STORAGE_KEY, last).catch(() => undefined);
+  }, [storage, queryHash, matches]);
+}
