@@ -1,0 +1,75 @@
+import { events, noSuchRoom, Refusal, type RoomAction, type RoomView } from '@sle/core';
+import type { Context } from '../../platform/context';
+import type { Device } from '../../platform/sockets';
+import { readRoomsWith } from './changes';
+import type { LocalRooms } from './local-rooms';
+import { iceServersFor, type VoiceSettings } from './settings';
+import { viewOf } from './views';
+
+type MemberAction = Extract<RoomAction, { by: string }>;
+type Unsigned<Action> = Action extends unknown ? Omit<Action, 'by'> : never;
+
+const MAX_WAITING = 50;
+
+/** Runs a device's events in the order sent, so that leaving cannot overtake joining. */
+function createTurns(): <Result>(device: Device, work: () => Promise<Result>) => Promise<Result> {
+  const lines = new WeakMap<Device, { last: Promise<unknown>; waiting: number }>();
+  return (device, work) => {
+    const line = lines.get(device) ?? { last: Promise.resolve(), waiting: 0 };
+    if (line.waiting >= MAX_WAITING) {
+      throw new Refusal('rate_limited', 'Wait for the earlier events to be answered', { retryAfter: 1 });
+    }
+    const result = line.last.then(work).finally(() => line.waiting--);
+    line.waiting++;
+    line.last = result.catch(() => undefined);
+    lines.set(device, line);
+    return result;
+  };
+}
+
+export function serveControls(context: Context, local: LocalRooms, settings: VoiceSettings): void {
+  const { sockets, bus, clock, db } = context;
+  const { rooms } = events;
+  const inTurn = createTurns();
+
+  async function act(by: string, roomId: string, action: Unsigned<MemberAction>): Promise<RoomView> {
+    const outcome = await local.change(roomId, { action: { ...action, by } });
+    if (!outcome) throw noSuchRoom();
+    return viewOf(outcome.room, by, outcome.facts.blocks);
+  }
+
+  const actInTurn = (device: Device, roomId: string, action: Unsigned<MemberAction>): Promise<RoomView> =>
+    inTurn(device, () => act(device.caller.userId, roomId, action));
+
+  async function leaveOtherRooms(userId: string, roomId: string): Promise<void> {
+    for (const { id, members } of await readRoomsWith(db, userId)) {
+      if (id === roomId || !members.some((member) => member.userId === userId)) continue;
+      await act(userId, id, { type: 'leave' }).catch((error: unknown) => {
+        // A refusal means that they have gone from it in the meantime.
+        if (!(error instanceof Refusal)) throw error;
+      });
+    }
+  }
+
+  sockets.serve(rooms.join, ({ roomId, mic, resuming }, from) =>
+    inTurn(from, async () => {
+      const { userId } = from.caller;
+      const device = { nodeId: bus.nodeId, socketId: from.socket.id };
+      const view = await act(userId, roomId, { type: 'join', device, mic, resuming });
+      await leaveOtherRooms(userId, roomId);
+      return { ...view, iceServers: iceServersFor(settings, userId, clock.now()) };
+    }),
+  );
+  sockets.serve(rooms.leave, ({ roomId }, from) => actInTurn(from, roomId, { type: 'leave' }));
+  sockets.serve(rooms.close, ({ roomId }, from) => actInTurn(from, roomId, { type: 'close' }));
+  sockets.serve(rooms.mute, ({ roomId, muted }, from) => actInTurn(from, roomId, { type: 'mute', muted }));
+  sockets.serve(rooms.raiseHand, ({ roomId, raised }, from) =>
+    actInTurn(from, roomId, { type: 'raiseHand', raised }),
+  );
+  sockets.serve(rooms.promote, ({ roomId, userId, role }, from) =>
+    actInTurn(from, roomId, { type: 'promote', userId, role }),
+  );
+  sockets.serve(rooms.muteOthers, ({ roomId, userId }, from) =>
+    actInTurn(from, roomId, { type: 'muteOthers', userId }),
+  );
+}
