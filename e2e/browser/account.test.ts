@@ -1,12 +1,19 @@
+import { readFile } from 'node:fs/promises';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
+import { everyItem, startChatting } from '../../server/src/testing/chat';
 import { profileInput } from '../../server/src/testing/clients';
+import { saveExpression } from '../../server/src/testing/expressions';
 import { startTestServer } from '../../server/src/testing/server';
 import { button, screenshot, shown, startBrowser } from '../support/browser';
+import { startCable } from '../support/cable';
 import { addLanguage, askForCode, enterCode, giveNameAndYear } from '../support/joining';
 
 let server, browser;
 beforeAll(async () => {
-  [server, browser] = await Promise.all([startTestServer(), startBrowser()]);
+  [server, browser] = await Promise.all([
+    startTestServer({ MODERATOR_EMAILS: 'staff@example.com' }),
+    startBrowser(),
+  ]);
 });
 afterEach(() => browser.closePages());
 afterAll(() => browser.stop().finally(server.stop));
@@ -94,4 +101,152 @@ test("the profile follows the device's time zone, and a revoked token signs out"
   await screenshot(page, 'settings-dark');
   await user.post('/auth/logout');
   await button(page, 'Send code').waitFor();
+});
+
+async function exportFrom(page) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'Export my data').click(),
+  ]);
+  return JSON.parse(await readFile(await download.path(), 'utf8'));
+}
+
+const storedOn = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
+
+test('acceptance check 12: a deleted account is signed out, leaves Discover and cannot sign in', async () => {
+  const { a: user, b: partner } = await startChatting(server, { displayName: 'Leaving' });
+  await user.send('Goodbye');
+  await saveExpression(user, { text: 'adiós' });
+  const discovered = async () =>
+    (await everyItem(partner, '/discover?limit=100')).map(({ profile }) => profile.userId);
+  expect(await discovered()).toContain(user.id);
+
+  const page = await browser.open(server, { user, path: 'settings' });
+  await button(page, 'Dismiss this note').click();
+  expect(await exportFrom(page)).toMatchObject({
+    account: { email: user.email },
+    expressions: [{ text: 'adiós' }],
+  });
+  await button(page, 'Delete account').click();
+  await page.getByLabel('Type DELETE to confirm').fill('DELET');
+  expect(await button(page, 'Delete my account').isDisabled()).toBe(true);
+  await page.getByLabel('Type DELETE to confirm').fill('DELETE');
+  await screenshot(page, 'settings-delete');
+  await button(page, 'Delete my account').click();
+  await shown(page, 'Your account was deleted.').waitFor();
+  expect(await storedOn(page)).not.toContain(user.id);
+  expect(await discovered()).not.toContain(user.id);
+
+  await askForCode(page, user.email);
+  await enterCode(page, server.codeFor(user.email));
+  await shown(page, 'This account was deleted.').waitFor();
+});
+
+test('a report raises a badge and leads to a suspension that reaches the open app, until it is lifted', async () => {
+  const moderator = await server.signUp({ email: 'staff@example.com', displayName: 'Moderator' });
+  const teen = { birthYear: new Date().getUTCFullYear() - 15 };
+  const { a: offender, b: reporter } = await startChatting(
+    server,
+    { displayName: 'Offender', ...teen },
+    teen,
+  );
+  const message = await offender.send('Something cruel');
+  const [staffPage, offenderPage, page] = await Promise.all([
+    browser.open(server, { user: moderator, path: 'settings' }),
+    browser.open(server, { user: offender, path: 'settings' }),
+    browser.open(server, { user: reporter, path: `report/message/${message.id}/${offender.id}` }),
+  ]);
+  await button(staffPage, 'Reports').waitFor();
+  await button(offenderPage, 'Edit profile').waitFor();
+  expect(await shown(offenderPage, 'Moderation').count()).toBe(0);
+
+  expect(await button(page, 'Send report').isDisabled()).toBe(true);
+  await page.getByRole('radio', { name: 'Harassment' }).click();
+  await page.getByLabel(/Anything else/).fill('Twice now');
+  await screenshot(page, 'report');
+  await button(page, 'Send report').click();
+  await button(page, 'Block this person').waitFor();
+  await screenshot(page, 'report-sent');
+  await button(page, 'Block this person').click();
+  await shown(page, /^Blocked\./).waitFor();
+  expect((await reporter.get('/blocks')).body.items).toMatchObject([{ userId: offender.id }]);
+
+  await expect.poll(() => staffPage.getByRole('tab', { name: /Settings/ }).innerText()).toContain('1');
+  await screenshot(staffPage, 'settings-moderator');
+  await button(staffPage, /^Reports/).click();
+  for (const text of ['Something cruel', 'Twice now', 'Teen (13–17)']) await shown(staffPage, text).waitFor();
+  await screenshot(staffPage, 'moderation-queue');
+  await button(staffPage, 'Suspend').click();
+  await screenshot(staffPage, 'moderation-suspend');
+  await button(staffPage, 'Suspend for 7 days').click();
+  await shown(staffPage, 'No open reports').waitFor();
+  expect(await reporter.history()).toMatchObject([{ state: 'hidden' }]);
+
+  await shown(offenderPage, /You can use the app again from/).waitFor();
+  expect(await offenderPage.getByText(/is suspended/).count()).toBe(1);
+  expect((await exportFrom(offenderPage)).account.status).toBe('suspended');
+  await screenshot(offenderPage, 'suspended');
+
+  await staffPage.goBack();
+  await button(staffPage, 'Suspended accounts').click();
+  await screenshot(staffPage, 'moderation-suspensions');
+  await button(staffPage, /^Lift the suspension of/).click();
+  await shown(staffPage, 'Nobody is suspended').waitFor();
+  await staffPage.goBack();
+  await button(staffPage, 'Moderation log').click();
+  await shown(staffPage, /^Suspended .Offender. for 7 days|^Suspended Offender for 7 days/).waitFor();
+  await screenshot(staffPage, 'moderation-log');
+  await offenderPage.reload();
+  await button(offenderPage, 'Edit profile').waitFor();
+});
+
+test('Settings saves the daily goal and sends feedback, and the testing note stays dismissed', async () => {
+  const user = await server.signUp();
+  const page = await browser.open(server, { user, path: 'settings' });
+  const goal = page.getByLabel('Practice actions a day');
+  await goal.fill('101');
+  await goal.press('Enter');
+  await shown(page, /100.* or less/).waitFor();
+  await screenshot(page, 'settings');
+  await goal.fill('15');
+  await button(page, 'Save goal').click();
+  await expect.poll(async () => (await user.get('/me')).body.profile.dailyGoal).toBe(15);
+
+  await button(page, 'Give feedback').click();
+  await page.getByLabel('What works, and what does not?').fill('More decks, please');
+  await screenshot(page, 'feedback');
+  await button(page, 'Send feedback').click();
+  await shown(page, 'Thank you for your feedback').waitFor();
+  expect((await user.get('/me/export')).body.feedback).toMatchObject([
+    { text: 'More decks, please', appVersion: expect.stringMatching(/^\d+\.\d+\.\d+$/) },
+  ]);
+
+  await button(page, 'Dismiss this note').click();
+  await expect.poll(() => storedOn(page)).toContain('testing-note');
+  await page.reload();
+  await button(page, 'Edit profile').waitFor();
+  expect(await page.getByText(/is in testing/).count()).toBe(0);
+
+  await browser.closePages();
+  const moderator = await server.signUp({ email: 'staff@example.com' });
+  const staffPage = await browser.open(server, { user: moderator, path: 'moderation/feedback' });
+  await shown(staffPage, 'More decks, please').waitFor();
+  await screenshot(staffPage, 'moderation-feedback');
+});
+
+test('signing out offline leaves no token on the device, and revokes it when the network returns', async () => {
+  const [user, cable] = await Promise.all([server.signUp(), startCable(server)]);
+  const page = await browser.open(cable, { user, path: 'settings' });
+  await button(page, 'Sign out').waitFor();
+  cable.cut();
+  await Promise.all([
+    page.waitForEvent('requestfailed', (request) => request.url().endsWith('/auth/revoke')),
+    button(page, 'Sign out').click(),
+  ]);
+  await button(page, 'Send code').waitFor();
+  expect(await storedOn(page)).not.toContain(user.token);
+  expect((await user.get('/me')).status).toBe(200);
+  cable.mend();
+  await expect.poll(async () => (await user.get('/me')).status).toBe(401);
+  await expect.poll(() => storedOn(page)).not.toContain('revocations');
 });

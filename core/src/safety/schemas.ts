@@ -51,7 +51,7 @@ export const queuedReportSchema = reportSchema.extend({
   content: z
     .object({ texts: z.array(z.string()), photo: z.string().nullable().describe('A data: URL') })
     .nullable()
-    .describe('As it stood when it was reported. Null from day 29 after its author deleted their account'),
+    .describe('As it stood when it was reported. Null from day 29 after someone in it deleted their account'),
 });
 export type QueuedReport = z.infer<typeof queuedReportSchema>;
 

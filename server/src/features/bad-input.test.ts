@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { events, routes, type ClientEvent, type Route } from '@sle/core';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import type { z } from 'zod';
 import { encodeCursor } from '../platform/cursor';
 import { profileInput } from '../testing/clients';
@@ -24,16 +24,21 @@ let user;
 let conversationId;
 let targetId;
 let expression;
+let reportId;
 
 beforeAll(async () => {
-  server = await startTestServer({ MESSAGES_PER_MINUTE: '100000' });
-  user = await server.signUp();
+  server = await startTestServer({ MESSAGES_PER_MINUTE: '100000', MODERATOR_EMAILS: 'staff@example.com' });
+  // A moderator, so that no route turns them away before it reads the input.
+  user = await server.signUp({ email: 'staff@example.com' });
   partner = await server.signUp({ speaks: ['es'], learning: ['en'] });
   conversationId = (await user.post('/conversations', { userId: partner.id })).body.id;
   const socket = await partner.connect();
   targetId = (await socket.emitWithAck('message:send', { clientId: 'a', conversationId, text: 'I has' })).id;
   expression = (await user.post('/expressions', validInput(routes.expressions.create.body))).body;
+  reportId = (await user.post('/reports', validInput(routes.safety.report.body))).body.id;
 });
+// Were the user signed out, suspended or deleted, every later input would be refused unread.
+afterEach(async () => expect((await user.get('/me')).body.status).toBe('active'));
 afterAll(() => server.stop());
 
 /** An input that the schema accepts, so that one bad field at a time gets as far as it can. */
@@ -69,8 +74,16 @@ function withOneBadField(schema, values: unknown[]) {
 }
 
 function pathOf({ path }: Route, id?: string) {
-  const known = { conversations: conversationId, expressions: expression.id, cards: expression.card.id };
-  return path.replace(/:\w+/g, id ?? known[path.split('/')[1]] ?? partner.id);
+  const known = {
+    conversations: conversationId,
+    expressions: expression.id,
+    cards: expression.card.id,
+    reports: reportId,
+  };
+  return path.replace(
+    /([\w-]+)\/:\w+/g,
+    (_, collection) => `${collection}/${id ?? known[collection] ?? partner.id}`,
+  );
 }
 
 async function expectAnswered(route: Route, path: string, body?: string, { refused = false } = {}) {
@@ -88,11 +101,12 @@ async function expectAnswered(route: Route, path: string, body?: string, { refus
 
 test('every declared route and event is served, and every route is in the OpenAPI document', async () => {
   const { router, sockets } = server.context;
-  expect(allRoutes.filter((route) => !router.served.has(route))).toEqual([]);
-  expect(allEvents.filter(({ name }) => !sockets.served.has(name))).toEqual([]);
+  const routesThatFail = (check) => routeCases.filter(([, route]) => !check(route)).map(([name]) => name);
+  expect(routesThatFail((route) => router.served.has(route))).toEqual([]);
+  expect(allEvents.map(({ name }) => name).filter((name) => !sockets.served.has(name))).toEqual([]);
   const { paths } = (await server.anonymous.get('/openapi.json')).body;
   const documented = ({ path, method }) => paths[path.replace(/:(\w+)/g, '{$1}')]?.[method.toLowerCase()];
-  expect(allRoutes.filter((route) => !documented(route))).toEqual([]);
+  expect(routesThatFail(documented)).toEqual([]);
 });
 
 test.each(routeCases.filter(([, { access }]) => access !== 'public'))(

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../hooks/forms';
 import { useRequestCode, type SentCode } from '../../hooks/sign-in';
+import { ProviderButtons } from '../oauth/ProviderButtons';
 import { Button, ErrorBanner, FormInput } from '../ui';
 import { WelcomePage } from './WelcomePage';
 
@@ -32,6 +33,7 @@ export function EmailStep({ initialEmail, onSent }: EmailStepProps): ReactElemen
         onSubmitEditing={submit}
       />
       <Button label={t('account.sendCode')} busy={request.isPending} onPress={submit} />
+      <ProviderButtons />
     </WelcomePage>
   );
 }

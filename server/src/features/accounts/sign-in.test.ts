@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@sle/core';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { profileInput } from '../../testing/clients';
+import { httpClient, profileInput } from '../../testing/clients';
 import { startTestServer } from '../../testing/server';
 import { signInCodes, tokens } from './tables';
 
@@ -87,4 +87,15 @@ test('a new account must finish onboarding first', async () => {
   await user.put('/me/profile', profileInput());
   expect((await user.get('/blocks')).body).toEqual({ items: [], nextCursor: null });
   expect((await server.anonymous.get('/openapi.json')).body.paths).toHaveProperty('/me/profile');
+});
+
+test('a sign-out key revokes its own token and socket, and cannot sign in', async () => {
+  const user = await server.signUp();
+  const [socket, otherDevice] = await Promise.all([user.connect(), server.signIn(user.email)]);
+  const { signOutKey } = (await user.get('/me')).body;
+  expect((await httpClient(server.url, signOutKey).get('/me')).status).toBe(401);
+  const revoke = async () => (await server.anonymous.post('/auth/revoke', { signOutKey })).status;
+  expect([await revoke(), await revoke()]).toEqual([204, 204]);
+  expect([(await user.get('/me')).status, (await otherDevice.get('/me')).status]).toEqual([401, 200]);
+  await expect.poll(() => socket.connected).toBe(false);
 });

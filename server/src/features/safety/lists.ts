@@ -33,19 +33,25 @@ export async function listOpenReports(
   const now = clock.now();
   const isOpen = eq(reports.state, 'open');
   const rows = await db
-    .select({ report: reports, user: users, inGoodStanding: inGoodStanding(users, now) })
+    .select({
+      report: reports,
+      user: users,
+      name: profiles.displayName,
+      inGoodStanding: inGoodStanding(users, now),
+    })
     .from(reports)
     .innerJoin(users, eq(users.id, reports.reportedUserId))
+    .leftJoin(profiles, eq(profiles.userId, users.id))
     .where(and(isOpen, gt(reports.position, decodeCursor(positionCursor, cursor) ?? 0)))
     .orderBy(reports.position)
     .limit(limit + 1);
-  const items = rows.map(({ report: { snapshot, ...report }, user, inGoodStanding }) => ({
+  const items = rows.map(({ report: { snapshot, ...report }, user, name, inGoodStanding }) => ({
     ...report,
     createdAt: report.createdAt.toISOString(),
     content: snapshot,
     reportedUser: {
       userId: user.id,
-      displayName: snapshot?.displayName ?? null,
+      displayName: snapshot?.displayName ?? name,
       ageGroup: user.adultYear === null ? report.ageGroup : ageGroupAt(now, user.adultYear),
       status: inGoodStanding ? ('active' as const) : user.status,
     },

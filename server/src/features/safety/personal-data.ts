@@ -1,5 +1,5 @@
 import { DAY_MS } from '@sle/core';
-import { and, eq, isNotNull, isNull, lte, ne, or } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, lte, ne, or } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import type { PersonalData } from '../../platform/user-content';
 import { deletedAt } from '../accounts/deletion';
@@ -48,10 +48,10 @@ export function safetyData(context: Context): PersonalData {
     },
     async erase(userId) {
       const since = (await deletedAt(db, userId)) ?? clock.now();
-      // A correction that they reported repeats most of what they wrote.
+      // What they reported on a message or entry can be a correction, which repeats most of what they wrote.
       const holdsTheirWords = or(
         eq(reports.reportedUserId, userId),
-        and(eq(reports.reporterId, userId), isNotNull(reports.correctionId)),
+        and(eq(reports.reporterId, userId), inArray(reports.targetType, ['message', 'writing'])),
       );
       await db
         .update(reports)

@@ -5,6 +5,7 @@ import type { Member } from '../../platform/caller';
 import type { Context } from '../../platform/context';
 import { takeTurns, type Database } from '../../platform/db';
 import { notFound, rateLimited } from '../../platform/failures';
+import type { ReportedContent } from '../../platform/user-content';
 import { users } from '../accounts/tables';
 import { hasBlocked } from '../people/reach';
 import { profiles } from '../people/tables';
@@ -33,7 +34,9 @@ export async function fileReport(
 ): Promise<FiledReport> {
   const { db, clock, reportables } = context;
   const { targetType, targetId, correctionId, reason, detail } = input;
-  const content = await reportables.get(targetType)?.find(reporter, targetId, correctionId);
+  const content: (ReportedContent & { photo?: string }) | undefined = await reportables
+    .get(targetType)
+    ?.find(reporter, targetId, correctionId);
   if (!content) throw notFound(targetType);
   const [author] = await db
     .select({
@@ -57,7 +60,7 @@ export async function fileReport(
   const evidence = {
     reportedUserId: content.userId,
     ageGroup: ageGroupAt(now, author.adultYear),
-    snapshot: { displayName: author.displayName, texts: content.texts, photo: null },
+    snapshot: { displayName: author.displayName, texts: content.texts, photo: content.photo ?? null },
   };
   await db.transaction(async (tx) => {
     await checkDailyLimit(tx, reporter.userId, now);

@@ -36,7 +36,7 @@ export const safety = {
     emptyMessage: 'You get a badge and a mail when one arrives.',
     content: 'As it was reported',
     photo: 'Reported profile photo',
-    erased: 'This was erased because its author deleted their account.',
+    erased: 'This was erased because someone in it deleted their account.',
     detail: 'The reporter says',
     dismiss: 'Dismiss',
     hide: 'Hide content',

@@ -1,0 +1,204 @@
+import { randomBytes } from 'node:crypto';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@sle/core';
+import { sql } from 'drizzle-orm';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import { startChatting } from '../../testing/chat';
+import { httpClient } from '../../testing/clients';
+import { saveExpression } from '../../testing/expressions';
+import { startTestServer } from '../../testing/server';
+import { accepted, steps } from '../../testing/use-everything';
+import { ERASURE_JOB } from './deletion';
+
+/** Tables that no use of the app puts anything personal in. Any other needs a step in `use-everything.ts`. */
+const NOT_PERSONAL: string[] = [];
+/** Tables that may keep an erased user's rows, with their id and none of their words. */
+const KEEP_THE_ID = [
+  'users',
+  'conversations',
+  'conversation_members',
+  'messages',
+  'reports',
+  'moderation_log',
+];
+/** Tables that may keep more for a time, and that must have let go by day 30. */
+const EXPIRING = ['deletions', 'sign_in_codes'];
+
+let server, moderator;
+beforeAll(async () => {
+  server = await startTestServer({ MODERATOR_EMAILS: 'staff@example.com' });
+  moderator = await server.signUp({ email: 'staff@example.com' });
+});
+afterAll(() => server.stop());
+
+/** Every row of every table that the database itself lists, as text. */
+async function everyRow(): Promise<Record<string, string[]>> {
+  const { db } = server.context;
+  const { rows: tables } = await db.execute(sql`select tablename from pg_tables where schemaname = 'public'`);
+  const rowsOf = async (name) =>
+    (await db.execute(sql`select t::text as row from ${sql.identifier(name)} t`)).rows.map(({ row }) => row);
+  const all = {};
+  for (const { tablename } of tables) all[tablename] = await rowsOf(tablename);
+  return all;
+}
+
+/** The tables that hold any of these words, as text or as bytes. */
+async function tablesHolding(...words: string[]) {
+  const forms = words.flatMap((word) => [word.toLowerCase(), Buffer.from(word).toString('hex')]);
+  const holds = (row) => forms.some((form) => row.toLowerCase().includes(form));
+  return Object.entries(await everyRow()).flatMap(([table, rows]) => (rows.some(holds) ? [table] : []));
+}
+
+async function pass(ms: number) {
+  const { jobs } = server.context;
+  await jobs.run(ERASURE_JOB);
+  server.clock.advance(ms);
+  for (const name of jobs.jobs.keys()) await jobs.run(name);
+}
+
+const except = (allowed: string[], tables: string[]) => tables.filter((table) => !allowed.includes(table));
+const newWord = () => `zq${randomBytes(6).toString('hex')}`;
+
+async function verify(email: string) {
+  await server.anonymous.post('/auth/code', { email });
+  return server.anonymous.post('/auth/verify', { email, code: server.codeFor(email) });
+}
+
+describe('a user who has used everything', () => {
+  const marks: string[] = [];
+  const mark = () => marks[marks.push(newWord()) - 1];
+  let user, partner, bystander, before, whileThere;
+
+  beforeAll(async () => {
+    partner = await server.signUp({ speaks: ['es'], learning: ['en'] });
+    bystander = await server.signUp();
+    before = await everyRow();
+    user = await server.signUp({ email: `${mark()}@example.com` });
+    for (const step of Object.values(steps))
+      await step({ server, user, partner, bystander, moderator, mark });
+    whileThere = await everyRow();
+  });
+
+  const addedTo = (all, table) => all[table].filter((row) => !before[table].includes(row));
+
+  test('has filled every table that can hold personal data', () => {
+    const untouched = Object.keys(whileThere).filter((table) => addedTo(whileThere, table).length === 0);
+    expect(except([...NOT_PERSONAL, 'deletions'], untouched)).toEqual([]);
+  });
+
+  test("finds all that they wrote in their export, and nobody's secrets", async () => {
+    const exported = await accepted(user.get('/me/export'));
+    const text = JSON.stringify(exported);
+    expect(marks.filter((word) => !text.includes(word))).toEqual([]);
+    expect(exported).toMatchObject({ streak: { current: 1 }, practiceDays: [{ goalMet: true }] });
+    const { signOutKey } = await accepted(user.get('/me'));
+    for (const secret of [partner.email, moderator.email, user.token, signOutKey])
+      expect(text).not.toContain(secret);
+  });
+
+  test('leaves no address, name or text in any table within the hour, and no rows of their own', async () => {
+    await accepted(user.delete('/me'));
+    await pass(HOUR_MS);
+    expect(except(EXPIRING, await tablesHolding(...marks))).toEqual([]);
+    expect(except([...KEEP_THE_ID, ...EXPIRING], await tablesHolding(user.id))).toEqual([]);
+
+    // This finds rows that belong to the user only through another row, such as a card's grades.
+    const after = await everyRow();
+    const isSomeoneElses = (row) => [partner, bystander, moderator].some(({ id }) => row.includes(id));
+    const withOrphans = Object.keys(after).filter((table) => !addedTo(after, table).every(isSomeoneElses));
+    expect(except([...KEEP_THE_ID, ...EXPIRING, ...NOT_PERSONAL], withOrphans)).toEqual([]);
+    expect(marks.filter((word) => server.logLines.join().includes(word))).toEqual([]);
+  });
+
+  test('cannot sign in until day 30, when nothing is left of the address either', async () => {
+    await pass(29 * DAY_MS - HOUR_MS);
+    expect(await tablesHolding(...marks)).toEqual([]);
+    expect(await verify(user.email)).toMatchObject({
+      status: 403,
+      body: { error: { code: 'account_deleted' } },
+    });
+
+    await pass(DAY_MS);
+    expect(await tablesHolding(server.context.hash('email', user.email))).toEqual([]);
+    expect(except(KEEP_THE_ID, await tablesHolding(user.id))).toEqual([]);
+    const { token, onboarded } = (await verify(user.email)).body;
+    expect(onboarded).toBe(false);
+    expect((await httpClient(server.url, token).get('/me')).body.id).not.toBe(user.id);
+  });
+});
+
+test('deleting cuts off every token and socket at once, and leaves the partner what is theirs', async () => {
+  const { a, b } = await startChatting(server);
+  const otherDevice = await server.signIn(a.email);
+  await a.send('A saying worth keeping');
+  const saved = await saveExpression(b, { text: 'A saying worth keeping', source: 'chat' });
+
+  await Promise.all([a.delete('/me'), otherDevice.delete('/me')]);
+  await expect.poll(() => a.socket.connected).toBe(false);
+  for (const device of [a, otherDevice]) expect((await device.get('/me')).status).toBe(401);
+  expect((await b.get(`/users/${a.id}`)).status).toBe(404);
+
+  await pass(0);
+  expect(await b.conversation()).toMatchObject({ partner: null, readOnly: true, unread: 0 });
+  expect(JSON.stringify([await b.history(), await b.list()])).not.toContain('worth keeping');
+  expect((await b.get('/expressions')).body.items).toMatchObject([{ id: saved.id, text: saved.text }]);
+});
+
+test('an erasure that breaks off is finished later, and holds up nobody else', async () => {
+  const [word, othersWord] = [newWord(), newWord()];
+  const [user, other] = await Promise.all([server.signUp({ bio: word }), server.signUp({ bio: othersWord })]);
+  const { personalData, log } = server.context;
+  const logged = vi.spyOn(log, 'error').mockImplementation(() => undefined);
+  personalData.push({ erase: async (userId) => userId === user.id && Promise.reject(new Error('Crashed')) });
+  await user.delete('/me');
+  await other.delete('/me');
+  await pass(10 * MINUTE_MS);
+  expect(await tablesHolding(word)).toEqual(['profiles']);
+  expect(await tablesHolding(othersWord)).toEqual([]);
+
+  personalData.pop();
+  logged.mockRestore();
+  await pass(MINUTE_MS);
+  expect(await tablesHolding(word)).toEqual([]);
+});
+
+test('a write that was under way at the deletion is erased too', async () => {
+  const word = newWord();
+  const user = await server.signUp();
+  await user.delete('/me');
+  await pass(0);
+  await server.context.db.execute(sql`
+    insert into feedback (id, user_id, text, app_version, created_at)
+    values (gen_random_uuid(), ${user.id}, ${word}, '1', now())`);
+  await pass(MINUTE_MS);
+  expect(await tablesHolding(word)).toEqual([]);
+});
+
+test('an open report keeps its snapshot until it is resolved, or day 29', async () => {
+  const [resolvedWord, openWord] = [newWord(), newWord()];
+  const { a, b } = await startChatting(server, { displayName: 'Leaving' });
+  const report = async (text) =>
+    accepted(
+      b.post('/reports', { targetType: 'message', targetId: (await a.send(text)).id, reason: 'harassment' }),
+    );
+  const [resolved, open] = [await report(resolvedWord), await report(openWord)];
+  const queued = async () =>
+    (await moderator.get('/moderation/reports')).body.items.find(({ id }) => id === open.id);
+  await a.delete('/me');
+  await pass(HOUR_MS);
+  expect(await tablesHolding(resolvedWord)).toEqual(['reports']);
+
+  await accepted(
+    moderator.post(`/moderation/reports/${resolved.id}/resolve`, { action: 'suspend_7d', alsoHide: true }),
+  );
+  expect(await tablesHolding(resolvedWord)).toEqual([]);
+  expect((await moderator.get('/moderation/suspensions')).body.items).toEqual([]);
+
+  await pass(29 * DAY_MS - HOUR_MS - 5 * MINUTE_MS);
+  expect(await queued()).toMatchObject({
+    content: { texts: [openWord] },
+    reportedUser: { displayName: 'Leaving', ageGroup: 'adult', status: 'deleting' },
+  });
+  await pass(5 * MINUTE_MS);
+  expect(await queued()).toMatchObject({ content: null, reportedUser: { displayName: null } });
+  expect(await tablesHolding(openWord, 'Leaving')).toEqual([]);
+});

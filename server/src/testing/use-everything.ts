@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import sharp from 'sharp';
+import { expect } from 'vitest';
+import { chatAs } from './chat';
+import { profileInput } from './clients';
+import { gradeCard, saveExpression } from './expressions';
+
+/** The body of an answer or acknowledgement, which must not be a refusal. */
+export async function accepted(call) {
+  const answer = await call;
+  const body = 'status' in answer && 'headers' in answer ? answer.body : answer;
+  expect(body.error).toBeUndefined();
+  return body;
+}
+
+/**
+ * One step for each feature that stores anything about a user, in which `user` fills all its tables.
+ * `partner` and `moderator` exist already. Whatever the user types holds a `mark()`: a word found
+ * nowhere else, which must be in their export and must not outlast their erasure.
+ */
+export const steps = {
+  async people({ user, bystander, mark }) {
+    await accepted(user.put('/me/profile', profileInput({ displayName: mark(), bio: mark() })));
+    const picture = sharp({ create: { width: 60, height: 60, channels: 3, background: 'teal' } });
+    await accepted(user.put('/me/photo', await picture.png().toBuffer()));
+    await accepted(user.post('/blocks', { userId: bystander.id }));
+  },
+
+  async chat({ user, partner, moderator, mark }) {
+    const { id } = await accepted(user.post('/conversations', { userId: partner.id }));
+    const [mine, theirs] = await Promise.all([chatAs(user, id), chatAs(partner, id)]);
+    const question = await accepted(theirs.send('How is you?'));
+    await accepted(mine.correct(question.id, `How are you, ${mark()}?`, { note: mark() }));
+    const word = mark();
+    const answer = await accepted(mine.send(`I is ${word}`));
+    const correction = await accepted(theirs.correct(answer.id, `I am ${word}`));
+
+    // Both the message and the partner's correction of it carry the user's words into a closed report.
+    const target = { targetType: 'message', targetId: answer.id, reason: 'spam' };
+    for (const report of [
+      await accepted(partner.post('/reports', { ...target, detail: `They wrote ${word}` })),
+      await accepted(user.post('/reports', { ...target, correctionId: correction.id })),
+    ]) {
+      await accepted(moderator.post(`/moderation/reports/${report.id}/resolve`, { action: 'dismiss' }));
+    }
+  },
+
+  async expressions({ user, mark }) {
+    const fields = {
+      clientId: randomUUID(),
+      text: mark(),
+      meaning: mark(),
+      example: mark(),
+      reading: mark(),
+    };
+    const expression = await saveExpression(user, fields);
+    await accepted(gradeCard(user, expression, 'good', { clientId: 'undone' }));
+    await accepted(user.post(`/cards/${expression.card.id}/undo`, { clientId: 'undone' }));
+    const deleted = await saveExpression(user, { text: mark() });
+    await accepted(user.delete(`/expressions/${deleted.id}?clientId=${randomUUID()}`));
+  },
+
+  async safety({ user, partner, mark }) {
+    await accepted(user.post('/feedback', { text: mark(), appVersion: '1.0.0' }));
+    await accepted(
+      user.post('/reports', { targetType: 'user', targetId: partner.id, reason: 'other', detail: mark() }),
+    );
+  },
+};
