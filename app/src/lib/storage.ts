@@ -9,6 +9,8 @@ export interface DeviceStorage {
 
 // Android allows about 6 MB in all and Safari 2.5 million characters; the rest is left for unsent work.
 const CACHE_CHARACTERS = 1_200_000;
+export const CARDS_CHARACTERS = 700_000;
+export const CARDS_PREFIX = 'cards/';
 
 /** JSON values under one prefix. */
 export class Shelf {
@@ -60,6 +62,9 @@ export class AccountStorage {
   readonly kept: Shelf;
   /** Copies of what the server has. Any key can vanish: the least recently written go first. */
   readonly cache: Shelf;
+  /** The part of the cache for reviewing offline, which goes last. Its user keeps it to `CARDS_CHARACTERS`. */
+  readonly cards: Shelf;
+  private readonly cardsPrefix: string;
   private cachedSizes?: Promise<Map<string, number>>;
   private closed = false;
 
@@ -69,6 +74,8 @@ export class AccountStorage {
   ) {
     this.kept = new Shelf(device, `${userId}/kept/`, (key, text) => this.keep(key, text));
     this.cache = new Shelf(device, `${userId}/cache/`, (key, text) => this.remember(key, text));
+    this.cardsPrefix = `${userId}/cache/${CARDS_PREFIX}`;
+    this.cards = new Shelf(device, this.cardsPrefix, (key, text) => this.holdCards(key, text));
   }
 
   /** Drops all later writes, so that work still under way cannot undo a wipe. */
@@ -79,9 +86,22 @@ export class AccountStorage {
   private async keep(key: string, text: string): Promise<void> {
     if (this.closed) throw new Error('This account has signed out');
     try {
+      await this.storeMakingRoom(key, text);
+    } catch {
+      await this.cards.clear();
+      await this.device.setItem(key, text);
+    }
+  }
+
+  private async holdCards(key: string, text: string): Promise<void> {
+    if (!this.closed) await this.storeMakingRoom(key, text).catch(() => this.device.multiRemove([key]));
+  }
+
+  private async storeMakingRoom(key: string, text: string): Promise<void> {
+    try {
       await this.device.setItem(key, text);
     } catch {
-      await this.cache.clear();
+      await this.cache.remove(...(await this.cache.keys()).filter((name) => !name.startsWith(CARDS_PREFIX)));
       this.cachedSizes = undefined;
       await this.device.setItem(key, text);
     }
@@ -90,6 +110,7 @@ export class AccountStorage {
   private async remember(key: string, text: string): Promise<void> {
     this.cachedSizes ??= this.cache
       .texts()
+      .then((all) => all.filter(([name]) => !name.startsWith(this.cardsPrefix)))
       .then((all) => new Map(all.map(([name, value]) => [name, value.length])));
     const sizes = await this.cachedSizes;
     if (this.closed) return;

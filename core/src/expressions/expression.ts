@@ -71,7 +71,6 @@ export const expressionSchema = z.object({
   correction: z.object({ original: z.string(), note: z.string().nullable() }).nullable(),
   createdAt: z.string(),
   position: z.int().describe('Rises in the order of saving'),
-  revision: z.int().describe('Changes whenever the expression or its card does'),
   card: cardSchema,
 });
 export type Expression = z.infer<typeof expressionSchema>;

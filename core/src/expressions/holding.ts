@@ -31,7 +31,7 @@ export const holdingSchema = z.object({
   contents: z
     .object({
       ids: z.array(z.string()).describe('Most needed first'),
-      revisions: z.array(z.int()).describe('Of the expression at the same place in `ids`'),
+      revisions: z.array(z.int()).describe('One for each id, which changes when its expression or card does'),
       tallies: z.array(tallySchema),
     })
     .nullable()

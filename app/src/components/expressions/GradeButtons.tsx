@@ -8,13 +8,12 @@ import { AppText, Column, Row, Tappable } from '../ui';
 
 interface GradeButtonsProps {
   card: Expression['card'];
-  disabled: boolean;
   onGrade: (grade: Grade) => void;
 }
 
 export const GRADE_TONES: Record<Grade, Tone> = { again: 'red', hard: 'amber', good: 'green', easy: 'blue' };
 
-export function GradeButtons({ card, disabled, onGrade }: GradeButtonsProps): ReactElement {
+export function GradeButtons({ card, onGrade }: GradeButtonsProps): ReactElement {
   const { t } = useTranslation();
   const { tones } = useTheme();
   useShortcuts(Object.fromEntries(grades.map((grade, index) => [index + 1, () => onGrade(grade)])));
@@ -32,7 +31,6 @@ export function GradeButtons({ card, disabled, onGrade }: GradeButtonsProps): Re
             <Tappable
               key={grade}
               aria-label={`${name}, ${interval}`}
-              disabled={disabled}
               style={[styles.grade, { backgroundColor: tones[tone].tint }]}
               onPress={() => onGrade(grade)}
             >

@@ -1,40 +1,36 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConnected, useOutboxEntries, useSession } from '../../hooks/account';
-import { gradeEntries } from '../../lib/expressions/grades';
+import { changesIn } from '../../lib/expressions/changes';
 import { describeProblem } from '../../lib/i18n';
 import { toast } from '../../stores/overlays';
-import { Banner } from '../ui';
+import { Banner, Button, Column, Row } from '../ui';
 
-/** Tells of grades that the server refused, or that wait for a connection. */
+/** Tells of grades and other changes to expressions that the server refused, or that wait for a connection. */
 export function GradeSyncBanner(): ReactElement | null {
   const { t } = useTranslation();
   const { outbox } = useSession();
   const connected = useConnected();
-  const entries = gradeEntries(useOutboxEntries());
-  const refused = entries.filter(({ state }) => state === 'failed');
+  const entries = useOutboxEntries();
+  const refused = changesIn(entries, 'failed');
   const problem = refused[0]?.problem;
 
   if (problem) {
-    const retry = (): void => {
-      Promise.all(refused.map(({ id }) => outbox.retry(id))).catch(() => toast(t('common.notStored')));
+    const each = (action: 'retry' | 'remove'): void => {
+      Promise.all(refused.map(({ id }) => outbox[action](id))).catch(() => toast(t('common.notStored')));
     };
-    const message = t('expressions.review.refused', { count: refused.length, why: describeProblem(problem) });
+    const message = t('expressions.sync.refused', { count: refused.length, why: describeProblem(problem) });
     return (
-      <Banner
-        tone="red"
-        icon="alert-circle"
-        message={message}
-        action={{ label: t('common.retry'), onPress: retry }}
-      />
+      <Column gap="xs">
+        <Banner tone="red" icon="alert-circle" message={message} />
+        <Row wrap>
+          <Button size="small" variant="tinted" label={t('common.retry')} onPress={() => each('retry')} />
+          <Button size="small" variant="ghost" label={t('common.discard')} onPress={() => each('remove')} />
+        </Row>
+      </Column>
     );
   }
-  if (connected || entries.length === 0) return null;
-  return (
-    <Banner
-      tone="amber"
-      icon="cloud-offline-outline"
-      message={t('expressions.review.unsent', { count: entries.length })}
-    />
-  );
+  const count = changesIn(entries, 'pending').length;
+  if (connected || count === 0) return null;
+  return <Banner tone="amber" icon="cloud-offline-outline" message={t('expressions.sync.unsent', { count })} />;
 }

@@ -1,5 +1,6 @@
+import { primaryLanguage } from '@sle/core';
 import type { ReactElement } from 'react';
-import { useLikelyLanguages } from '../../hooks/expressions/expressions';
+import { useCollection } from '../../hooks/expressions/collection';
 import { LanguageChoice } from '../languages/LanguageChoice';
 
 interface LanguageFilterProps {
@@ -8,13 +9,13 @@ interface LanguageFilterProps {
   onChange: (code: string | undefined) => void;
 }
 
-export function LanguageFilter({ value, onChange }: LanguageFilterProps): ReactElement {
-  return (
-    <LanguageChoice
-      suggested={useLikelyLanguages()}
-      value={value}
-      onChange={onChange}
-      onClear={() => onChange(undefined)}
-    />
-  );
+const MOST_CHIPS = 6;
+
+/** Offers the languages in which the user has saved something. */
+export function LanguageFilter({ value, onChange }: LanguageFilterProps): ReactElement | null {
+  const view = useCollection().data;
+  const tags = new Set(view?.expressions.map(({ langCode }) => langCode));
+  const languages = [...new Set([...tags].map(primaryLanguage))].sort().slice(0, MOST_CHIPS);
+  if (languages.length === 0 && value === undefined) return null;
+  return <LanguageChoice suggested={languages} value={value} onChange={onChange} onClear={() => onChange(undefined)} />;
 }

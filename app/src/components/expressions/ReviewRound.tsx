@@ -1,37 +1,47 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReviewQueue } from '../../hooks/expressions/review';
 import { useRound } from '../../hooks/expressions/round';
-import { AppText, Banner, Button, Column, EmptyState, ProgressBar, Row } from '../ui';
+import { useShortcuts } from '../../hooks/expressions/shortcuts';
+import { useTypingChoice } from '../../hooks/expressions/typing';
+import { Banner, Button, EmptyState } from '../ui';
 import { GradeButtons } from './GradeButtons';
+import { OutlookCard } from './OutlookCard';
 import { ReviewStep } from './ReviewStep';
+import { RoundBar } from './RoundBar';
 import { RoundSummary } from './RoundSummary';
 
 interface ReviewRoundProps {
   queue: ReviewQueue;
-  onLoadMore: () => void;
+  /** Shown until the round's first grade. */
+  languageChoice: ReactNode;
+  onSync: () => Promise<unknown>;
   onLeave: () => void;
 }
 
-export function ReviewRound({ queue, onLoadMore, onLeave }: ReviewRoundProps): ReactElement {
+export function ReviewRound({ queue, languageChoice, onSync, onLeave }: ReviewRoundProps): ReactElement {
   const { t } = useTranslation();
-  const { current, secondLook, given, total, busy, grade, finishSecondLook, startNext } = useRound(
-    queue.items,
-  );
+  const round = useRound(queue);
+  const [typing, setTyping] = useTypingChoice();
+  const { current, secondLook, given, stillDue } = round;
+  const isOver = !current && given.length > 0;
+  useEffect(() => {
+    if (isOver) void onSync();
+  }, [isOver, onSync]);
 
+  const top = (
+    <>
+      {given.length === 0 && languageChoice}
+      {round.total > 0 && <RoundBar round={round} typing={typing} onTyping={setTyping} />}
+    </>
+  );
+  // A card's id changes when its save syncs, which must not turn it face down again.
   if (current)
     return (
       <>
-        <Row gap="md">
-          <Column grow>
-            <ProgressBar fraction={given.length / total} label={t('expressions.review.progress')} />
-          </Column>
-          <AppText bold variant="small" tone="soft">
-            {t('expressions.review.position', { position: given.length + 1, total })}
-          </AppText>
-        </Row>
-        <ReviewStep key={current.id} expression={current}>
-          <GradeButtons card={current.card} disabled={busy} onGrade={(chosen) => grade(current, chosen)} />
+        {top}
+        <ReviewStep key={`${given.length} ${current.text}`} expression={current} typing={typing}>
+          <GradeButtons card={current.card} onGrade={(chosen) => round.grade(current, chosen)} />
         </ReviewStep>
       </>
     );
@@ -39,20 +49,18 @@ export function ReviewRound({ queue, onLoadMore, onLeave }: ReviewRoundProps): R
   if (secondLook)
     return (
       <>
+        {top}
         <Banner icon="refresh" message={t('expressions.review.secondLook')} />
-        <ReviewStep key={`again ${secondLook.id}`} expression={secondLook}>
-          <Button size="pill" label={t('common.next')} onPress={finishSecondLook} />
+        <ReviewStep key={`again ${secondLook.id}`} expression={secondLook} typing={typing}>
+          <SecondLookButton onPress={round.finishSecondLook} />
         </ReviewStep>
       </>
     );
 
-  const keepGoing = (): void => {
-    startNext();
-    onLoadMore();
-  };
   return (
     <>
-      {queue.dueCount === 0 ? (
+      {top}
+      {stillDue === 0 ? (
         <EmptyState
           icon="checkmark-done"
           tone="green"
@@ -60,15 +68,30 @@ export function ReviewRound({ queue, onLoadMore, onLeave }: ReviewRoundProps): R
           message={queue.nextDueText}
           action={{ label: t('common.done'), onPress: onLeave }}
         />
-      ) : (
+      ) : given.length > 0 ? (
         <EmptyState
           icon="trophy-outline"
           title={t('expressions.review.roundDone')}
-          message={t('expressions.review.stillDue', { count: queue.dueCount })}
-          action={{ label: t('expressions.review.keepGoing'), onPress: keepGoing }}
+          message={t('expressions.review.stillDue', { count: stillDue })}
+          action={{ label: t('expressions.review.keepGoing'), onPress: round.startNext }}
+        />
+      ) : (
+        <EmptyState
+          icon="cloud-download-outline"
+          title={t('expressions.review.ranOut')}
+          message={t('expressions.review.ranOutMessage', { count: stillDue })}
+          action={{ label: t('common.retry'), onPress: () => void onSync() }}
         />
       )}
       {given.length > 0 && <RoundSummary given={given} />}
+      {queue.total > 0 && <OutlookCard queue={queue} />}
     </>
   );
+}
+
+/** Any grade's key goes on too, so that a round can be finished without leaving the keyboard. */
+function SecondLookButton({ onPress }: { onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  useShortcuts({ 1: onPress, 2: onPress, 3: onPress, 4: onPress });
+  return <Button size="pill" label={t('common.next')} onPress={onPress} />;
 }

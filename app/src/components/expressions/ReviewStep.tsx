@@ -1,32 +1,52 @@
 import type { Expression } from '@sle/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useShortcuts } from '../../hooks/expressions/shortcuts';
-import { Button } from '../ui';
+import { Button, Column, Input, Row } from '../ui';
 import { FlipCard } from './FlipCard';
 
 interface ReviewStepProps {
   expression: Expression;
+  typing: boolean;
   /** The ways to go on, shown once the answer has been seen. */
   children: ReactNode;
 }
 
-export function ReviewStep({ expression, children }: ReviewStepProps): ReactElement {
+export function ReviewStep({ expression, typing, children }: ReviewStepProps): ReactElement {
   const { t } = useTranslation();
   const [flips, setFlips] = useState(0);
+  const [typed, setTyped] = useState('');
   const flip = (): void => setFlips(flips + 1);
   useShortcuts({ ' ': flip });
+  const label = t(expression.correction ? 'expressions.typing.sentence' : 'expressions.typing.meaning');
+  const asking = typing ? (
+    <Row>
+      <Column grow>
+        <Input
+          autoFocus
+          labelHidden
+          label={label}
+          placeholder={label}
+          returnKeyType="done"
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          spellCheck={false}
+          value={typed}
+          onChangeText={setTyped}
+          onSubmitEditing={flip}
+        />
+      </Column>
+      <Button label={t('expressions.typing.check')} onPress={flip} />
+    </Row>
+  ) : (
+    <Button size="pill" label={t('expressions.review.showAnswer')} onPress={flip} />
+  );
   return (
     <>
-      <FlipCard expression={expression} flipped={flips % 2 === 1} onFlip={flip} />
-      <View style={styles.controls}>
-        {flips === 0 ? (
-          <Button size="pill" label={t('expressions.review.showAnswer')} onPress={flip} />
-        ) : (
-          children
-        )}
-      </View>
+      <FlipCard expression={expression} flipped={flips % 2 === 1} typed={typing ? typed : undefined} onFlip={flip} />
+      <Column style={styles.controls}>{flips === 0 ? asking : children}</Column>
     </>
   );
 }

@@ -1,47 +1,83 @@
-import { routes, type Expression, type ExpressionChanges, type ExpressionInput, type Page } from '@sle/core';
-import {
-  keepPreviousData,
-  useInfiniteQuery,
-  useMutation,
-  useQuery,
-  type UseInfiniteQueryResult,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
-import { expressionKeys, refreshExpressions } from '../../lib/expressions/keys';
+import { routes, type Expression, type Page } from '@sle/core';
+import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
+import { collectionOf } from '../../lib/expressions/collection';
+import { isInLanguage } from '../../lib/expressions/due';
+import { expressionKeys } from '../../lib/expressions/keys';
+import { searchExpressions } from '../../lib/expressions/search';
 import { useOwnProfile, useSession } from '../account';
+import { useCollection, type Synced } from './collection';
 
 const TYPING_PAUSE_MS = 250;
 const PAGE_SIZE = 50;
 
-export function useExpressions(
-  typed: string,
-  lang: string | undefined,
-): UseInfiniteQueryResult<Expression[]> {
-  const { api } = useSession();
-  const [q, setQ] = useState('');
+/** A text, once it has stopped changing for a moment. */
+export function useSettled(text: string): string {
+  const [settled, setSettled] = useState(text);
   useEffect(() => {
-    const timer = setTimeout(() => setQ(typed.trim()), TYPING_PAUSE_MS);
+    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [typed]);
-  return useInfiniteQuery({
+  }, [text]);
+  return settled;
+}
+
+interface ExpressionList extends Synced<Expression[]> {
+  /** There are more expressions than the device holds, and the server could not be asked. */
+  isPartial: boolean;
+  loadMore: () => void;
+}
+
+/** Searches on the device, and on the server too when the user has more than the device holds. */
+export function useExpressions(typed: string, lang: string | undefined): ExpressionList {
+  const { api } = useSession();
+  const { data: view, ...sync } = useCollection();
+  const q = useSettled(typed.trim());
+  const needsServer = view?.elsewhere.some(({ language }) => isInLanguage({ langCode: language }, lang)) ?? false;
+  const server = useInfiniteQuery({
     queryKey: [...expressionKeys.lists, q, lang],
     queryFn: ({ pageParam: cursor, signal }): Promise<Page<Expression>> =>
       api(routes.expressions.list, { query: { q: q || undefined, lang, cursor, limit: PAGE_SIZE }, signal }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ nextCursor }) => nextCursor,
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
-    placeholderData: keepPreviousData,
+    enabled: needsServer,
   });
+  const isCurrent = q === typed.trim();
+  const isPartial = needsServer && server.isError;
+  const pages = needsServer ? server.data?.pages : undefined;
+  const hasMore = server.hasNextPage && isCurrent && !isPartial;
+  const matches = useMemo(
+    () => view && searchExpressions(view, typed, lang, pages && { items: pages.flatMap(({ items }) => items), hasMore }),
+    [view, typed, lang, pages, hasMore],
+  );
+  const mayYetMatch = needsServer && !isPartial && (server.isPending || !isCurrent);
+  return {
+    data: mayYetMatch && matches?.length === 0 ? undefined : matches,
+    error: view ? null : sync.error,
+    isFetching: sync.isFetching,
+    isPartial,
+    refetch: () => Promise.all([sync.refetch(), needsServer && server.refetch()]),
+    loadMore: () => void (needsServer && hasMore && !server.isFetching && server.fetchNextPage()),
+  };
 }
 
-/** Never kept, so that an edit starts from what the server has. */
+/** An expression as it is when its editor opens. */
 export function useExpression(id: string): UseQueryResult<Expression> {
-  const { api } = useSession();
+  const session = useSession();
   return useQuery({
     queryKey: [...expressionKeys.one, id],
-    queryFn: ({ signal }) => api(routes.expressions.get, { params: { id }, signal }),
+    async queryFn({ signal }) {
+      const collection = collectionOf(session);
+      await collection.loaded;
+      const listed = session.queries
+        .getQueriesData<{ pages: Page<Expression>[] }>({ queryKey: expressionKeys.lists, type: 'active' })
+        .flatMap(([, list]) => list?.pages.flatMap(({ items }) => items) ?? []);
+      return (
+        collection.view()?.find(id) ??
+        listed.find((expression) => expression.id === id) ??
+        session.api(routes.expressions.get, { params: { id }, signal })
+      );
+    },
+    staleTime: 'static',
     gcTime: 0,
   });
 }
@@ -51,26 +87,4 @@ export function useLikelyLanguages(): string[] {
   const { languages } = useOwnProfile();
   const learning = languages.filter(({ kind }) => kind === 'learning');
   return [...new Set([...learning, ...languages].map(({ langCode }) => langCode))];
-}
-
-type Save = { id: string; changes: ExpressionChanges } | { input: ExpressionInput };
-
-/** Repeating a save whose answer was lost is safe: the server returns the expression that it duplicates. */
-export function useSaveExpression(): UseMutationResult<Expression, Error, Save> {
-  const session = useSession();
-  return useMutation({
-    mutationFn: (save: Save) =>
-      'id' in save
-        ? session.api(routes.expressions.update, { params: { id: save.id }, body: save.changes })
-        : session.api(routes.expressions.create, { body: save.input }),
-    onSuccess: () => refreshExpressions(session),
-  });
-}
-
-export function useDeleteExpression(): UseMutationResult<void, Error, string> {
-  const session = useSession();
-  return useMutation({
-    mutationFn: (id: string) => session.api(routes.expressions.remove, { params: { id }, query: {} }),
-    onSuccess: () => refreshExpressions(session),
-  });
 }

@@ -1,9 +1,9 @@
 import type { Expression, Grade } from '@sle/core';
-import { useMutation } from '@tanstack/react-query';
-import { selectionAsync } from 'expo-haptics';
-import { useState } from 'react';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { queueGrade } from '../../lib/expressions/grades';
+import { queueChange, queueGrade } from '../../lib/expressions/changes';
+import type { Workload } from '../../lib/expressions/due';
 import { toast } from '../../stores/overlays';
 import { useSession } from '../account';
 
@@ -12,44 +12,69 @@ const ROUND_SIZE = 20;
 interface Answer {
   expression: Expression;
   grade: Grade;
+  /** Resolves once the grade is stored on the device. */
+  gradeId: Promise<string>;
 }
 
-interface Round {
+export interface Round {
   /** The card to grade, missing once all have been. */
   current: Expression | undefined;
   /** The next card that was graded Again, to be seen once more without a grade. */
   secondLook: Expression | undefined;
   given: Grade[];
   total: number;
-  busy: boolean;
+  /** The due cards that this round has not graded. */
+  stillDue: number;
   grade: (expression: Expression, grade: Grade) => void;
+  /** Takes back the last grade, and then the one before. Missing when there is none. */
+  undo: (() => void) | undefined;
   finishSecondLook: () => void;
   startNext: () => void;
 }
 
-/** Works through the first cards of a queue that drops each card as it is graded. */
-export function useRound(waiting: readonly Expression[]): Round {
+/** Works through the first due cards. The next one shows at once, and comes back if its grade cannot be stored. */
+export function useRound({ items, dueCount }: Workload): Round {
   const { t } = useTranslation();
   const session = useSession();
   const [answers, setAnswers] = useState<Answer[]>([]);
   const [secondLooks, setSecondLooks] = useState(0);
-  const { mutate, isPending } = useMutation({
-    mutationFn: ({ expression, grade }: Answer) => queueGrade(session, expression.card.id, grade),
-    onSuccess: (_, answer) => setAnswers((earlier) => [...earlier, answer]),
-    onError: () => toast(t('common.notStored')),
-  });
+  const undone = useRef(new WeakSet<Answer>());
+  const answered = new Set(answers.map(({ expression }) => expression.id));
+  const waiting = items.filter(({ id }) => !answered.has(id));
+  const last = answers.at(-1);
+  const forget = (answer: Answer): void => setAnswers((all) => all.filter((other) => other !== answer));
+
+  async function undo(answer: Answer): Promise<void> {
+    if (undone.current.has(answer)) return;
+    undone.current.add(answer);
+    try {
+      const { expression, grade, gradeId } = answer;
+      await queueChange(session, 'undoGrade', { card: expression.card, grade, gradeId: await gradeId });
+      forget(answer);
+      setSecondLooks(0);
+    } catch {
+      undone.current.delete(answer);
+      toast(t('common.notStored'));
+    }
+  }
+
   return {
     current: answers.length < ROUND_SIZE ? waiting[0] : undefined,
     secondLook: answers.filter(({ grade }) => grade === 'again')[secondLooks]?.expression,
     given: answers.map(({ grade }) => grade),
     total: Math.min(ROUND_SIZE, answers.length + waiting.length),
-    busy: isPending,
+    stillDue: dueCount - (items.length - waiting.length),
     grade(expression, grade) {
-      if (isPending) return;
       // Not every device can vibrate.
-      selectionAsync().catch(() => undefined);
-      mutate({ expression, grade });
+      impactAsync(grade === 'again' ? ImpactFeedbackStyle.Medium : ImpactFeedbackStyle.Light).catch(() => undefined);
+      const answer = { expression, grade, gradeId: queueGrade(session, expression.id, grade) };
+      setAnswers([...answers, answer]);
+      answer.gradeId.catch(() => {
+        forget(answer);
+        toast(t('common.notStored'));
+      });
     },
+    undo: last && (() => void undo(last)),
     finishSecondLook: () => setSecondLooks(secondLooks + 1),
     startNext() {
       setAnswers([]);

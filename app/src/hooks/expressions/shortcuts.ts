@@ -1,2 +1,2 @@
 /** Phones have no keyboard shortcuts; the web twin of this file does. */
-export function useShortcuts(_actionsByKey: Record<string, () => void>): void {}
+export function useShortcuts(_actionsByKey: Record<string, (() => void) | undefined>): void {}

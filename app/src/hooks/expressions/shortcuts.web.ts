@@ -1,13 +1,13 @@
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 
-/** Runs an action when its key is pressed. Space is left to a focused button, which it presses. */
-export function useShortcuts(actionsByKey: Record<string, () => void>): void {
-  useEffect(() => {
+/** Runs an action when its key is pressed. Keys are left to a text field, and space to a focused button. */
+export function useShortcuts(actionsByKey: Record<string, (() => void) | undefined>): void {
+  useLayoutEffect(() => {
     const onKeyDown = (event: KeyboardEvent): void => {
       const action = actionsByKey[event.key];
-      const pressesButton =
-        event.key === ' ' && event.target instanceof Element && event.target.matches('button');
-      if (!action || pressesButton || event.repeat || event.ctrlKey || event.metaKey || event.altKey) return;
+      const takers = event.key === ' ' ? 'input, textarea, button' : 'input, textarea';
+      const isTaken = event.target instanceof Element && event.target.matches(takers);
+      if (!action || isTaken || event.repeat || event.ctrlKey || event.metaKey || event.altKey) return;
       event.preventDefault();
       action();
     };

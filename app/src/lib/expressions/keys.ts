@@ -3,7 +3,8 @@ import type { Session } from '../session';
 export const expressionKeys = {
   lists: ['expressions', 'list'],
   one: ['expressions', 'one'],
-  due: ['expressions', 'due'],
+  /** Fetching it brings the expressions on the device up to date. */
+  due: ['expressions', 'sync'],
   practice: ['practice'],
 } as const;
 

@@ -1,12 +1,15 @@
-import { useState, type ReactElement } from 'react';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { ExpressionCard } from '../../components/expressions/ExpressionCard';
+import { GradeSyncBanner } from '../../components/expressions/GradeSyncBanner';
 import { LanguageFilter } from '../../components/expressions/LanguageFilter';
+import { ListHeader } from '../../components/expressions/ListHeader';
 import {
+  Banner,
+  Button,
   Column,
   EmptyState,
-  ErrorBanner,
   IconButton,
   Input,
   Loaded,
@@ -26,6 +29,13 @@ export function ExpressionsScreen({ navigation }: ScreenProps<'Expressions'>): R
   const pull = usePullToRefresh(query.refetch);
   const paddingBottom = useBottomPadding();
 
+  useLayoutEffect(() => {
+    const open = (): void => navigation.navigate('Transfer');
+    navigation.setOptions({
+      headerRight: () => <Button size="small" variant="ghost" label={t('expressions.transfer')} onPress={open} />,
+    });
+  }, [navigation, t]);
+
   const empty =
     typed.trim() || lang ? (
       <EmptyState
@@ -38,6 +48,7 @@ export function ExpressionsScreen({ navigation }: ScreenProps<'Expressions'>): R
         icon="bookmarks-outline"
         title={t('expressions.emptyTitle')}
         message={t('expressions.emptyMessage')}
+        action={{ label: t('expressions.emptyAction'), onPress: () => navigation.navigate('Transfer') }}
       />
     );
 
@@ -66,7 +77,10 @@ export function ExpressionsScreen({ navigation }: ScreenProps<'Expressions'>): R
           />
         </Row>
         <LanguageFilter value={lang} onChange={setLang} />
-        {query.data && <ErrorBanner error={query.error} onRetry={query.refetch} />}
+        <GradeSyncBanner />
+        {query.isPartial && (
+          <Banner icon="cloud-offline-outline" message={t('expressions.partial')} action={{ label: t('common.retry'), onPress: () => void query.refetch() }} />
+        )}
       </Column>
       <FlatList
         {...pull}
@@ -76,13 +90,9 @@ export function ExpressionsScreen({ navigation }: ScreenProps<'Expressions'>): R
         keyboardDismissMode="on-drag"
         contentContainerStyle={[styles.list, { paddingBottom }]}
         ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
-        onEndReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
-        renderItem={({ item }) => (
-          <ExpressionCard
-            expression={item}
-            onEdit={() => navigation.navigate('ExpressionEditor', { expressionId: item.id })}
-          />
-        )}
+        ListHeaderComponent={typed.trim() ? null : <ListHeader lang={lang} />}
+        onEndReached={query.loadMore}
+        renderItem={({ item }) => <ExpressionCard expression={item} />}
       />
     </Column>
   );

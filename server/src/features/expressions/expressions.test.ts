@@ -28,6 +28,8 @@ test('a saved expression has a card that is due at once', async () => {
   expect(saved).toEqual({
     id: expect.any(String),
     userId: user.id,
+    position: expect.any(Number),
+    correction: null,
     text: 'tudo bem',
     meaning: 'a meaning',
     example: null,

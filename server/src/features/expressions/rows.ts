@@ -35,10 +35,10 @@ export function contentColumns(fields: ExpressionFields): ContentColumns {
 }
 
 export function toExpression(row: ExpressionRow): Expression {
-  const { id, userId, text, meaning, example, reading, langCode, source, position, revision } = row;
+  const { id, userId, text, meaning, example, reading, langCode, source, position } = row;
   const { easeHundredths, intervalDays, repetitions, dueAt, mistake, note } = row;
   return {
-    ...{ id, userId, text, meaning, example, reading, langCode, source, position, revision },
+    ...{ id, userId, text, meaning, example, reading, langCode, source, position },
     correction: mistake === null ? null : { original: mistake, note },
     createdAt: row.createdAt.toISOString(),
     card: { id, ease: easeHundredths / 100, intervalDays, repetitions, dueAt: dueAt.toISOString() },

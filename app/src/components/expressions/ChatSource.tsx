@@ -1,0 +1,81 @@
+import { directionOf, pickWords, wordsOf } from '@sle/core';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { EditorForm } from '../../hooks/expressions/editor';
+import { usePrefill } from '../../hooks/expressions/prefill';
+import { radius, space, themed } from '../../lib/theme';
+import type { ExpressionSeed } from '../../screens/expressions/params';
+import { AppText, Card, Chip, Row, Tappable, UserText } from '../ui';
+
+/** The message that an expression is saved from. Picking some of its words fills in the form. */
+export function ChatSource({ form, seed }: { form: EditorForm; seed: ExpressionSeed }): ReactElement | null {
+  const { t, i18n } = useTranslation();
+  const styles = useStyles();
+  const words = useMemo(() => wordsOf(seed.text), [seed.text]);
+  const [places, setPlaces] = useState<number[]>([]);
+  const picked = useMemo(() => pickWords(seed.text, places), [seed.text, places]);
+  const { isTranslating } = usePrefill(form, seed, picked.text);
+  if (seed.correction || words.length < 2) return null;
+
+  const pick = (next: number[]): void => {
+    const { text, sentence } = pickWords(seed.text, next);
+    setPlaces(next);
+    form.setValue('text', text, { shouldValidate: true });
+    if (form.getValues('example') === picked.sentence) form.setValue('example', sentence);
+  };
+  const againstInterface = (directionOf(seed.text) ?? i18n.dir()) !== i18n.dir();
+  return (
+    <Card icon="chatbubble-ellipses" title={t('expressions.pick.title')} style={styles.card}>
+      <ScrollView nestedScrollEnabled keyboardShouldPersistTaps="handled" style={styles.window}>
+        <View role="group" aria-label={t('expressions.pick.title')} style={[styles.words, againstInterface && styles.reversed]}>
+          {words.map(({ text }, place) => {
+            const isPicked = places.includes(place);
+            return (
+              <Tappable
+                key={place}
+                role="checkbox"
+                aria-checked={isPicked}
+                style={[styles.word, isPicked && styles.picked]}
+                onPress={() => pick(isPicked ? places.filter((other) => other !== place) : [...places, place])}
+              >
+                <UserText center tone={isPicked ? 'onFill' : undefined} style={isPicked && styles.underlined}>
+                  {text}
+                </UserText>
+              </Tappable>
+            );
+          })}
+        </View>
+      </ScrollView>
+      <Row wrap>
+        <Chip
+          label={t('expressions.pick.whole')}
+          icon={places.length === 0 ? 'checkmark' : undefined}
+          selected={places.length === 0}
+          onPress={() => pick([])}
+        />
+        <AppText role="status" variant="small" tone="soft">
+          {t(isTranslating ? 'expressions.pick.translating' : 'expressions.pick.hint')}
+        </AppText>
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    card: { gap: space.sm, paddingBottom: space.sm },
+    window: { maxHeight: 216 },
+    words: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+    reversed: { flexDirection: 'row-reverse' },
+    word: {
+      justifyContent: 'center',
+      maxWidth: '100%',
+      paddingHorizontal: 10,
+      borderRadius: radius.sm,
+      backgroundColor: colors.sunken,
+    },
+    picked: { backgroundColor: colors.brandFill },
+    underlined: { textDecorationLine: 'underline' },
+  }),
+);
