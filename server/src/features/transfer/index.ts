@@ -1,3 +1,46 @@
+import { Readable } from 'node:stream';
+import { exportFiles, routes, type ExpressionFields, type ExportFormat } from '@sle/core';
 import type { Context } from '../../platform/context';
+import { addImported, pagesOfExpressions } from '../expressions/bulk';
+import { writers } from './formats';
+import { createProgressBoard } from './progress';
+import { createReader } from './reader';
 
-export function startTransfer(_context: Context): void {}
+async function* exportedText(format: ExportFormat, pages: AsyncIterable<ExpressionFields[]>): AsyncGenerator<string> {
+  yield writers[format].start;
+  for await (const page of pages) yield writers[format].rows(page);
+}
+
+export function startTransfer(context: Context): void {
+  const { router, bus } = context;
+  const reader = createReader(context);
+  const board = createProgressBoard(bus);
+
+  router.serve(routes.transfer.preview, ({ body, query }) => reader.preview({ bytes: body, options: query }));
+
+  // Each batch is a transaction of its own. What an interrupted import saved counts as duplicates next time.
+  router.serve(routes.transfer.import, async ({ caller: { userId }, body, query, reply }) => {
+    const { batches, total, skipped } = await reader.read({ bytes: body, options: query });
+    let added = 0;
+    let done = 0;
+    for (const batch of batches) {
+      if (reply.raw.destroyed) break;
+      const outcomes = await addImported(context, userId, JSON.parse(batch) as ExpressionFields[]);
+      added += outcomes.filter(Boolean).length;
+      done += outcomes.length;
+      if (query.clientId) await board.post(userId, query.clientId, { done, total });
+    }
+    return { added, duplicates: done - added, skipped };
+  });
+
+  router.serve(routes.transfer.progress, async ({ caller, query }) => board.read(caller.userId, query.clientId));
+
+  router.serve(routes.transfer.export, async ({ caller, query: { format, lang }, reply }) => {
+    const { name, mimeType } = exportFiles[format];
+    const text = exportedText(format, pagesOfExpressions(context, caller.userId, lang));
+    return reply
+      .type(`${mimeType}; charset=utf-8`)
+      .header('content-disposition', `attachment; filename="${name}"`)
+      .send(Readable.from(text, { objectMode: false }));
+  });
+}

@@ -1,0 +1,59 @@
+import type { ColumnRole, PreviewQuery } from '@sle/core';
+import { countFilled, type TableRow } from './records';
+
+const NAMES = {
+  text: ['text', 'expression', 'front', 'word', 'term'],
+  meaning: ['meaning', 'back', 'translation', 'definition'],
+  example: ['example', 'examplesentence'],
+  reading: ['reading', 'kana', 'furigana', 'pinyin'],
+  language: ['language', 'lang', 'langcode', 'languagecode'],
+} satisfies Record<Exclude<ColumnRole, 'unused'>, string[]>;
+
+const ROLES = new Map(
+  Object.entries(NAMES).flatMap(([role, names]) => names.map((name) => [name, role as ColumnRole])),
+);
+
+const MAX_TITLE_ROWS = 20;
+
+/** Reads `Meaning`, `MEANINGS:` and `meaning (English)` alike. */
+function roleNamed(name: string): ColumnRole | undefined {
+  const word = name
+    .slice(0, 60)
+    .toLowerCase()
+    .replace(/\(.*|[\s_:*#"-]/g, '');
+  return ROLES.get(word) ?? ROLES.get(word.replace(/s$/, ''));
+}
+
+/** One known name is not enough: `word,palabra` is a card. */
+export function namesColumns(cells: readonly string[]): boolean {
+  return new Set(cells.map(roleNamed).filter(Boolean)).size >= 2;
+}
+
+/** The index of the header among the rows, or -1. */
+export function findHeader(rows: readonly TableRow[], wish: PreviewQuery['header']): number {
+  if (wish === 'no') return -1;
+  const index = rows.slice(0, MAX_TITLE_ROWS).findIndex(({ cells }) => namesColumns(cells));
+  const header = rows[index];
+  if (!header) return wish === 'yes' ? rows.findIndex(({ cells }) => countFilled(cells) >= 2) : -1;
+
+  // `front,back` below `up,down` and `left,right` is one more card.
+  const followsCards =
+    index >= 2 &&
+    rows[index - 1]?.row === header.row - 1 &&
+    rows.slice(0, index).every(({ cells }) => countFilled(cells) === countFilled(header.cells));
+  return followsCards && wish !== 'yes' ? -1 : index;
+}
+
+/** Roles by name. Text and meaning that no name gives take the first columns that are `free`. */
+export function guessRoles(names: readonly string[], free: readonly number[], width: number): ColumnRole[] {
+  const roles = new Array<ColumnRole>(width).fill('unused');
+  for (const [index, name] of names.slice(0, width).entries()) {
+    const role = roleNamed(name);
+    if (role && !roles.includes(role)) roles[index] = role;
+  }
+  for (const role of ['text', 'meaning'] as const) {
+    const index = free.find((candidate) => roles[candidate] === 'unused');
+    if (index !== undefined && !roles.includes(role)) roles[index] = role;
+  }
+  return roles;
+}

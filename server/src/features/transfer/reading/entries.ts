@@ -1,0 +1,81 @@
+import {
+  areUsableRoles,
+  expressionFieldsSchema,
+  foldForSearch,
+  languages,
+  Refusal,
+  type ColumnRole,
+  type ExpressionFields,
+  type ImportQuery,
+  type ImportReport,
+  type SkipReason,
+} from '@sle/core';
+import { isGarbled } from './garbled';
+import { usualWidth } from './records';
+import type { Sheet } from './sheet';
+
+export interface Entries {
+  entries: ExpressionFields[];
+  skipped: ImportReport['skipped'];
+}
+
+const CODES_BY_NAME = new Map(
+  languages.flatMap(({ code, name, nativeName }) =>
+    [name, nativeName].map((known) => [foldForSearch(known), code]),
+  ),
+);
+
+function languageIn(cell: string): string {
+  return CODES_BY_NAME.get(foldForSearch(cell.slice(0, 60))) ?? cell.replaceAll('_', '-');
+}
+
+function checkRoles(roles: readonly ColumnRole[], lang: string | undefined): void {
+  if (!areUsableRoles(roles)) {
+    throw new Refusal(
+      'invalid',
+      'Only one column was found. Put a tab, comma or semicolon between each expression and its meaning.',
+      { reason: 'one_column' },
+    );
+  }
+  if (!lang && !roles.includes('language')) {
+    throw new Refusal('invalid', 'The file has no language column, so name its language, as in lang=es.');
+  }
+}
+
+/** The expressions in a sheet, and the rows that give none. */
+export function entriesOf(sheet: Sheet, { lang, columns }: ImportQuery): Entries {
+  const roles = columns ?? sheet.columns.map(({ role }) => role);
+  checkRoles(roles, lang);
+  const headerWidth = sheet.header?.cells.length ?? Infinity;
+  const rowsFitHeader = usualWidth(sheet.rows.map(({ cells }) => cells)) <= headerWidth;
+
+  function read(cells: readonly string[]): ExpressionFields | SkipReason {
+    // A separator that was not quoted has pushed the row's cells under the wrong names.
+    if (rowsFitHeader && cells.slice(headerWidth).some(Boolean)) return 'extra_cells';
+    const cell = (role: ColumnRole): string => sheet.clean(cells[roles.indexOf(role)] ?? '');
+    const typed = {
+      text: cell('text'),
+      meaning: cell('meaning'),
+      example: cell('example') || null,
+      reading: cell('reading') || null,
+    };
+    if (!typed.text) return 'missing_text';
+    if (!typed.meaning) return 'missing_meaning';
+    if (!sheet.isOwn && Object.values(typed).some((value) => value && isGarbled(value))) return 'garbled';
+
+    const language = cell('language');
+    const checked = expressionFieldsSchema.safeParse({ ...typed, langCode: language ? languageIn(language) : lang });
+    if (checked.success) return checked.data;
+    const [issue] = checked.error.issues;
+    if (issue?.path[0] === 'langCode') return 'unknown_language';
+    return issue?.code === 'too_big' ? 'too_long' : 'garbled';
+  }
+
+  const result: Entries = { entries: [], skipped: [] };
+  for (const { row, cells } of sheet.rows) {
+    const entry = read(cells);
+    if (typeof entry === 'string') result.skipped.push({ row, reason: entry });
+    else result.entries.push(entry);
+  }
+  return result;
+}

@@ -1,0 +1,31 @@
+import { MAX_FILLED_ROWS, tooManyRows, type TableRow } from './records';
+
+// Quizlet puts a tab or a comma between term and definition, a line end or a semicolon between cards,
+// and quotes nothing. So only the space that follows it tells a phrase's comma from a separator.
+const BARE_COMMA = /,(?! )/;
+const BARE_SEMICOLON = /;(?! )/;
+
+/** Puts cards that are on one line, with semicolons between them, on a line each. */
+export function withCardsOnLines(body: string): string {
+  const line = body.trim();
+  if (/[\r\n]/.test(line)) return body;
+  const cards = line.split(BARE_SEMICOLON, MAX_FILLED_ROWS + 1).filter(Boolean);
+  const separator = line.includes('\t') ? /\t/ : BARE_COMMA;
+  return cards.length > 1 && cards.every((card) => separator.test(card)) ? cards.join('\n') : body;
+}
+
+/** Reads lines like `perro,dog, hound`, or gives nothing unless every line is such a pair. */
+export function readCommaPairs(body: string, firstRow: number): TableRow[] | undefined {
+  if (/(^|,) *"/m.test(body)) return undefined;
+  const rows: TableRow[] = [];
+  let row = firstRow;
+  for (const [, line = ''] of body.matchAll(/([^\r\n]*)(?:\r\n?|\n|$)/g)) {
+    if (line.trim()) {
+      const cells = line.split(BARE_COMMA, 3).map((cell) => cell.trim());
+      if (cells.length !== 2 || !cells.every(Boolean)) return undefined;
+      if (rows.push({ row, cells }) > MAX_FILLED_ROWS) throw tooManyRows();
+    }
+    row++;
+  }
+  return rows;
+}
