@@ -1,3 +1,6 @@
 import type { Feature } from '../../navigation/feature';
+import { TransferScreen } from './TransferScreen';
 
-export const transferFeature: Feature = {};
+export const transferFeature: Feature = {
+  screens: { Transfer: { component: TransferScreen, title: 'transfer.title', path: 'transfer' } },
+};
