@@ -44,6 +44,13 @@ export function findHeader(rows: readonly TableRow[], wish: PreviewQuery['header
   return followsCards && wish !== 'yes' ? -1 : index;
 }
 
+/** Without a header, only an empty row below them tells titles from expressions that lack a meaning. */
+export function countTitles(rows: readonly TableRow[]): number {
+  const first = rows.slice(0, MAX_TITLE_ROWS).findIndex(({ cells }) => countFilled(cells) >= 2);
+  const [above, below] = [rows[first - 1], rows[first]];
+  return above && below && below.row - above.row > 1 ? first : 0;
+}
+
 /** Roles by name. Text and meaning that no name gives take the first columns that are `free`. */
 export function guessRoles(names: readonly string[], free: readonly number[], width: number): ColumnRole[] {
   const roles = new Array<ColumnRole>(width).fill('unused');

@@ -5,9 +5,14 @@ import { MISDECODED } from './garbled';
 
 // Zip (.xlsx, .ods, .apkg), Excel 97, PDF and RTF.
 const OTHER_FORMAT = /^(PK\x03\x04|\xd0\xcf\x11\xe0|%PDF-|\{\\rtf)/;
-const UTF_32 = /^(\xff\xfe\0\0|\0\0\xfe\xff)/;
-// Without a byte-order mark, UTF-16 shows by the zero byte in each separator and line end.
-const UTF_16 = /^(\xff\xfe|\xfe\xff)|^(?:[^]{2})*?(?:[\t\n,;]\0|\0[\t\n,;])/;
+const UNICODE_SIGNS = [
+  ['utf-8', /^\xef\xbb\xbf/],
+  ['utf-32', /^(\xff\xfe\0\0|\0\0\xfe\xff)/],
+  ['utf-16', /^(\xff\xfe|\xfe\xff)/],
+  // Without a byte-order mark, UTF-16 shows by the zero bytes in its separators and line ends.
+  ['utf-16le', /^(?:[^]{2})*?[\t,;]\0(?:[^]{2})*?[\r\n]\0|^(?:[^\0]\0){3}/],
+  ['utf-16be', /^(?:[^]{2})*?\0[\t,;](?:[^]{2})*?\0[\r\n]|^(?:\0[^\0]){3}/],
+] as const;
 const CONTROLS = /[\0-\x08\x0e-\x19]/g;
 
 const WESTERN_LANGUAGES = new Set(
@@ -29,9 +34,7 @@ function isSurelyWestern(text: string, lang: string | undefined): boolean {
 }
 
 function unicodeEncodingOf(bytes: Buffer, start: string): string | undefined {
-  if (UTF_32.test(start)) return 'utf-32';
-  if (UTF_16.test(start)) return 'utf-16';
-  return start.startsWith('\xef\xbb\xbf') || isUtf8(bytes) ? 'utf-8' : undefined;
+  return UNICODE_SIGNS.find(([, sign]) => sign.test(start))?.[0] ?? (isUtf8(bytes) ? 'utf-8' : undefined);
 }
 
 function notText(): Refusal {
@@ -59,7 +62,9 @@ export function decode(bytes: Buffer, { lang, encoding: named }: PreviewQuery): 
   if (unicode) return { text, encoding: null };
 
   if (named ? text.includes('\ufffd') : !isSurelyWestern(text, lang)) {
-    const cause = named ? `is not in the encoding ${named}` : 'is not Unicode, and its encoding cannot be told';
+    const cause = named
+      ? `is not in the encoding ${named}`
+      : 'is not Unicode, and its encoding cannot be told';
     throw new Refusal(
       'invalid',
       `The file ${cause}. Save it as "CSV UTF-8", or name its encoding, as in encoding=windows-1251.`,

@@ -23,7 +23,7 @@ const SEPARATORS: Record<string, string> = {
 const ANKI_HEADER =
   /^("?)#\s*(separator|html|columns|tags|deck|notetype|if matches|match scope|(?:guid|notetype|deck|tags) column)\s*:(.*)/i;
 const EXCEL_SEPARATOR = /^"?sep=(.)/i;
-const COMMENT_OR_BLANK = /^#( |[^\t,;|]*$)|^[\s,;]*$/;
+const COMMENT_OR_BLANK = /^#( |[^\t,;|]*$)|^[\s,;]*$|^```\w*$/;
 
 function applyHeader(preamble: Preamble, key: string, value: string): void {
   const word = /^\s*(\w+)/.exec(value)?.[1]?.toLowerCase() ?? '';
@@ -43,7 +43,7 @@ export function splitPreamble(text: string): { preamble: Preamble; body: string 
   const preamble: Preamble = { isAnki: false, reserved: new Map(), lineCount: 0 };
   for (const { 1: line = '', index } of text.matchAll(/([^\r\n]*)(?:\r\n?|\n|$)/g)) {
     const [, quote, key, value = ''] = ANKI_HEADER.exec(line) ?? [];
-    const excelSeparator = EXCEL_SEPARATOR.exec(line)?.[1];
+    const excelSeparator = index === 0 && EXCEL_SEPARATOR.exec(line)?.[1];
     if (key) applyHeader(preamble, key.toLowerCase(), quote ? value.replace('"', '') : value);
     else if (excelSeparator) preamble.separator = excelSeparator;
     else if (!COMMENT_OR_BLANK.test(line)) return { preamble, body: text.slice(index) };

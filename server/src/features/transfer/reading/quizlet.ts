@@ -20,7 +20,7 @@ export function readCommaPairs(body: string, firstRow: number): TableRow[] | und
   const rows: TableRow[] = [];
   let row = firstRow;
   for (const [, line = ''] of body.matchAll(/([^\r\n]*)(?:\r\n?|\n|$)/g)) {
-    if (line.trim()) {
+    if (line.trim() && line !== '```') {
       const cells = line.split(BARE_COMMA, 3).map((cell) => cell.trim());
       if (cells.length !== 2 || !cells.every(Boolean)) return undefined;
       if (rows.push({ row, cells }) > MAX_FILLED_ROWS) throw tooManyRows();

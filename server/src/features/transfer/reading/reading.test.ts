@@ -21,8 +21,10 @@ function refusal(file, options = {}) {
 }
 
 describe('as spreadsheets save it', () => {
-  const clean = 'Word,Meaning,Example\nniño,"child, boy","¿Dónde está?\nAquí, “señor”."\ncafé,coffee – 2 €,\n';
-  const semicolons = 'Word;Meaning;Example\nniño;child, boy;"¿Dónde está?\nAquí, “señor”."\ncafé;coffee – 2 €;\n';
+  const clean =
+    'Word,Meaning,Example\nniño,"child, boy","¿Dónde está?\nAquí, “señor”."\ncafé,coffee – 2 €,\n';
+  const semicolons =
+    'Word;Meaning;Example\nniño;child, boy;"¿Dónde está?\nAquí, “señor”."\ncafé;coffee – 2 €;\n';
   const tabs = semicolons.replaceAll(';', '\t');
 
   test.each([
@@ -42,7 +44,13 @@ describe('as spreadsheets save it', () => {
   ])('%s', (_, file) => {
     expect(read(file)).toEqual({
       entries: [
-        { text: 'niño', meaning: 'child, boy', example: '¿Dónde está?\nAquí, “señor”.', reading: null, langCode: 'es' },
+        {
+          text: 'niño',
+          meaning: 'child, boy',
+          example: '¿Dónde está?\nAquí, “señor”.',
+          reading: null,
+          langCode: 'es',
+        },
         { text: 'café', meaning: 'coffee – 2 €', example: null, reading: null, langCode: 'es' },
       ],
       skipped: [],
@@ -51,13 +59,16 @@ describe('as spreadsheets save it', () => {
 });
 
 describe('columns', () => {
-  test.each(['text,meaning', 'EXPRESSION,Back', 'Front,translation', 'word,DEFINITION', 'Terms,Meaning (English)'])(
-    'the header %s is used, in either order',
-    (header) => {
-      expect(pairs(`${header}\nsol,sun`)).toEqual([['sol', 'sun']]);
-      expect(pairs(`${header.split(',').reverse()}\nsun,sol`)).toEqual([['sol', 'sun']]);
-    },
-  );
+  test.each([
+    'text,meaning',
+    'EXPRESSION,Back',
+    'Front,translation',
+    'word,DEFINITION',
+    'Terms,Meaning (English)',
+  ])('the header %s is used, in either order', (header) => {
+    expect(pairs(`${header}\nsol,sun`)).toEqual([['sol', 'sun']]);
+    expect(pairs(`${header.split(',').reverse()}\nsun,sol`)).toEqual([['sol', 'sun']]);
+  });
 
   test.each(['reading', 'Kana', 'furigana', 'PINYIN'])('a column named %s is the reading', (name) => {
     const file = `expression,${name},meaning,tags,guid\n走る,はしる,"to run, to dash",verbs N5,a#<b>;x\n`;
@@ -65,7 +76,10 @@ describe('columns', () => {
       { text: '走る', reading: 'はしる', meaning: 'to run, to dash', example: null, langCode: 'ja' },
     ]);
     const { columns } = previewOf(readSheet(Buffer.from(file), {}));
-    expect(columns.filter(({ role }) => role === 'unused').map((column) => column.name)).toEqual(['tags', 'guid']);
+    expect(columns.filter(({ role }) => role === 'unused').map((column) => column.name)).toEqual([
+      'tags',
+      'guid',
+    ]);
   });
 
   test('cards that only resemble a header are kept', () => {
@@ -139,6 +153,10 @@ test.each([
   ]);
 });
 
+test.each(['```csv\nsol,sun, star\n```\n', 'Week 1\n\nsol\tsun, star'])('%j holds one row', (file) => {
+  expect(read(file)).toMatchObject({ entries: [{ text: 'sol', meaning: 'sun, star' }], skipped: [] });
+});
+
 test('stray quotation marks never swallow rows', () => {
   expect(pairs('"hola\thi\nclavo\t5" nail\nsol\t"sun" or star')).toEqual([
     ['"hola', 'hi'],
@@ -155,7 +173,15 @@ test('stray quotation marks never swallow rows', () => {
 });
 
 test('skipped rows are numbered as a spreadsheet shows them', () => {
-  const rows = ['# Week 1', 'text,meaning,language', 'a,"two\nlines",', '', ',b,', 'c', `${'x'.repeat(2001)},d,`];
+  const rows = [
+    '# Week 1',
+    'text,meaning,language',
+    'a,"two\nlines",',
+    '',
+    ',b,',
+    'c',
+    `${'x'.repeat(2001)},d,`,
+  ];
   const file = [...rows, 'e,f,Klingon', 'g,h, i,es', 'cafÃ©,j,', '???,k,', 'l\0,m,', 'n\ufffd,o,'].join('\n');
   expect(read(file).skipped.map(({ row, reason }) => `${row} ${reason}`)).toEqual([
     ...['5 missing_text', '6 missing_meaning', '7 too_long', '8 unknown_language', '9 extra_cells'],
@@ -182,13 +208,24 @@ describe('legacy encodings', () => {
     expect(pairs(file, { encoding })).toEqual([['sun', word]]);
   });
 
-  test.each(['œuvre créée', 'l’été, où', '„Größe“', 'lições e maçã', 'più', 'hääyö', '¡Sí! 1.º', 'smørrebrød', 'm²'])(
-    'Windows-1252 is recognised in %s',
-    (word) => expect(pairs(iconv.encode(`${word};x`, 'windows-1252'))).toEqual([[word, 'x']]),
+  test.each([
+    'œuvre créée',
+    'l’été, où',
+    '„Größe“',
+    'lições e maçã',
+    'più',
+    'hääyö',
+    '¡Sí! 1.º',
+    'smørrebrød',
+    'm²',
+  ])('Windows-1252 is recognised in %s', (word) =>
+    expect(pairs(iconv.encode(`${word};x`, 'windows-1252'))).toEqual([[word, 'x']]),
   );
 
   test('a language that Windows-1252 cannot write is never read in it', () => {
-    expect(refusal(iconv.encode('ręka,hand', 'windows-1250'), { lang: 'pl' }).reason).toBe('unknown_encoding');
+    expect(refusal(iconv.encode('ręka,hand', 'windows-1250'), { lang: 'pl' }).reason).toBe(
+      'unknown_encoding',
+    );
   });
 });
 
@@ -204,7 +241,14 @@ test.each([
 });
 
 const awkward = fc.constantFrom(
-  ...[...`,;|"'=+-@#<>&[]{} \t\r\n\u00a0\ufeff\ufffd?aé猫`, '\r\n', '&amp;', '<br>', '<b>x</b>', '[sound:a.mp3]'],
+  ...[
+    ...`,;|"'=+-@#<>&[]{} \t\r\n\u00a0\ufeff\ufffd?aé猫`,
+    '\r\n',
+    '&amp;',
+    '<br>',
+    '<b>x</b>',
+    '[sound:a.mp3]',
+  ],
   ...['{{c1::x}}', 'text', 'Front', 'Back', 'meaning', '#html:false', 'sep=', 'Ã©', '🏳️‍🌈'],
 );
 const field = fc.string({ unit: fc.oneof(awkward, awkward, fc.string({ unit: 'grapheme', maxLength: 2 })) });

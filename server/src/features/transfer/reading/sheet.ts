@@ -1,6 +1,6 @@
 import { importLimits, Refusal, type ColumnRole, type LegacyEncoding, type PreviewQuery } from '@sle/core';
 import { ANKI_COLUMNS, CSV_COLUMNS, unguardFormula } from '../formats';
-import { findHeader, guessRoles } from './columns';
+import { countTitles, findHeader, guessRoles } from './columns';
 import { decode } from './decode';
 import { htmlToText, looksLikeHtml, withoutAnkiMarkup } from './markup';
 import { splitPreamble, type Preamble } from './preamble';
@@ -22,6 +22,9 @@ export interface Sheet {
 
 /** Far beyond any field's limit, markup included. Longer cells are not worth converting. */
 const MAX_CELL_LENGTH = 100_000;
+
+/** Also the fence around a list that was copied from a chat or from Markdown. */
+const COMMENT = /^(#|```)/;
 
 const sameCells = (a: readonly string[], b: readonly string[]): boolean =>
   a.length === b.length && a.every((cell, index) => cell === b[index]);
@@ -58,8 +61,8 @@ export function readSheet(bytes: Buffer, options: PreviewQuery): Sheet {
   const { preamble, rows: all, declaredNames } = readTable(text);
   const headerIndex = findHeader(all, options.header ?? (declaredNames && 'no'));
   const header = all[headerIndex];
-  const rows = all.slice(headerIndex + 1).filter(({ cells }) => {
-    const isComment = countFilled(cells) === 1 && cells[0]?.startsWith('#');
+  const rows = all.slice(header ? headerIndex + 1 : countTitles(all)).filter(({ cells }) => {
+    const isComment = countFilled(cells) === 1 && COMMENT.test(cells[0] ?? '');
     return !isComment && !(header && sameCells(cells, header.cells));
   });
   if (rows.length > importLimits.rows) throw tooManyRows();
@@ -78,6 +81,8 @@ export function readSheet(bytes: Buffer, options: PreviewQuery): Sheet {
     role,
   }));
   // Saving the CSV in a legacy encoding, which can lose letters, also drops its byte-order mark.
-  const isOwn = preamble.isAnki ? sameCells(names, ANKI_COLUMNS) : sameCells(names, CSV_COLUMNS) && bytes[0] === 0xef;
+  const isOwn = preamble.isAnki
+    ? sameCells(names, ANKI_COLUMNS)
+    : sameCells(names, CSV_COLUMNS) && bytes[0] === 0xef;
   return { encoding, header, rows, columns, isOwn, clean: cleanerFor(preamble, names) };
 }
