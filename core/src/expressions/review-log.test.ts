@@ -56,3 +56,12 @@ test('a card falls due at the first moment of the local day that its interval na
 test('a card that was never graded is due even before it was saved', () => {
   expect(isDue(ungraded, new Date(0))).toBe(true);
 });
+
+test('an undone grade is as if it had never been given', () => {
+  const logs = fc.uniqueArray(anyReview, { selector: ({ clientId }) => clientId, minLength: 1 });
+  fc.assert(
+    fc.property(logs, (log) => {
+      expect(replayReviews(ungraded, log, [log[0]!.clientId])).toEqual(replayReviews(ungraded, log.slice(1)));
+    }),
+  );
+});

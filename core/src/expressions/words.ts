@@ -33,6 +33,9 @@ export function pickWords(text: string, places: readonly number[]): { text: stri
   });
   const ends = [...text.matchAll(SENTENCE_END)].map((match) => match.index + match[0].length);
   const start = ends.filter((end) => end <= first.start).at(-1);
-  const sentence = text.slice(start, ends.find((end) => end >= last.end));
+  const sentence = text.slice(
+    start,
+    ends.find((end) => end >= last.end),
+  );
   return { text: pieces.join('').trim(), sentence: sentence.trim() };
 }

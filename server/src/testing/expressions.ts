@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { addImported } from '../features/expressions/bulk';
 
 export function expressionInput(fields = {}) {
   return { text: randomUUID(), meaning: 'a meaning', langCode: 'es', source: 'manual', ...fields };
@@ -13,4 +14,16 @@ export async function saveExpression(user, fields = {}) {
 
 export function gradeCard(user, { card }, grade = 'good', fields = {}) {
   return user.post(`/cards/${card.id}/reviews`, { clientId: randomUUID(), grade, ...fields });
+}
+
+/** Imports that many distinct expressions, named `palabra 0` and so on. */
+export async function addExpressions(server, user, count: number, fieldsOf = (_index: number) => ({})) {
+  const BATCH = 500;
+  for (let start = 0; start < count; start += BATCH) {
+    const rows = Array.from({ length: Math.min(BATCH, count - start) }, (_, place) => {
+      const index = start + place;
+      return { text: `palabra ${index}`, meaning: `word ${index}`, langCode: 'es', ...fieldsOf(index) };
+    });
+    await addImported(server.context, user.id, rows);
+  }
 }

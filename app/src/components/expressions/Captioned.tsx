@@ -23,5 +23,12 @@ export function Captioned({ caption, tone = 'neutral', children }: CaptionedProp
 }
 
 const useStyles = themed(({ colors }) =>
-  StyleSheet.create({ block: { paddingHorizontal: 12, paddingVertical: 10, borderRadius: radius.sm, backgroundColor: colors.sunken } }),
+  StyleSheet.create({
+    block: {
+      paddingHorizontal: 12,
+      paddingVertical: 10,
+      borderRadius: radius.sm,
+      backgroundColor: colors.sunken,
+    },
+  }),
 );

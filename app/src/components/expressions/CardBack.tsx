@@ -37,7 +37,10 @@ export function CardBack({ expression, typed }: { expression: Expression; typed:
         </UserText>
       ) : null}
       {verdict && (
-        <Captioned caption={t(`expressions.typing.verdicts.${verdict.match}`)} tone={VERDICT_TONES[verdict.match]}>
+        <Captioned
+          caption={t(`expressions.typing.verdicts.${verdict.match}`)}
+          tone={VERDICT_TONES[verdict.match]}
+        >
           {verdict.match === 'right' ? <UserText>{typed}</UserText> : <DiffText diff={verdict.diff} />}
         </Captioned>
       )}
@@ -48,6 +51,12 @@ export function CardBack({ expression, typed }: { expression: Expression; typed:
 
 const useStyles = themed(({ colors }) =>
   StyleSheet.create({
-    rule: { alignSelf: 'center', width: space.xxl, height: 2, marginVertical: space.xs, backgroundColor: colors.border },
+    rule: {
+      alignSelf: 'center',
+      width: space.xxl,
+      height: 2,
+      marginVertical: space.xs,
+      backgroundColor: colors.border,
+    },
   }),
 );

@@ -28,7 +28,11 @@ export function ChatSource({ form, seed }: { form: EditorForm; seed: ExpressionS
   return (
     <Card icon="chatbubble-ellipses" title={t('expressions.pick.title')} style={styles.card}>
       <ScrollView nestedScrollEnabled keyboardShouldPersistTaps="handled" style={styles.window}>
-        <View role="group" aria-label={t('expressions.pick.title')} style={[styles.words, againstInterface && styles.reversed]}>
+        <View
+          role="group"
+          aria-label={t('expressions.pick.title')}
+          style={[styles.words, againstInterface && styles.reversed]}
+        >
           {words.map(({ text }, place) => {
             const isPicked = places.includes(place);
             return (
@@ -37,7 +41,9 @@ export function ChatSource({ form, seed }: { form: EditorForm; seed: ExpressionS
                 role="checkbox"
                 aria-checked={isPicked}
                 style={[styles.word, isPicked && styles.picked]}
-                onPress={() => pick(isPicked ? places.filter((other) => other !== place) : [...places, place])}
+                onPress={() =>
+                  pick(isPicked ? places.filter((other) => other !== place) : [...places, place])
+                }
               >
                 <UserText center tone={isPicked ? 'onFill' : undefined} style={isPicked && styles.underlined}>
                   {text}

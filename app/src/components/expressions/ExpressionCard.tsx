@@ -11,7 +11,11 @@ import { space } from '../../lib/theme';
 import { Card, Column, IconButton, Pill, Row, UserText } from '../ui';
 import { PlayButton } from './PlayButton';
 
-export const ExpressionCard = memo(function ExpressionCard({ expression }: { expression: Expression }): ReactElement {
+export const ExpressionCard = memo(function ExpressionCard({
+  expression,
+}: {
+  expression: Expression;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const remove = useDeleteExpression();
@@ -42,11 +46,17 @@ export const ExpressionCard = memo(function ExpressionCard({ expression }: { exp
           <Pill
             icon="time-outline"
             tone={due ? 'amber' : 'neutral'}
-            label={due ? t('expressions.dueNow') : t('expressions.dueOn', { day: formatDay(card.dueAt, now) })}
+            label={
+              due ? t('expressions.dueNow') : t('expressions.dueOn', { day: formatDay(card.dueAt, now) })
+            }
           />
           {correction && <Pill tone="green" label={t('expressions.correction.label')} />}
         </Row>
-        <IconButton icon="trash-outline" label={t('expressions.delete', { text })} onPress={() => void remove(expression)} />
+        <IconButton
+          icon="trash-outline"
+          label={t('expressions.delete', { text })}
+          onPress={() => void remove(expression)}
+        />
         <IconButton
           icon="create-outline"
           label={t('expressions.edit', { text })}

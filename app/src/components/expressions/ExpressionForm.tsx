@@ -28,7 +28,13 @@ export function ExpressionForm({ expression, seed }: ExpressionFormProps): React
     <>
       {seed?.source === 'chat' && <ChatSource form={form} seed={seed} />}
       <Card>
-        <FormInput {...shared} name="text" label={t('expressions.editor.text')} autoCapitalize="none" autoCorrect={false} />
+        <FormInput
+          {...shared}
+          name="text"
+          label={t('expressions.editor.text')}
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
         {correction && <MistakeDetails correction={correction} corrected={text} />}
         <FormInput {...shared} name="meaning" label={t('expressions.editor.meaning')} autoCapitalize="none" />
         <FormInput {...shared} name="example" label={t('expressions.editor.example')} autoCorrect={false} />
@@ -45,7 +51,12 @@ export function ExpressionForm({ expression, seed }: ExpressionFormProps): React
       {problem !== undefined && <Banner tone="red" icon="alert-circle" message={problem} />}
       <Button label={t('common.save')} busy={isSaving} onPress={save} />
       {expression && (
-        <Button variant="outline" icon="trash-outline" label={t('expressions.editor.delete')} onPress={() => remove(expression)} />
+        <Button
+          variant="outline"
+          icon="trash-outline"
+          label={t('expressions.editor.delete')}
+          onPress={() => remove(expression)}
+        />
       )}
     </>
   );

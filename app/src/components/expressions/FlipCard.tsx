@@ -2,7 +2,12 @@ import type { Expression } from '@sle/core';
 import { useLayoutEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
 import { languageName } from '../../lib/languages';
 import { size, space } from '../../lib/theme';
 import { AppText, Card, Pill, Row, UserText } from '../ui';

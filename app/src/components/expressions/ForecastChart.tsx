@@ -20,13 +20,17 @@ export function ForecastChart({ forecast }: { forecast: readonly number[] }): Re
   const busiest = Math.max(...later);
   // A backlog is cut off at the top, or it would flatten every other day.
   const scale = Math.max(1, busiest, busiest > 0 ? Math.min(today, busiest * 2) : today);
-  const spoken = forecast.map((count, day) => t('expressions.outlook.day', { count, day: formatDay(addDays(now, day), now) }));
+  const spoken = forecast.map((count, day) =>
+    t('expressions.outlook.day', { count, day: formatDay(addDays(now, day), now) }),
+  );
   return (
     <Row accessible role="img" aria-label={spoken.join('\n')} gap="none" style={styles.chart}>
       {forecast.map((cards, day) => (
         <Column key={day} grow gap="none" style={styles.day}>
           <AppText center variant="caption" tone="soft" numberOfLines={1} maxFontSizeMultiplier={1}>
-            {cards > WIDEST_FIGURE ? t('expressions.outlook.thousands', { thousands: Math.floor(cards / 1000) }) : cards || ''}
+            {cards > WIDEST_FIGURE
+              ? t('expressions.outlook.thousands', { thousands: Math.floor(cards / 1000) })
+              : cards || ''}
           </AppText>
           <View
             style={[
@@ -35,7 +39,13 @@ export function ForecastChart({ forecast }: { forecast: readonly number[] }): Re
               { height: SHORTEST + Math.min(1, cards / scale) * (TALLEST - SHORTEST) },
             ]}
           />
-          <AppText center bold={day === 0} variant="caption" tone={day === 0 ? undefined : 'soft'} maxFontSizeMultiplier={1.4}>
+          <AppText
+            center
+            bold={day === 0}
+            variant="caption"
+            tone={day === 0 ? undefined : 'soft'}
+            maxFontSizeMultiplier={1.4}
+          >
             {formatDateTime(addDays(now, day), { weekday: 'narrow' })}
           </AppText>
         </Column>

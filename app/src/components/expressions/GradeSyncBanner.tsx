@@ -32,5 +32,7 @@ export function GradeSyncBanner(): ReactElement | null {
   }
   const count = changesIn(entries, 'pending').length;
   if (connected || count === 0) return null;
-  return <Banner tone="amber" icon="cloud-offline-outline" message={t('expressions.sync.unsent', { count })} />;
+  return (
+    <Banner tone="amber" icon="cloud-offline-outline" message={t('expressions.sync.unsent', { count })} />
+  );
 }

@@ -17,5 +17,12 @@ export function LanguageFilter({ value, onChange }: LanguageFilterProps): ReactE
   const tags = new Set(view?.expressions.map(({ langCode }) => langCode));
   const languages = [...new Set([...tags].map(primaryLanguage))].sort().slice(0, MOST_CHIPS);
   if (languages.length === 0 && value === undefined) return null;
-  return <LanguageChoice suggested={languages} value={value} onChange={onChange} onClear={() => onChange(undefined)} />;
+  return (
+    <LanguageChoice
+      suggested={languages}
+      value={value}
+      onChange={onChange}
+      onClear={() => onChange(undefined)}
+    />
+  );
 }

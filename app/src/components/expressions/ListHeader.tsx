@@ -14,12 +14,18 @@ export function ListHeader({ lang }: { lang: string | undefined }): ReactElement
   const navigation = useNavigation();
   const queue = useReviewQueue(lang).data;
   if (!queue?.total) return null;
-  const label = lang ? t('expressions.reviewLanguage', { language: languageName(lang) }) : t('expressions.reviewAll');
+  const label = lang
+    ? t('expressions.reviewLanguage', { language: languageName(lang) })
+    : t('expressions.reviewAll');
   return (
     <View style={styles.header}>
       <OutlookCard queue={queue}>
         {queue.dueCount > 0 && (
-          <Button icon="play" label={label} onPress={() => navigation.navigate('Review', { langCode: lang })} />
+          <Button
+            icon="play"
+            label={label}
+            onPress={() => navigation.navigate('Review', { langCode: lang })}
+          />
         )}
       </OutlookCard>
     </View>

@@ -10,7 +10,10 @@ interface MistakeDetailsProps {
   corrected: string;
 }
 
-export function MistakeDetails({ correction: { original, note }, corrected }: MistakeDetailsProps): ReactElement {
+export function MistakeDetails({
+  correction: { original, note },
+  corrected,
+}: MistakeDetailsProps): ReactElement {
   const { t } = useTranslation();
   const diff = useMemo(() => diffTexts(original, corrected), [original, corrected]);
   return (

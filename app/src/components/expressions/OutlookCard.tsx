@@ -13,8 +13,16 @@ export function OutlookCard({ queue, children }: { queue: ReviewQueue; children?
     <Card icon="calendar" title={t('expressions.outlook.title')}>
       <ForecastChart forecast={queue.forecast} />
       <Row>
-        <NumberTile tone="amber" label={t('expressions.outlook.due')} value={queue.dueCount.toLocaleString(i18n.language)} />
-        <NumberTile tone="blue" label={t('expressions.outlook.saved')} value={queue.total.toLocaleString(i18n.language)} />
+        <NumberTile
+          tone="amber"
+          label={t('expressions.outlook.due')}
+          value={queue.dueCount.toLocaleString(i18n.language)}
+        />
+        <NumberTile
+          tone="blue"
+          label={t('expressions.outlook.saved')}
+          value={queue.total.toLocaleString(i18n.language)}
+        />
         <NumberTile tone="green" label={t('expressions.outlook.recall')} value={rate} />
       </Row>
       {children}

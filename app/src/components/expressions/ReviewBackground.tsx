@@ -17,7 +17,8 @@ export function ReviewBackground(): null {
   useEffect(() => {
     const collection = collectionOf(session);
     collection.startSending();
-    const sync = (): void => void session.queries.invalidateQueries({ queryKey: expressionKeys.due }, { cancelRefetch: false });
+    const sync = (): void =>
+      void session.queries.invalidateQueries({ queryKey: expressionKeys.due }, { cancelRefetch: false });
     const stops = [
       session.link.onConnection((connected) => connected && sync()),
       watchOtherTabs((key) => key.includes(CARDS_PREFIX) && void collection.load()),

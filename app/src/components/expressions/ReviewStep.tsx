@@ -45,7 +45,12 @@ export function ReviewStep({ expression, typing, children }: ReviewStepProps): R
   );
   return (
     <>
-      <FlipCard expression={expression} flipped={flips % 2 === 1} typed={typing ? typed : undefined} onFlip={flip} />
+      <FlipCard
+        expression={expression}
+        flipped={flips % 2 === 1}
+        typed={typing ? typed : undefined}
+        onFlip={flip}
+      />
       <Column style={styles.controls}>{flips === 0 ? asking : children}</Column>
     </>
   );

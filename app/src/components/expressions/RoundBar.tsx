@@ -17,7 +17,13 @@ export function RoundBar({ round: { given, total, undo }, typing, onTyping }: Ro
   // A new key takes the focus off a pressed button, which would otherwise get the space that flips the card.
   return (
     <Row>
-      <IconButton key={given.length} icon="arrow-undo" label={t('expressions.review.undo')} disabled={!undo} onPress={undo} />
+      <IconButton
+        key={given.length}
+        icon="arrow-undo"
+        label={t('expressions.review.undo')}
+        disabled={!undo}
+        onPress={undo}
+      />
       <Column grow>
         <ProgressBar fraction={given.length / total} label={t('expressions.review.progress')} />
       </Column>

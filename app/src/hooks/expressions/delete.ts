@@ -14,7 +14,10 @@ export function useDeleteExpression(): (expression: Expression) => Promise<boole
       const sayNotStored = (): void => toast(t('common.notStored'));
       const undo = await deleteExpression(session, expression).catch(sayNotStored);
       if (!undo) return false;
-      toast(t('expressions.editor.deleted'), { label: t('common.undo'), onPress: () => void undo().catch(sayNotStored) });
+      toast(t('expressions.editor.deleted'), {
+        label: t('common.undo'),
+        onPress: () => void undo().catch(sayNotStored),
+      });
       return true;
     },
     [session, t],

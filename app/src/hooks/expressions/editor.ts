@@ -1,4 +1,11 @@
-import { expressionFieldsSchema, expressionInputSchema, Refusal, type Expression, type ExpressionChanges, type ExpressionFields } from '@sle/core';
+import {
+  expressionFieldsSchema,
+  expressionInputSchema,
+  Refusal,
+  type Expression,
+  type ExpressionChanges,
+  type ExpressionFields,
+} from '@sle/core';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { editExpression, saveExpression } from '../../lib/expressions/edit';
@@ -41,7 +48,9 @@ export function useEditor(expression: Expression | undefined, seed: ExpressionSe
 
   async function store(fields: ExpressionFields): Promise<string> {
     if (expression) {
-      const changes: ExpressionChanges = Object.fromEntries(Object.entries(fields).filter(([name]) => name in dirtyFields));
+      const changes: ExpressionChanges = Object.fromEntries(
+        Object.entries(fields).filter(([name]) => name in dirtyFields),
+      );
       await editExpression(session, expression, changes);
       return t('expressions.editor.saved');
     }
@@ -56,7 +65,9 @@ export function useEditor(expression: Expression | undefined, seed: ExpressionSe
       toast(await store(fields));
       leave();
     } catch (error) {
-      form.setError('root', { message: error instanceof Refusal ? describeError(error) : t('common.notStored') });
+      form.setError('root', {
+        message: error instanceof Refusal ? describeError(error) : t('common.notStored'),
+      });
     }
   });
   return {

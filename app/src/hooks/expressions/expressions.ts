@@ -32,7 +32,8 @@ export function useExpressions(typed: string, lang: string | undefined): Express
   const { api } = useSession();
   const { data: view, ...sync } = useCollection();
   const q = useSettled(typed.trim());
-  const needsServer = view?.elsewhere.some(({ language }) => isInLanguage({ langCode: language }, lang)) ?? false;
+  const needsServer =
+    view?.elsewhere.some(({ language }) => isInLanguage({ langCode: language }, lang)) ?? false;
   const server = useInfiniteQuery({
     queryKey: [...expressionKeys.lists, q, lang],
     queryFn: ({ pageParam: cursor, signal }): Promise<Page<Expression>> =>
@@ -46,7 +47,9 @@ export function useExpressions(typed: string, lang: string | undefined): Express
   const pages = needsServer ? server.data?.pages : undefined;
   const hasMore = server.hasNextPage && isCurrent && !isPartial;
   const matches = useMemo(
-    () => view && searchExpressions(view, typed, lang, pages && { items: pages.flatMap(({ items }) => items), hasMore }),
+    () =>
+      view &&
+      searchExpressions(view, typed, lang, pages && { items: pages.flatMap(({ items }) => items), hasMore }),
     [view, typed, lang, pages, hasMore],
   );
   const mayYetMatch = needsServer && !isPartial && (server.isPending || !isCurrent);

@@ -16,7 +16,9 @@ export function useCardFromCorrection(): (correction: CorrectedSentence, langCod
     const input = cardFromCorrection(sentence, langCodes[0] ?? ownLanguage);
     if (!input) {
       // Too long for one card, so the user picks the words that matter.
-      navigation.navigate('ExpressionEditor', { seed: { source: 'chat', text: sentence.corrected, langCodes } });
+      navigation.navigate('ExpressionEditor', {
+        seed: { source: 'chat', text: sentence.corrected, langCodes },
+      });
       return;
     }
     saveExpression(session, input).then(

@@ -10,7 +10,11 @@ import { useSettled } from './expressions';
  * Fills in the language and the meaning of a message, or of the words picked from it, where
  * translation is available. What the user has typed or chosen is never replaced.
  */
-export function usePrefill(form: EditorForm, seed: ExpressionSeed, picked: string): { isTranslating: boolean } {
+export function usePrefill(
+  form: EditorForm,
+  seed: ExpressionSeed,
+  picked: string,
+): { isTranslating: boolean } {
   const { control, getValues, setValue } = form;
   const langCode = useWatch({ control, name: 'langCode' });
   const whole = useTranslatedText(seed.text, seed.langCodes);

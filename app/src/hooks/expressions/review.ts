@@ -15,5 +15,8 @@ export function useReviewQueue(lang?: string, syncEveryMs?: number): Synced<Revi
   const { data: view, ...sync } = useCollection(syncEveryMs);
   if (!view) return { ...sync, data: undefined };
   const workload = workloadOf(view, now(), lang);
-  return { ...sync, data: { ...workload, nextDueText: describeNextDue(workload.nextDueAt), recall: view.recall } };
+  return {
+    ...sync,
+    data: { ...workload, nextDueText: describeNextDue(workload.nextDueAt), recall: view.recall },
+  };
 }

@@ -66,7 +66,9 @@ export function useRound({ items, dueCount }: Workload): Round {
     stillDue: dueCount - (items.length - waiting.length),
     grade(expression, grade) {
       // Not every device can vibrate.
-      impactAsync(grade === 'again' ? ImpactFeedbackStyle.Medium : ImpactFeedbackStyle.Light).catch(() => undefined);
+      impactAsync(grade === 'again' ? ImpactFeedbackStyle.Medium : ImpactFeedbackStyle.Light).catch(
+        () => undefined,
+      );
       const answer = { expression, grade, gradeId: queueGrade(session, expression.id, grade) };
       setAnswers([...answers, answer]);
       answer.gradeId.catch(() => {

@@ -18,7 +18,12 @@ declare module '../outbox/types' {
 }
 
 export const changeKinds = [
-  'saveExpression', 'editExpression', 'deleteExpression', 'restoreExpression', 'grade', 'undoGrade',
+  'saveExpression',
+  'editExpression',
+  'deleteExpression',
+  'restoreExpression',
+  'grade',
+  'undoGrade',
 ] as const;
 export type ChangeKind = (typeof changeKinds)[number];
 export type Change = { [Kind in ChangeKind]: OutboxEntry<Kind> }[ChangeKind];

@@ -123,7 +123,8 @@ export class Collection {
     });
     if (this.unsent().length > 0) return;
     // A round syncs when it ends, not after each card.
-    if (change.kind === 'grade') void this.session.queries.invalidateQueries({ queryKey: expressionKeys.practice });
+    if (change.kind === 'grade')
+      void this.session.queries.invalidateQueries({ queryKey: expressionKeys.practice });
     else refreshExpressions(this.session);
   }
 

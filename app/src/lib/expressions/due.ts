@@ -23,7 +23,11 @@ export function isInLanguage({ langCode }: Pick<Expression, 'langCode'>, lang: s
   return lang === undefined || langCode === lang || primaryLanguage(langCode) === primaryLanguage(lang);
 }
 
-function measure({ expressions, elsewhere }: CollectionView, now: number, lang: string | undefined): Workload {
+function measure(
+  { expressions, elsewhere }: CollectionView,
+  now: number,
+  lang: string | undefined,
+): Workload {
   // Times are compared as ISO text, which saves parsing thousands of them for each card shown.
   const nowText = new Date(now).toISOString();
   const items: Expression[] = [];
@@ -43,7 +47,8 @@ function measure({ expressions, elsewhere }: CollectionView, now: number, lang: 
     const { intervalDays, dueAt } = expression.card;
     if (count(expression.langCode, intervalDays === 0 ? nowText : dueAt, 1)) items.push(expression);
   }
-  for (const { language, dueTime, cards } of elsewhere) count(language, new Date(dueTime).toISOString(), cards);
+  for (const { language, dueTime, cards } of elsewhere)
+    count(language, new Date(dueTime).toISOString(), cards);
 
   const forecast = Array.from({ length: FORECAST_DAYS }, (_, day) => (day === 0 ? dueCount : 0));
   let total = dueCount;

@@ -32,20 +32,37 @@ export const nothingHeld: Held = {
 
 /** Without field names, which would take as much room as a typical card's contents. */
 type Packed = [
-  id: string, revision: number | null, position: number, createdAt: string, source: ExpressionSource,
-  langCode: string, text: string, meaning: string, example: string | null, reading: string | null,
-  correction: Expression['correction'], ease: number, intervalDays: number, repetitions: number, dueAt: string,
+  id: string,
+  revision: number | null,
+  position: number,
+  createdAt: string,
+  source: ExpressionSource,
+  langCode: string,
+  text: string,
+  meaning: string,
+  example: string | null,
+  reading: string | null,
+  correction: Expression['correction'],
+  ease: number,
+  intervalDays: number,
+  repetitions: number,
+  dueAt: string,
 ];
 
 function pack({ expression, revision }: HeldExpression): Packed {
-  const { id, position, createdAt, source, langCode, text, meaning, example, reading, correction } = expression;
+  const { id, position, createdAt, source, langCode, text, meaning, example, reading, correction } =
+    expression;
   const { ease, intervalDays, repetitions, dueAt } = expression.card;
   const content = [langCode, text, meaning, example, reading, correction] as const;
   return [id, revision, position, createdAt, source, ...content, ease, intervalDays, repetitions, dueAt];
 }
 
-function unpack(userId: string, [id, revision, position, createdAt, source, ...rest]: Packed): HeldExpression {
-  const [langCode, text, meaning, example, reading, correction, ease, intervalDays, repetitions, dueAt] = rest;
+function unpack(
+  userId: string,
+  [id, revision, position, createdAt, source, ...rest]: Packed,
+): HeldExpression {
+  const [langCode, text, meaning, example, reading, correction, ease, intervalDays, repetitions, dueAt] =
+    rest;
   const content = { langCode, text, meaning, example, reading, correction };
   const card = { id, ease, intervalDays, repetitions, dueAt };
   return { revision, expression: { id, userId, position, createdAt, source, ...content, card } };
@@ -62,7 +79,10 @@ const PAGE_PREFIX = 'page/';
 const pageKeyOf = (id: string): string => PAGE_PREFIX + id.charAt(0);
 
 export async function readHeld(shelf: Shelf, userId: string): Promise<Held> {
-  const [figures, pages] = await Promise.all([shelf.get<Figures>(FIGURES_KEY), shelf.values<Packed[]>(PAGE_PREFIX)]);
+  const [figures, pages] = await Promise.all([
+    shelf.get<Figures>(FIGURES_KEY),
+    shelf.values<Packed[]>(PAGE_PREFIX),
+  ]);
   const rows = new Map(pages.flat().map((packed) => [packed[0], unpack(userId, packed)]));
   return { ...nothingHeld, ...figures, rows };
 }

@@ -3,7 +3,11 @@ import type { Api } from '../http';
 import { problemOf } from '../problems';
 import { subjectOf, type Change } from './changes';
 
-async function request(api: Api, change: Change, held: Expression | undefined): Promise<Expression | undefined> {
+async function request(
+  api: Api,
+  change: Change,
+  held: Expression | undefined,
+): Promise<Expression | undefined> {
   const { create, update, remove, restore, review, undoReview } = routes.expressions;
   const params = { id: subjectOf(change) };
   const clientId = change.id;
@@ -28,7 +32,11 @@ async function request(api: Api, change: Change, held: Expression | undefined): 
 }
 
 /** Sends a change, and gives its expression as the server now has it, or undefined if that is gone. */
-export async function sendChange(api: Api, change: Change, held: Expression | undefined): Promise<Expression | undefined> {
+export async function sendChange(
+  api: Api,
+  change: Change,
+  held: Expression | undefined,
+): Promise<Expression | undefined> {
   try {
     return await request(api, change, held);
   } catch (error) {

@@ -1,5 +1,11 @@
 import {
-  duplicateKey, newCard, reviewCard, type Expression, type ExpressionFields, type Recall, type Tally,
+  duplicateKey,
+  newCard,
+  reviewCard,
+  type Expression,
+  type ExpressionFields,
+  type Recall,
+  type Tally,
 } from '@sle/core';
 import { utcOffsetAt } from '../dates';
 import { subjectOf, type Change } from './changes';
@@ -17,12 +23,18 @@ export interface CollectionView {
   synced: boolean;
 }
 
-export function findDuplicate(expressions: readonly Expression[], fields: ExpressionFields): Expression | undefined {
+export function findDuplicate(
+  expressions: readonly Expression[],
+  fields: ExpressionFields,
+): Expression | undefined {
   const key = duplicateKey(fields);
   return expressions.find((other) => other.langCode === fields.langCode && duplicateKey(other) === key);
 }
 
-function withFields(expression: Omit<Expression, keyof ExpressionFields>, fields: ExpressionFields): Expression {
+function withFields(
+  expression: Omit<Expression, keyof ExpressionFields>,
+  fields: ExpressionFields,
+): Expression {
   const { text, meaning, langCode, example, reading } = fields;
   return { ...expression, text, meaning, langCode, example: example || null, reading: reading || null };
 }
@@ -36,7 +48,15 @@ function step(userId: string, before: Expression | undefined, change: Change): E
       const correction = payload.correction
         ? { original: payload.correction.original, note: payload.correction.note || null }
         : null;
-      const saved = { id, userId, source: payload.source, createdAt: card.dueAt, position: order, correction, card };
+      const saved = {
+        id,
+        userId,
+        source: payload.source,
+        createdAt: card.dueAt,
+        position: order,
+        correction,
+        card,
+      };
       return before ?? withFields(saved, payload);
     }
     case 'editExpression': {
@@ -48,7 +68,11 @@ function step(userId: string, before: Expression | undefined, change: Change): E
     case 'restoreExpression':
       return before ?? change.payload.expression;
     case 'grade': {
-      const review = { ...change.payload, reviewedAt: new Date(change.payload.reviewedAt), zone: utcOffsetAt };
+      const review = {
+        ...change.payload,
+        reviewedAt: new Date(change.payload.reviewedAt),
+        zone: utcOffsetAt,
+      };
       return before && { ...before, card: reviewCard(before.card, review) };
     }
     case 'undoGrade':
@@ -59,7 +83,11 @@ function step(userId: string, before: Expression | undefined, change: Change): E
 // Days of reviewing offline queue thousands of grades, which must not be worked out again for each card shown.
 const steps = new WeakMap<Change, { before?: Expression; after?: Expression }>();
 
-function rememberedStep(userId: string, before: Expression | undefined, change: Change): Expression | undefined {
+function rememberedStep(
+  userId: string,
+  before: Expression | undefined,
+  change: Change,
+): Expression | undefined {
   const known = steps.get(change);
   if (known && known.before === before) return known.after;
   const after = step(userId, before, change);

@@ -10,7 +10,10 @@ function normalised(tag: string): string {
 }
 
 /** A voice for the language: of the same region if there is one, and otherwise of any. */
-export function voiceFor<Voice extends { language: string }>(voices: readonly Voice[], tag: string): Voice | undefined {
+export function voiceFor<Voice extends { language: string }>(
+  voices: readonly Voice[],
+  tag: string,
+): Voice | undefined {
   // Cantonese voices are listed as the Chinese of Hong Kong.
   const spoken = (voice: Voice): string => normalised(voice.language).replace(/^zh-hk$/, 'yue-hk');
   const wanted = normalised(tag);

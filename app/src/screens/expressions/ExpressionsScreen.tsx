@@ -32,7 +32,9 @@ export function ExpressionsScreen({ navigation }: ScreenProps<'Expressions'>): R
   useLayoutEffect(() => {
     const open = (): void => navigation.navigate('Transfer');
     navigation.setOptions({
-      headerRight: () => <Button size="small" variant="ghost" label={t('expressions.transfer')} onPress={open} />,
+      headerRight: () => (
+        <Button size="small" variant="ghost" label={t('expressions.transfer')} onPress={open} />
+      ),
     });
   }, [navigation, t]);
 
@@ -79,7 +81,11 @@ export function ExpressionsScreen({ navigation }: ScreenProps<'Expressions'>): R
         <LanguageFilter value={lang} onChange={setLang} />
         <GradeSyncBanner />
         {query.isPartial && (
-          <Banner icon="cloud-offline-outline" message={t('expressions.partial')} action={{ label: t('common.retry'), onPress: () => void query.refetch() }} />
+          <Banner
+            icon="cloud-offline-outline"
+            message={t('expressions.partial')}
+            action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
+          />
         )}
       </Column>
       <FlatList

@@ -30,7 +30,12 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): Reac
       <GradeSyncBanner />
       <Loaded query={query}>
         {(queue) => (
-          <ReviewRound queue={queue} languageChoice={languageChoice} onSync={query.refetch} onLeave={() => navigation.goBack()} />
+          <ReviewRound
+            queue={queue}
+            languageChoice={languageChoice}
+            onSync={query.refetch}
+            onLeave={() => navigation.goBack()}
+          />
         )}
       </Loaded>
     </Page>

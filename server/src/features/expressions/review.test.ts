@@ -1,8 +1,12 @@
-import { DAY_MS, grades, HOUR_MS, newCard, replayReviews } from '@sle/core';
+import { DAY_MS, grades, HOUR_MS, inRoundOrder, newCard, replayReviews } from '@sle/core';
+import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
-import { gradeCard, saveExpression } from '../../testing/expressions';
+import { everyItem } from '../../testing/chat';
+import { addExpressions, gradeCard, saveExpression } from '../../testing/expressions';
 import { startTestServer } from '../../testing/server';
+import { expressionsData } from './personal-data';
+import { cardTallies, collections, expressions, expressionSaves } from './tables';
 
 const NOW = '2027-03-10T12:00:00.000Z';
 
@@ -127,4 +131,126 @@ test.each([
 ])('a grade with %o is refused and leaves the card due', async (fields) => {
   expect((await grade('good', fields)).error.code).toBe('invalid');
   expect((await due()).dueCount).toBe(1);
+});
+
+test.each([
+  ['Europe/Berlin', '2027-03-28T00:30:00Z', '2027-03-28T22:00:00.000Z'],
+  ['Europe/Berlin', '2027-10-30T23:30:00Z', '2027-10-31T23:00:00.000Z'],
+  // Midnight is skipped, reached only at the second attempt, and passed twice.
+  ['America/Santiago', '2027-09-04T15:00:00Z', '2027-09-05T04:00:00.000Z'],
+  ['America/Santiago', '2027-04-03T15:00:00Z', '2027-04-04T04:00:00.000Z'],
+  ['America/Havana', '2027-11-06T15:00:00Z', '2027-11-07T04:00:00.000Z'],
+])(
+  'across a clock change in %s, a grade at %s is due at the true start of the day',
+  async (timezone, time, dueAt) => {
+    server.clock.set(time);
+    user = await server.signUp({ timezone });
+    expression = await saveExpression(user);
+    expect((await grade('good')).dueAt).toBe(dueAt);
+  },
+);
+
+test('undo cancels a grade, even ahead of it, and grading again counts no second action', async () => {
+  const undo = async (clientId) => (await user.post(`/cards/${expression.id}/undo`, { clientId })).body;
+  const recall = async () => (await user.get('/cards/holding')).body.recall;
+  await grade('again', { clientId: 'slip' });
+  expect(await recall()).toEqual({ graded: 1, remembered: 0 });
+  expect(await undo('slip')).toEqual(expression.card);
+  expect(await grade('again', { clientId: 'slip' })).toEqual(expression.card);
+  await undo('late');
+  expect(await grade('hard', { clientId: 'late' })).toEqual(expression.card);
+  expect((await due()).dueCount).toBe(1);
+
+  expect(await grade('easy')).toMatchObject({ ease: 2.65, repetitions: 1 });
+  expect(await actions()).toBe(1);
+  expect(await recall()).toEqual({ graded: 1, remembered: 1 });
+  server.clock.advance(30 * DAY_MS);
+  expect(await recall()).toEqual({ graded: 0, remembered: 0 });
+});
+
+test('imported cards come after all others, and pages cross from one group to the next', async () => {
+  await addExpressions(server, user, 2);
+  await saveExpression(user, { text: 'from a chat', source: 'chat' });
+  await gradeCard(user, await saveExpression(user, { text: 'learned' }), 'good', {
+    reviewedAt: '2027-03-01T00:00:00Z',
+  });
+  for (const limit of [1, 2, 20]) {
+    const items = await everyItem(user, `/cards/due?limit=${limit}`);
+    expect(items.map(({ text }) => text)).toEqual([
+      'learned',
+      'first',
+      'from a chat',
+      'palabra 0',
+      'palabra 1',
+    ]);
+    expect(items.toReversed().sort(inRoundOrder)).toEqual(items);
+  }
+});
+
+test('cards from before the tallies existed are counted on first use', async () => {
+  const { dueAt } = await grade('good');
+  await saveExpression(user, { langCode: 'pt-BR' });
+  for (const table of [cardTallies, collections])
+    await server.context.db.delete(table).where(eq(table.userId, user.id));
+  expect(await due()).toMatchObject({ dueCount: 1, nextDueAt: dueAt });
+  expect(await due('lang=pt')).toMatchObject({ dueCount: 1, nextDueAt: null });
+});
+
+test('a deletion is undone with the schedule intact, for 7 days, unless it was saved afresh', async () => {
+  const path = `/expressions/${expression.id}`;
+  const restore = (clientId) => user.post(`${path}/restore`, { clientId });
+  const card = await grade('good');
+  await user.delete(`${path}?clientId=one`);
+  expect([(await user.get(path)).status, (await user.get('/expressions')).body.items]).toEqual([404, []]);
+  expect((await due()).nextDueAt).toBeNull();
+  expect((await restore('another')).status).toBe(404);
+  expect((await restore('one')).body.card).toEqual(card);
+  await user.delete(`${path}?clientId=one`);
+  expect((await due()).nextDueAt).toBe(card.dueAt);
+
+  await user.delete(`${path}?clientId=two`);
+  const afresh = await saveExpression(user, { text: 'first' });
+  expect((await restore('two')).status).toBe(409);
+  await user.delete(`/expressions/${afresh.id}`);
+  server.clock.advance(7 * DAY_MS + 1);
+  await server.context.jobs.run('purge deleted expressions');
+  expect((await restore('two')).status).toBe(404);
+});
+
+test("a device is told what to hold only when something has changed, and never gets another user's", async () => {
+  const holding = async (query = '') => (await user.get(`/cards/holding?${query}`)).body;
+  const before = await holding();
+  expect(before.contents).toMatchObject({
+    ids: [expression.id],
+    tallies: [{ language: 'es', dueTime: 0, cards: 1 }],
+  });
+  expect((await holding(`known=${before.revision}`)).contents).toBeNull();
+  await grade('good');
+  expect((await holding(`known=${before.revision}`)).contents.revisions).not.toEqual(
+    before.contents.revisions,
+  );
+  const stranger = await server.signUp();
+  expect((await stranger.post('/expressions/look-up', { ids: [expression.id] })).body.items).toEqual([]);
+});
+
+test('export has every expression and grade, and erasure leaves none, and only for that user', async () => {
+  const data = expressionsData(server.context);
+  const other = await server.signUp();
+  await saveExpression(other);
+  await addExpressions(server, user, 501);
+  const correction = { original: 'I goed', note: 'Irregular' };
+  const deleted = await saveExpression(user, { clientId: 'save', correction });
+  await user.delete(`/expressions/${deleted.id}?clientId=deletion`);
+  await grade('good', { clientId: 'slip' });
+  await user.post(`/cards/${expression.id}/undo`, { clientId: 'slip' });
+  expect(await data.export(user.id)).toMatchObject({
+    expressions: { length: 502 },
+    deletedExpressions: [{ correction }],
+    reviews: [{ expressionId: expression.id, grade: 'good', undone: true }],
+  });
+
+  await data.erase(user.id);
+  for (const table of [expressions, expressionSaves, cardTallies, collections])
+    expect(await server.context.db.$count(table, eq(table.userId, user.id))).toBe(0);
+  expect((await other.get('/cards/due')).body.dueCount).toBe(1);
 });

@@ -77,7 +77,11 @@ export const expressions = {
     sentence: 'Type the corrected sentence',
     fixHint: 'You wrote this. How was it corrected?',
     check: 'Check',
-    verdicts: { right: 'Your answer is right', close: 'Your answer is almost right', different: 'Your answer differs' },
+    verdicts: {
+      right: 'Your answer is right',
+      close: 'Your answer is almost right',
+      different: 'Your answer differs',
+    },
   },
   outlook: {
     title: 'Next 14 days',
