@@ -5,6 +5,21 @@ CREATE TABLE "deletions" (
 	"erased_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "suggestion_uses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "translation_cache" (
+	"hash" text PRIMARY KEY NOT NULL,
+	"source_lang" text NOT NULL,
+	"target_lang" text NOT NULL,
+	"text" text NOT NULL,
+	"result" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "message_senders" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"recent" integer NOT NULL,
@@ -112,6 +127,7 @@ ALTER TABLE "reviews" ADD COLUMN "timezone" text;--> statement-breakpoint
 ALTER TABLE "reviews" ADD COLUMN "applied_for" uuid;--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "changed_in" bigint DEFAULT pg_current_xact_id()::text::bigint NOT NULL;--> statement-breakpoint
 ALTER TABLE "deletions" ADD CONSTRAINT "deletions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "suggestion_uses" ADD CONSTRAINT "suggestion_uses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "message_senders" ADD CONSTRAINT "message_senders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_tallies" ADD CONSTRAINT "card_tallies_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "collections" ADD CONSTRAINT "collections_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -125,6 +141,8 @@ ALTER TABLE "moderation_log" ADD CONSTRAINT "moderation_log_report_id_reports_id
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reported_user_id_users_id_fk" FOREIGN KEY ("reported_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "deletions_email_hash_index" ON "deletions" USING btree ("email_hash");--> statement-breakpoint
+CREATE INDEX "suggestion_uses_user_id_created_at_index" ON "suggestion_uses" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "translation_cache_created_at_index" ON "translation_cache" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "voice_rooms_created_at_id_index" ON "voice_rooms" USING btree ("created_at","id") WHERE state = 'open';--> statement-breakpoint
 CREATE INDEX "voice_rooms_creator_id_index" ON "voice_rooms" USING btree ("creator_id");--> statement-breakpoint
 CREATE INDEX "feedback_position_index" ON "feedback" USING btree ("position");--> statement-breakpoint

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { failureDetail } from '../../lib/assist/failures';
+import { failureDetail } from '../../lib/assist/wording';
 import { radius, space, themed } from '../../lib/theme';
 import { AppText, Button, Column, Row } from '../ui';
 

@@ -1,9 +1,9 @@
-import { changesNothing, findLanguage } from '@sle/core';
+import { changesNothing } from '@sle/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTranslatedText } from '../../hooks/assist/translation';
-import { languageName } from '../../lib/languages';
+import { describeOrigin } from '../../lib/assist/wording';
 import { radius, space, themed, useTheme } from '../../lib/theme';
 import { AppText, Column, Icon, Row, UserText } from '../ui';
 import { EngineFailure } from './EngineFailure';
@@ -24,20 +24,16 @@ export function InlineTranslation({ text, hints }: InlineTranslationProps): Reac
     return <EngineFailure title={t('assist.unavailable')} error={error} onRetry={() => void refetch()} />;
   }
   const translated = data && !changesNothing(text, data.result) ? data : undefined;
-  const caption = (): string => {
-    if (!data) return t('assist.translating');
-    if (!translated) return t('assist.readsTheSame');
-    return findLanguage(data.sourceLang)
-      ? t('assist.translatedFrom', { language: languageName(data.sourceLang) })
-      : t('assist.translated');
-  };
+  const caption = translated
+    ? describeOrigin(translated)
+    : t(data ? 'assist.readsTheSame' : 'assist.translating');
   return (
     <Column gap="xs" aria-live="polite" aria-busy={!data} style={styles.box}>
       {translated && <UserText selectable>{translated.result}</UserText>}
       <Row gap="xs">
         {data ? <Icon name="language" size={14} /> : <ActivityIndicator aria-hidden color={colors.brand} />}
         <AppText variant="caption" tone="soft" style={styles.caption}>
-          {caption()}
+          {caption}
         </AppText>
       </Row>
     </Column>

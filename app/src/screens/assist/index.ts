@@ -1,3 +1,6 @@
 import type { Feature } from '../../navigation/feature';
+import { TranslateScreen } from './TranslateScreen';
 
-export const assistFeature: Feature = {};
+export const assistFeature: Feature = {
+  screens: { Translate: { component: TranslateScreen, title: 'assist.screen.title', path: 'translate' } },
+};

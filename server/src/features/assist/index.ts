@@ -1,3 +1,58 @@
+import { HOUR_MS, MINUTE_MS, routes, type Suggestion, type SuggestionInput } from '@sle/core';
 import type { Context } from '../../platform/context';
+import { remainingSuggestions, suggestionData, sweepUses } from './allowance';
+import { Assistant } from './assistant';
+import { sweepCache } from './cache';
+import type { Corrector, Translator } from './engines';
+import { createLlm } from './llm';
+import { ModelTranslator } from './model';
+import { createRuleCorrector } from './rules';
+import { readAssistSettings, type AssistSettings } from './settings';
 
-export function startAssist(_context: Context): void {}
+const assistants = new WeakMap<Context, Assistant>();
+
+function startEngines(context: Context, settings: AssistSettings): [Translator, Corrector] {
+  if (settings.LLM_URL) {
+    const llm = createLlm(settings.LLM_URL, settings);
+    return [llm, llm];
+  }
+  const model = new ModelTranslator(context, settings);
+  context.jobs.onEveryNode('download translation model', 30 * MINUTE_MS, () => model.downloadIfMissing());
+  return [model, createRuleCorrector(settings)];
+}
+
+export function startAssist(context: Context): void {
+  const { router, jobs } = context;
+  const settings = readAssistSettings(context.env);
+  const [translator, corrector] = startEngines(context, settings);
+  context.onClose(() => Promise.all([translator.close(), corrector.close()]));
+  const assistant = new Assistant(context, translator, corrector, settings.ENGINE_TIMEOUT_SECONDS * 1000);
+  assistants.set(context, assistant);
+
+  router.serve(routes.assist.translate, ({ caller, body }) => assistant.translate(caller.userId, body));
+  router.serve(routes.assist.translatorStatus, async () => translator.status());
+  router.serve(routes.assist.suggest, ({ caller, body }) => assistant.suggest(caller.userId, body));
+  router.serve(routes.assist.allowance, async ({ caller }) => ({
+    remaining: await remainingSuggestions(context, caller.userId),
+  }));
+
+  jobs.onOneNode('expire translations', HOUR_MS, async () => {
+    await sweepCache(context);
+    await sweepUses(context);
+  });
+  context.personalData.push(suggestionData(context));
+}
+
+/**
+ * `POST /ai/correct` for other features, counted towards the same 30 a day. It refuses with `rate_limited`
+ * or `unavailable`, at no cost. It can take seconds, so never call it inside a transaction.
+ */
+export function suggestCorrection(
+  context: Context,
+  userId: string,
+  input: SuggestionInput,
+): Promise<Suggestion> {
+  const assistant = assistants.get(context);
+  if (!assistant) throw new Error('The assist feature has not started');
+  return assistant.suggest(userId, input);
+}

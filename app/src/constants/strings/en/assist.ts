@@ -10,9 +10,8 @@ export const assist = {
     placeholder: 'Type or paste text in any language',
     target: 'Translate into',
     action: 'Translate',
-    result: 'Translation',
     alreadyIn: 'This seems to be in {{language}} already. Choose another language to translate it into.',
-    wrongSource: 'Wrong language?',
+    chooseSource: 'Choose the original’s language',
     copy: 'Copy',
     copied: 'Copied',
     save: 'Save as expression',
@@ -33,7 +32,6 @@ export const assist = {
 } as const;
 
 export const assistReasons = {
-  translation_limit: 'That was many translations in one minute. Try again shortly.',
   suggestion_limit: 'You have used all of today’s suggestions.',
   model_downloading: 'The server is still downloading its model. Try again in a few minutes.',
   engine_missing: 'This server is not set up for it yet.',

@@ -1,4 +1,6 @@
+import { findLanguage, type Translation } from '@sle/core';
 import { describeProblem, i18n } from '../i18n';
+import { languageName } from '../languages';
 import { problemOf } from '../problems';
 
 const EXPLAINED = ['offline', 'model_downloading', 'engine_missing', 'unsupported_language', 'engine_busy'];
@@ -12,4 +14,10 @@ export function failureDetail(error: unknown): string | undefined {
   }
   const isExplained = problem.code === 'rate_limited' || EXPLAINED.includes(problem.reason ?? '');
   return isExplained ? describeProblem(problem) : undefined;
+}
+
+export function describeOrigin({ sourceLang }: Translation): string {
+  return findLanguage(sourceLang)
+    ? i18n.t('assist.translatedFrom', { language: languageName(sourceLang) })
+    : i18n.t('assist.translated');
 }

@@ -1,0 +1,29 @@
+import { execFileSync } from 'node:child_process';
+import { parseArgs } from 'node:util';
+
+export const { values: options, positionals } = parseArgs({
+  allowPositionals: true,
+  options: { essays: { type: 'string' }, model: { type: 'string' } },
+});
+
+/** The engine settings of the shell that runs the check. */
+export const engineSettings = Object.fromEntries(
+  Object.entries(process.env).filter(([name]) =>
+    /^(MODEL|TRANSLATION_MODEL|LLM_|HF_ENDPOINT|ENGINE_|HOME$|XDG_CACHE_HOME|NODE_EXTRA_CA_CERTS)/.test(name),
+  ),
+);
+
+/** The child processes of a process, with their resident memory. */
+export function childrenOf(pid: number) {
+  const rows = execFileSync('ps', ['-A', '-o', 'ppid=,pid=,rss='], { encoding: 'utf8' }).trim().split('\n');
+  return rows
+    .map((row) => row.trim().split(/\s+/).map(Number))
+    .filter(([parent]) => parent === pid)
+    .map(([, child, kilobytes]) => ({ pid: child, megabytes: kilobytes / 1024 }));
+}
+
+export async function accepted(request) {
+  const { status, body } = await request;
+  if (status !== 200) throw new Error(`${status}: ${JSON.stringify(body)}`);
+  return body;
+}

@@ -1,0 +1,1 @@
+export { detectLanguage as default } from './detect';

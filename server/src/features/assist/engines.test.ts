@@ -1,0 +1,162 @@
+import { once } from 'node:events';
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { createServer } from 'node:http';
+import { dirname, join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { build } from 'esbuild';
+import fc from 'fast-check';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { temporaryFolder } from '../../testing/databases';
+import { startLlm } from '../../testing/llm';
+import { testClock } from '../../testing/server';
+import { detectLanguage } from './detect';
+import { applyEdits, editsBetween } from './edits';
+import { createLlm } from './llm';
+import { modelFiles, ModelTranslator } from './model';
+import { translateWith } from './model/translate';
+import { EngineQueue, MAX_WAITING } from './queue';
+import { readAssistSettings } from './settings';
+
+const here = (path: string) => fileURLToPath(new URL(path, import.meta.url));
+
+test.each([
+  ['Hola', ['en', 'es'], 'es'],
+  ['Guten Morgen, wie geht es dir?', ['en', 'es'], 'de'],
+  ['I like your photos', ['es', 'en'], 'en'],
+  ['Eu gosto de você https://example.com/the-english-page', ['pt-BR', 'es'], 'pt'],
+  ['東京', ['en', 'ja'], 'ja'],
+  ['Habari za asubuhi', ['en', 'sw'], 'sw'],
+  ['Привіт, як справи?', ['sw'], 'uk'],
+  ['გამარჯობა', ['en', 'es'], 'ka'],
+])('"%s" with the hints %j is detected as %s', (text, hints, lang) => {
+  expect(detectLanguage({ text, hints, unlikely: 'en' })).toBe(lang);
+});
+
+test('the edits between two texts turn one into the other', () => {
+  const text = fc.array(fc.constantFrom('a', 'bb', 'c', ' ', ',', '\n', '字')).map((parts) => parts.join(''));
+  fc.assert(fc.property(text, text, (a, b) => void expect(applyEdits(a, editsBetween(a, b), 'en')).toBe(b)));
+});
+
+describe('the queue', () => {
+  test('lets users take turns', async () => {
+    const queue = new EngineQueue(1, 60_000);
+    const order = [];
+    await Promise.all([...'aaab'].map((user) => queue.run(user, async () => order.push(user))));
+    expect(order.join('')).toBe('abaa');
+  });
+
+  test('refuses at once when it is full, and drops what has waited too long', async () => {
+    const queue = new EngineQueue(1, 20);
+    const work = vi.fn(() => new Promise(() => {}));
+    const ended = [];
+    const runs = Array.from({ length: MAX_WAITING + 2 }, (_, index) =>
+      queue.run('a', work).catch(({ reason }) => ended.push([index, reason])),
+    );
+    await Promise.all(runs);
+    expect(ended.slice(0, 3)).toEqual([
+      [MAX_WAITING + 1, 'engine_busy'],
+      [0, 'engine_timeout'],
+      [1, 'engine_busy'],
+    ]);
+    expect(work).toHaveBeenCalledOnce();
+  });
+});
+
+test('an LLM that does not answer times out', async () => {
+  const llm = await startLlm(() => new Promise(() => {}));
+  onTestFinished(llm.stop);
+  const engine = createLlm(llm.env.LLM_URL, readAssistSettings({ ENGINE_TIMEOUT_SECONDS: '1' }));
+  await expect(engine.correct('I has', 'en')).rejects.toMatchObject({ reason: 'engine_timeout' });
+});
+
+test('M2M100 gets one sentence at a time with its own codes, and never a link or an emoji', async () => {
+  const model = vi.fn(async (text) => [{ translation_text: text.toUpperCase() }]);
+  const tokenizer = { language_codes: ['pt', 'tl'], encode: (text) => [...text] };
+  const pipeline = Object.assign(model, { tokenizer, model: { config: {} } });
+  const job = {
+    text: 'Olá 😀 amigo!\n\nVeja https://example.com/a hoje.\n👍',
+    source: 'pt-BR',
+    target: 'fil',
+  };
+  expect(await translateWith(pipeline, job)).toBe('OLÁ AMIGO! 😀\n\nVEJA HOJE. https://example.com/a\n👍');
+  expect(model.mock.calls).toMatchObject([
+    ['Olá amigo!', { src_lang: 'pt', tgt_lang: 'tl' }],
+    ['Veja hoje.', {}],
+  ]);
+  await expect(translateWith(pipeline, { ...job, target: 'qu' })).rejects.toMatchObject({
+    reason: 'unsupported_language',
+  });
+});
+
+describe("the model's process", () => {
+  function translatorWith(env, { file = undefined, onDisk = true } = {}) {
+    const settings = readAssistSettings({ MODELS_DIR: temporaryFolder(), MODEL_DOWNLOAD: 'off', ...env });
+    for (const name of onDisk ? modelFiles : []) {
+      const path = join(settings.MODELS_DIR, settings.TRANSLATION_MODEL, name);
+      mkdirSync(dirname(path), { recursive: true });
+      writeFileSync(path, '');
+    }
+    const log = { info: vi.fn(), warn: vi.fn() };
+    const translator = new ModelTranslator({ env: {}, clock: testClock(), log }, settings, file);
+    onTestFinished(() => translator.close());
+    return { translator, log, ask: (text) => translator.translate({ text, source: 'es', target: 'en' }) };
+  }
+
+  test.each([
+    ['crash', 'engine_failed', '60'],
+    ['hang', 'engine_timeout', '3'],
+    ['grow', 'answered', '60'],
+  ])('is replaced after it is made to %s', async (text, outcome, ENGINE_TIMEOUT_SECONDS) => {
+    const { ask } = translatorWith(
+      { ENGINE_TIMEOUT_SECONDS },
+      { file: here('../../testing/model-stand-in.mjs') },
+    );
+    const firstPid = await ask('pid');
+    expect(await ask('pid')).toBe(firstPid);
+    expect(
+      await ask(text).then(
+        () => 'answered',
+        ({ reason }) => reason,
+      ),
+    ).toBe(outcome);
+    expect(await ask('pid')).not.toBe(firstPid);
+    await expect
+      .poll(() =>
+        Promise.resolve()
+          .then(() => process.kill(Number(firstPid), 0))
+          .catch(() => 'gone'),
+      )
+      .toBe('gone');
+  });
+
+  test('says why when the optional package is not installed', async () => {
+    const file = join(temporaryFolder(), 'model.mjs');
+    const entryPoints = [here('model/model.worker.ts')];
+    const external = ['@huggingface/transformers'];
+    await build({ entryPoints, external, outfile: file, bundle: true, platform: 'node', format: 'esm' });
+    const { translator, ask, log } = translatorWith({}, { file });
+    await expect(ask('Hola')).rejects.toMatchObject({ reason: 'engine_missing' });
+    expect(log.warn.mock.lastCall[0]).toContain("Cannot find package '@huggingface/transformers'");
+    expect(translator.status()).toEqual({ state: 'missing' });
+  });
+
+  test('asks the hub only when downloads are on, and survives its refusal', async () => {
+    const asked = [];
+    const hub = createServer((request, response) =>
+      response.writeHead(403).end(String(asked.push(request.url))),
+    );
+    await once(hub.listen(0, '127.0.0.1'), 'listening');
+    onTestFinished(() => void hub.close());
+    const HF_ENDPOINT = `http://127.0.0.1:${hub.address().port}`;
+    const off = translatorWith({ HF_ENDPOINT }, { onDisk: false }).translator;
+    off.downloadIfMissing();
+    expect(off.status().state).toBe('missing');
+
+    const { translator, ask, log } = translatorWith({ HF_ENDPOINT, MODEL_DOWNLOAD: 'on' }, { onDisk: false });
+    translator.downloadIfMissing();
+    await expect(ask('Hola')).rejects.toMatchObject({ reason: 'model_downloading' });
+    await expect.poll(() => translator.status().state, { timeout: 100_000 }).toBe('missing');
+    expect(asked).toContain('/Xenova/m2m100_418M/resolve/main/config.json');
+    expect(log.warn.mock.lastCall[0]).toContain('could not be fetched');
+  });
+});

@@ -1,0 +1,45 @@
+import type { Suggestion, TranslatorStatus } from '@sle/core';
+
+export type FailureReason =
+  | 'engine_failed'
+  | 'engine_missing'
+  | 'engine_busy'
+  | 'engine_timeout'
+  | 'model_downloading'
+  | 'unsupported_language';
+
+/** Its message is logged, so it never quotes a user's text. */
+export class EngineError extends Error {
+  constructor(
+    readonly reason: FailureReason,
+    message: string = reason,
+  ) {
+    super(message);
+  }
+}
+
+interface Engine {
+  /** Part of the cache's key: whatever could change an answer changes it. */
+  id: string;
+  /** How many texts it works on at once. */
+  concurrency: number;
+  close(): Promise<void> | void;
+}
+
+export interface TranslationJob {
+  text: string;
+  /** Undefined only for an engine that `detectsSource`. */
+  source: string | undefined;
+  target: string;
+}
+
+export interface Translator extends Engine {
+  detectsSource: boolean;
+  status(): TranslatorStatus;
+  translate(job: TranslationJob): Promise<string>;
+}
+
+export interface Corrector extends Engine {
+  checks(lang: string): Suggestion['checked'];
+  correct(text: string, lang: string): Promise<string>;
+}

@@ -1,0 +1,63 @@
+// Runs in a child process, so that a crash in native code or a runaway allocation costs the server nothing.
+import { existsSync } from 'node:fs';
+import { readdir, rm } from 'node:fs/promises';
+import { constants, setPriority } from 'node:os';
+import { join } from 'node:path';
+import { EngineError, type TranslationJob } from '../engines';
+import type { ModelMessage, ModelOptions } from './messages';
+import { translateWith, type Pipeline } from './translate';
+
+const send = (message: ModelMessage): void => void process.send?.(message);
+
+/** transformers.js writes each file aside and then renames it, so a killed download leaves these behind. */
+async function removeUnfinishedFiles(folder: string): Promise<void> {
+  const files = existsSync(folder) ? await readdir(folder, { recursive: true }) : [];
+  for (const file of files.filter((name) => /\.tmp\.\d+\.\w+$/.test(name))) await rm(join(folder, file));
+}
+
+async function load({ model, folder, hub, threads }: ModelOptions): Promise<Pipeline> {
+  const { env, pipeline } = await import('@huggingface/transformers');
+  Object.assign(env, { cacheDir: folder, localModelPath: folder, allowRemoteModels: hub !== undefined });
+  if (hub) {
+    env.remoteHost = hub;
+    await removeUnfinishedFiles(join(folder, model));
+  }
+  let reportedMb = -1;
+  const loaded = await pipeline('translation', model, {
+    dtype: 'q8',
+    device: 'cpu',
+    // The arena would keep the memory of the longest text for ever.
+    session_options: { intraOpNumThreads: threads, interOpNumThreads: 1, enableCpuMemArena: false },
+    progress_callback(event) {
+      if (event.status !== 'progress_total' || Math.ceil(event.loaded / 1e6) === reportedMb) return;
+      reportedMb = Math.ceil(event.loaded / 1e6);
+      send({ type: 'progress', receivedBytes: event.loaded, totalBytes: event.total });
+    },
+  });
+  return loaded as unknown as Pipeline;
+}
+
+async function answer(pipeline: Pipeline, job: TranslationJob): Promise<ModelMessage> {
+  try {
+    return {
+      type: 'result',
+      text: await translateWith(pipeline, job),
+      memoryBytes: process.memoryUsage.rss(),
+    };
+  } catch (error) {
+    // Any other error's message could quote the text.
+    const { reason, message } = error instanceof EngineError ? error : new EngineError('engine_failed');
+    return { type: 'failure', reason, message };
+  }
+}
+
+process.on('disconnect', () => process.exit());
+// Before the model's threads start, since they inherit it: chat comes first.
+setPriority(constants.priority.PRIORITY_LOW);
+try {
+  const pipeline = await load(JSON.parse(process.argv[2] ?? ''));
+  process.on('message', (job: TranslationJob) => void answer(pipeline, job).then(send));
+  send({ type: 'ready' });
+} catch (error) {
+  send({ type: 'failure', reason: 'engine_missing', message: String(error) });
+}
