@@ -1,9 +1,9 @@
-// Compares an engine's edits with human ones, on FOLDER/corrections-es.jsonl of {original, corrected} essays.
+// Compares an engine's edits with human ones, on FOLDER/corrections-<lang>.jsonl of {original, corrected} essays.
 // The engine is LLM_URL's if that is set, a transformers.js candidate with --model, and otherwise the rules.
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { splitSentences, withSpacingOf } from '@sle/core';
+import { findLanguage, splitSentences, withSpacingOf } from '@sle/core';
 import { median, report } from '../../bench/support/measure';
 import { applyEdits, editsBetween } from '../../server/src/features/assist/edits';
 import { createLlm } from '../../server/src/features/assist/llm';
@@ -12,7 +12,7 @@ import { readAssistSettings } from '../../server/src/features/assist/settings';
 import { options, positionals } from './support';
 
 const [folder] = positionals;
-assert(folder, 'Usage: npm run measure:corrections -- FOLDER [--essays N] [--model OWNER/NAME]');
+assert(folder, 'Usage: npm run measure:corrections -- FOLDER [--lang es] [--essays N] [--model OWNER/NAME]');
 const settings = readAssistSettings({ ENGINE_TIMEOUT_SECONDS: '120', ...process.env });
 
 /** An instruction-tuned encoder and decoder, such as FLAN-T5. */
@@ -26,7 +26,7 @@ async function candidate(model: string) {
     id: model,
     close: () => generate.dispose(),
     async correct(text: string, lang: string) {
-      const prompt = `Correct the grammar and spelling of this Spanish sentence: ${text}`;
+      const prompt = `Correct the grammar and spelling of this ${findLanguage(lang).name} sentence: ${text}`;
       const [{ generated_text }] = await generate(prompt, { max_new_tokens: text.length });
       return applyEdits(text, editsBetween(text, generated_text), lang);
     },
@@ -38,7 +38,7 @@ const engine = options.model
   : settings.LLM_URL
     ? createLlm(settings.LLM_URL, settings)
     : createRuleCorrector(settings);
-const essays = readFileSync(join(folder, 'corrections-es.jsonl'), 'utf8')
+const essays = readFileSync(join(folder, `corrections-${options.lang}.jsonl`), 'utf8')
   .trim()
   .split('\n')
   .slice(0, Number(options.essays ?? Infinity))
@@ -57,7 +57,7 @@ for (const { original, corrected } of essays) {
   let suggested = '';
   for (const sentence of splitSentences(original)) {
     const start = performance.now();
-    const answer = await engine.correct(sentence.trim(), 'es').catch(() => void count.failed++);
+    const answer = await engine.correct(sentence.trim(), options.lang).catch(() => void count.failed++);
     times.push(performance.now() - start);
     suggested += answer === undefined ? sentence : withSpacingOf(sentence, answer);
   }

@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 
 export const { values: options, positionals } = parseArgs({
   allowPositionals: true,
-  options: { essays: { type: 'string' }, model: { type: 'string' } },
+  options: { lang: { type: 'string', default: 'es' }, essays: { type: 'string' }, model: { type: 'string' } },
 });
 
 /** The engine settings of the shell that runs the check. */

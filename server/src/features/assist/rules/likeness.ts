@@ -1,5 +1,6 @@
 import { foldForSearch } from '@sle/core';
 
+export const CAPITALISED = /^\p{Lu}/u;
 const CHAT_WORDS =
   /^(?:lol|lmao|omg|btw|idk|tbh|imo|pls|plz|thx|ok|okey|xd|mdr|ptdr|tqm|porfa|finde|vlw|wow|(?:rs)+|a?(?:[hjх][aeiаеи]){2,}[hjх]?)$|(\p{L})\1\1/iu;
 
@@ -33,21 +34,21 @@ function sameLetters(word: string, other: string): number {
   return Number(a === b) + Number(undoubled(a) === undoubled(b));
 }
 
-/**
- * The candidate that a misspelt word was meant to be, if one is near enough to be likely.
- * A capitalised word may be a name, so it may only gain accents or have a slip of the fingers undone.
- */
+function isLikely(word: string, candidate: string): boolean {
+  const [steps, letters] = [distance(word, candidate), sameLetters(word, candidate)];
+  if (candidate === word || /[ -]/.test(candidate)) return false;
+  if (steps === 0) return true;
+  // It may be a name, so only two swapped letters in a long word are put right.
+  if (CAPITALISED.test(word)) return steps === 1 && letters === 2 && word.length >= 7;
+  if (CAPITALISED.test(candidate)) return false;
+  // Nearly every short word is one letter from some other, and a changed beginning often reverses the sense.
+  if (steps === 1) return word.length >= (letters > 0 ? 4 : 5);
+  return steps === 2 && word.length >= 9 && word[0] === candidate[0];
+}
+
+/** The candidate that a misspelt word was meant to be, if one is near enough to be likely. */
 export function likeliestSpelling(word: string, candidates: readonly string[]): string | undefined {
-  const mayBeName = /^\p{Lu}/u.test(word);
-  const allowed = word.length < (mayBeName ? 6 : 4) ? 0 : word.length < 9 || mayBeName ? 1 : 2;
   return candidates
-    .filter((candidate) => candidate !== word && !/[ -]/.test(candidate))
-    .map((candidate) => ({
-      candidate,
-      steps: distance(word, candidate),
-      slip: sameLetters(word, candidate),
-    }))
-    .filter(({ steps, slip }) => steps <= allowed && (slip > 0 || !mayBeName))
-    .filter(({ candidate, steps }) => mayBeName || steps === 0 || !/^\p{Lu}/u.test(candidate))
-    .sort((a, b) => a.steps - b.steps || b.slip - a.slip)[0]?.candidate;
+    .filter((candidate) => isLikely(word, candidate))
+    .sort((a, b) => distance(word, a) - distance(word, b) || sameLetters(word, b) - sameLetters(word, a))[0];
 }

@@ -32,6 +32,7 @@ test.each([
   ['en', 'We had takoyaki, rice and tea'],
   ['en', 'Ask @teh_freind or freind@exmple.es, or see exmple.com/recieve #mesage'],
   ['es', 'Jose y Yuki viven en Guanajuato jajaja 🇲🇽'],
+  ['es', 'Camila canta. Lauren baila. Alexis tiene fans.'],
   ['es', 'Maria tiene 3 gatos. Mira www.espanol.es/pelicula'],
   ['es', 'Esta\u0301 aqui\u0301'],
 ])('%s: "%s" is left alone', async (lang, text) => {

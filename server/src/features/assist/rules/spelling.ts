@@ -1,7 +1,7 @@
 import { startsSentence, WORD, type Edit } from '../edits';
 import { VERBATIM } from '../verbatim';
 import type { Dictionary } from './dictionaries';
-import { isDeliberate, likeliestSpelling } from './likeness';
+import { CAPITALISED, isDeliberate, likeliestSpelling } from './likeness';
 
 // Hunspell takes up to a third of a second to suggest for one word.
 const MAX_SEARCHES = 20;
@@ -29,13 +29,13 @@ export function spellingEdits(text: string, dictionary: Dictionary): Edit[] {
       withAccents(word, dictionary) ??
       (searches++ < MAX_SEARCHES ? likeliestSpelling(word, dictionary.suggest(word)) : undefined);
     // What the dictionary lists with a capital is a name, which its bearer may spell otherwise.
-    return fixed && /^\p{Lu}/u.test(word) && dictionary.lists(fixed) ? undefined : fixed;
+    return fixed && CAPITALISED.test(word) && dictionary.lists(fixed) ? undefined : fixed;
   }
 
   const prose = text.replace(VERBATIM, (found) => ' '.repeat(found.length));
   return [...prose.matchAll(WORD)].flatMap(({ 0: typed, index }) => {
     const word = typed.normalize('NFC');
-    const isName = /^\p{Lu}/u.test(word) && !startsSentence(prose, index);
+    const isName = CAPITALISED.test(word) && !startsSentence(prose, index);
     if (isName || word.length > MAX_WORD_LENGTH || isDeliberate(word) || dictionary.spell(word)) return [];
     const fixed = respell(word)?.replaceAll('’', word.includes("'") ? "'" : '’');
     return fixed ? { start: index, end: index + typed.length, text: fixed } : [];
