@@ -1,3 +1,4 @@
 export interface RoomsScreens {
+  CreateRoom: undefined;
   Room: { roomId: string };
 }

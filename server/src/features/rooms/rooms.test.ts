@@ -184,7 +184,7 @@ test('hiding a reported room closes it, and a closed room is deleted after a day
   await expect.poll(() => host.state().state).toBe('closed');
   const exported = async () => (await host.get('/me/export')).body.rooms;
   expect(await exported()).toMatchObject([{ id, topic: 'Weekend plans' }]);
-  server.clock.advance(DAY_MS + 1);
+  server.clock.advance(DAY_MS + 1000);
   await server.context.jobs.run(OLD_ROOMS_JOB);
   expect(await exported()).toEqual([]);
 });

@@ -1,0 +1,58 @@
+import { events } from '@sle/core';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { describeError } from '../../lib/i18n';
+import { RoomCall, type CallState } from '../../lib/rooms/call';
+import { WebRtcTransport, type WebRtc } from '../../lib/rooms/webrtc-transport';
+import { askForMicrophone, readMicrophoneAccess } from '../../services/microphone';
+import { toast } from '../../stores/overlays';
+import { useSession } from '../account';
+
+export interface RoomControls {
+  rejoin(): void;
+  askAgain(): void;
+  setMuted(muted: boolean): void;
+  raiseHand(raised: boolean): void;
+  setRole(userId: string, role: 'speaker' | 'listener'): void;
+  /** Everyone but the host, unless one is named. */
+  muteOthers(userId?: string): void;
+  close(): void;
+}
+
+const microphone = { read: readMicrophoneAccess, ask: askForMicrophone };
+
+function sayIfRefused(request: Promise<unknown>): void {
+  request.catch((error: unknown) => toast(describeError(error)));
+}
+
+/** Stays in the room for as long as the component is mounted. */
+export function useRoomCall(roomId: string, webRtc: WebRtc): [CallState, RoomControls] {
+  const { link, userId } = useSession();
+  const call = useMemo(
+    () => new RoomCall({ roomId, userId, link, microphone, voice: new WebRtcTransport(webRtc, link) }),
+    [roomId, userId, link, webRtc],
+  );
+  useEffect(() => {
+    call.join();
+    // They may be back from allowing the microphone in the settings.
+    const returns = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void call.confirmMicrophone('read');
+    });
+    return () => {
+      returns.remove();
+      call.leave();
+    };
+  }, [call]);
+
+  const { rooms } = events;
+  const controls: RoomControls = {
+    rejoin: () => call.join(),
+    askAgain: () => sayIfRefused(call.confirmMicrophone('ask')),
+    setMuted: (muted) => sayIfRefused(call.setMuted(muted)),
+    raiseHand: (raised) => sayIfRefused(link.request(rooms.raiseHand, { roomId, raised })),
+    setRole: (guest, role) => sayIfRefused(link.request(rooms.promote, { roomId, userId: guest, role })),
+    muteOthers: (guest) => sayIfRefused(link.request(rooms.muteOthers, { roomId, userId: guest })),
+    close: () => sayIfRefused(link.request(rooms.close, { roomId })),
+  };
+  return [useSyncExternalStore(call.subscribe, call.state), controls];
+}

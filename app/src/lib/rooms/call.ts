@@ -1,0 +1,204 @@
+import { events, isHeard, isTemporary, roomLimits } from '@sle/core';
+import type { MicrophoneAccess, Problem, RoomView, ShownRoomMember } from '@sle/core';
+import type { Link } from '../link';
+import { Listeners } from '../listeners';
+import { problemOf } from '../problems';
+import type { VoiceTransport } from './transport';
+
+export type CallEnding = 'closed' | 'full' | 'removed' | 'notJoined' | 'notReconnected';
+
+export interface CallState {
+  phase: 'joining' | 'live' | 'reconnecting' | CallEnding;
+  room?: RoomView;
+  me?: ShownRoomMember;
+  speaking: string[];
+  /** Only `setMuted` turns it on, so nothing that the server says can open the microphone. */
+  microphoneOn: boolean;
+  microphoneProblem?: 'denied' | 'failed';
+}
+
+interface CallOptions {
+  roomId: string;
+  userId: string;
+  link: Pick<Link, 'connected' | 'on' | 'onConnection' | 'request' | 'notify' | 'wake'>;
+  voice: VoiceTransport;
+  microphone: { read(): Promise<MicrophoneAccess>; ask(): Promise<MicrophoneAccess> };
+}
+
+const RETRY_MS = 1000;
+const OFFLINE_RETRY_MS = 3000;
+const STARTING: CallState = { phase: 'joining', speaking: [], microphoneOn: false };
+
+function endingFor({ code, reason }: Problem): CallEnding | undefined {
+  if (isTemporary(code)) return undefined;
+  if (reason === 'room_full') return 'full';
+  return code === 'not_found' ? 'closed' : 'notJoined';
+}
+
+/** This device's stay in one room: joining, the microphone, and reconnecting. It has no React in it. */
+export class RoomCall {
+  private readonly changes = new Listeners();
+  private current = STARTING;
+  /** Rises whenever what is under way should be abandoned. */
+  private attempt = 0;
+  private channelName?: string;
+  private stopListening: (() => void)[] = [];
+  private retryTimer?: ReturnType<typeof setTimeout>;
+  private giveUpTimer?: ReturnType<typeof setTimeout>;
+
+  readonly subscribe = this.changes.add;
+  readonly state = (): CallState => this.current;
+
+  constructor(private readonly options: CallOptions) {}
+
+  join(): void {
+    const { link, voice, roomId } = this.options;
+    this.hangUp();
+    this.current = STARTING;
+    this.update({});
+    this.stopListening = [
+      link.on('room:state', (room) => room.id === roomId && this.adopt(room)),
+      link.on('room:left', (left) => left.roomId === roomId && this.end('removed')),
+      link.onConnection(() => this.connect()),
+      voice.onLost(() => this.connect()),
+      voice.onSpeaking(
+        (speaking) => speaking.join() !== this.current.speaking.join() && this.update({ speaking }),
+      ),
+    ];
+    this.connect();
+  }
+
+  leave(): void {
+    const { link, roomId } = this.options;
+    if (this.isActive) link.notify(events.rooms.leave, { roomId });
+    this.hangUp();
+  }
+
+  /** Muting holds on the device at once, whether or not the server hears of it. */
+  async setMuted(muted: boolean): Promise<void> {
+    const { link, roomId } = this.options;
+    if (muted) this.switchMicrophone(false);
+    this.adopt(await link.request(events.rooms.mute, { roomId, muted }));
+    const { me } = this.current;
+    if (!muted && this.isActive && me && isHeard(me)) this.switchMicrophone(true);
+  }
+
+  /** Takes up an invitation if the microphone is allowed. `read` finds that out without a prompt. */
+  async confirmMicrophone(way: 'ask' | 'read'): Promise<void> {
+    const { link, microphone, roomId } = this.options;
+    if (!this.isInvited) return;
+    const mic = await microphone[way]();
+    if (!this.isInvited) return;
+    if (mic !== 'granted') return way === 'ask' ? this.update({ microphoneProblem: 'denied' }) : undefined;
+    // If this is lost with the link, reconnecting says the same again.
+    link.notify(events.rooms.join, { roomId, mic, resuming: true });
+  }
+
+  private get isActive(): boolean {
+    return this.stopListening.length > 0;
+  }
+
+  private get isInvited(): boolean {
+    return this.isActive && Boolean(this.current.me?.invited);
+  }
+
+  private update(changes: Partial<CallState>): void {
+    this.current = { ...this.current, ...changes };
+    this.changes.emit();
+  }
+
+  private adopt(room: RoomView): void {
+    const before = this.current;
+    if (!this.isActive || room.version <= (before.room?.version ?? 0)) return;
+    if (room.state === 'closed') return this.end('closed');
+    const me = room.members.find(({ userId }) => userId === this.options.userId);
+    const settled = before.microphoneProblem === 'denied' && !me?.invited;
+    this.update({ room, me, ...(settled && { microphoneProblem: undefined }) });
+    if (before.microphoneOn && !(me && isHeard(me))) this.switchMicrophone(false);
+    if (!before.me?.invited) void this.confirmMicrophone('ask');
+    if (this.channelName && this.channelName !== room.channelName) this.connect();
+  }
+
+  private switchMicrophone(on: boolean): void {
+    const { link, voice, roomId } = this.options;
+    this.update({ microphoneOn: on, ...(on && { microphoneProblem: undefined }) });
+    voice.setMuted(!on).catch(() => {
+      if (!on) return;
+      this.switchMicrophone(false);
+      this.update({ microphoneProblem: 'failed' });
+      link.notify(events.rooms.mute, { roomId, muted: true });
+    });
+  }
+
+  /** Starts again from nothing, which is the cure for a lost link, lost audio and moved audio alike. */
+  private connect(): void {
+    const { link } = this.options;
+    const attempt = this.disconnect();
+    const isFirst = this.current.phase === 'joining';
+    this.update({ phase: isFirst ? 'joining' : 'reconnecting', speaking: [] });
+    this.giveUpTimer ??= setTimeout(
+      () => this.giveUp(isFirst ? 'notJoined' : 'notReconnected'),
+      roomLimits.reconnectMs,
+    );
+
+    this.enter(attempt).catch((error: unknown) => {
+      if (attempt !== this.attempt) return;
+      const ending = endingFor(problemOf(error));
+      if (ending) return this.giveUp(ending);
+      this.retryTimer = setTimeout(
+        () => {
+          link.wake();
+          this.connect();
+        },
+        link.connected ? RETRY_MS : OFFLINE_RETRY_MS,
+      );
+    });
+  }
+
+  private async enter(attempt: number): Promise<void> {
+    const { link, microphone, voice, roomId } = this.options;
+    const mic = await microphone.read();
+    if (attempt !== this.attempt) return;
+    const resuming = this.current.room !== undefined;
+    const { iceServers, ...room } = await link.request(events.rooms.join, { roomId, mic, resuming });
+    if (attempt !== this.attempt) return;
+    this.adopt(room);
+    this.channelName = this.current.room?.channelName;
+    await voice.join({ roomId, iceServers });
+    if (attempt !== this.attempt) return;
+
+    this.stopGivingUp();
+    this.update({ phase: 'live' });
+    const { microphoneOn, me } = this.current;
+    if (microphoneOn) this.switchMicrophone(true);
+    else if (me && !me.muted) link.notify(events.rooms.mute, { roomId, muted: true });
+  }
+
+  private disconnect(): number {
+    clearTimeout(this.retryTimer);
+    this.channelName = undefined;
+    this.options.voice.leave();
+    return ++this.attempt;
+  }
+
+  private stopGivingUp(): void {
+    clearTimeout(this.giveUpTimer);
+    this.giveUpTimer = undefined;
+  }
+
+  private hangUp(): void {
+    for (const stop of this.stopListening.splice(0)) stop();
+    this.stopGivingUp();
+    this.disconnect();
+  }
+
+  private giveUp(ending: CallEnding): void {
+    this.leave();
+    this.end(ending);
+  }
+
+  private end(phase: CallEnding): void {
+    this.hangUp();
+    this.update({ phase, speaking: [], microphoneOn: false });
+  }
+}
