@@ -17,14 +17,23 @@ const savedBy = async (user) => (await user.get('/expressions')).body.items;
 const tile = (page, name) => page.getByRole('group', { name, exact: true });
 
 async function chooseFile(page, name: string, content) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Choose a file').click()]);
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, 'Choose a file').click(),
+  ]);
   await chooser.setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
 }
 
 test('pasted text is previewed, reassigned, imported with a report, and exported', async () => {
   const user = await server.signUp();
   const page = await browser.open(server, { user, path: 'transfer' });
-  const rows = ['Term\tDefinition\tNotes\tTags', 'cat\tgato\tMi gato duerme.\tpets', 'dog\tperro', 'cat\tgato', 'bird'];
+  const rows = [
+    'Term\tDefinition\tNotes\tTags',
+    'cat\tgato\tMi gato duerme.\tpets',
+    'dog\tperro',
+    'cat\tgato',
+    'bird',
+  ];
   await page.getByRole('textbox', { name: 'Or paste your list' }).fill(rows.join('\n'));
   await screenshot(page, 'transfer-start');
   await button(page, 'Preview').click();
@@ -44,7 +53,10 @@ test('pasted text is previewed, reassigned, imported with a report, and exported
   await screenshot(page, 'transfer-report');
 
   await button(page, 'Import more').click();
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Export as CSV').click()]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'Export as CSV').click(),
+  ]);
   expect(download.suggestedFilename()).toBe('expressions.csv');
   expect(await readFile(await download.path(), 'utf8')).toBe(
     '\ufefftext,meaning,example,reading,language\ngato,cat,Mi gato duerme.,,es\nperro,dog,,,es\n',
@@ -65,6 +77,8 @@ test('a file that is too large is refused, and one in a legacy encoding is read 
   await button(page, /^Import \W?1\W? row$/).click();
   await tile(page, 'Added: 1').waitFor();
   expect(await savedBy(user)).toMatchObject([{ text: 'собака', meaning: 'dog', langCode: 'ru' }]);
+  await button(page, 'Start review').click();
+  await button(page, 'Show answer').waitFor();
 });
 
 test('the bar follows the rows saved, and a stopped import is finished by running it again', async () => {
@@ -73,7 +87,11 @@ test('the bar follows the rows saved, and a stopped import is finished by runnin
   let release;
   const held = new Promise<void>((resolve) => (release = resolve));
   server.context.bus.subscribe('import:progress', () => held);
-  await chooseFile(page, 'many.csv', Array.from({ length: 1000 }, (_, n) => `frase ${n},phrase ${n}`).join('\n'));
+  await chooseFile(
+    page,
+    'many.csv',
+    Array.from({ length: 1000 }, (_, n) => `frase ${n},phrase ${n}`).join('\n'),
+  );
   await button(page, /^Import \W?1,000\W? rows$/).click();
   await shown(page, /^Rows done: \W?250\W? of \W?1,000/).waitFor();
   expect(await page.getByRole('progressbar', { name: 'Importing' }).getAttribute('aria-valuenow')).toBe('40');

@@ -39,8 +39,14 @@ export function ImportSteps({ source, onLeave }: ImportStepsProps): ReactElement
     return (
       <Page key="report">
         <ReportCard report={report} />
-        {report.added > 0 && <Button label={t('transfer.report.review')} onPress={() => navigation.navigate('Review')} />}
-        <Button variant="tinted" label={t('transfer.report.again')} onPress={() => onLeave(report.skipped.length === 0)} />
+        {report.added > 0 && (
+          <Button label={t('transfer.report.review')} onPress={() => navigation.navigate('Review')} />
+        )}
+        <Button
+          variant="tinted"
+          label={t('transfer.report.again')}
+          onPress={() => onLeave(report.skipped.length === 0)}
+        />
       </Page>
     );
   }
@@ -57,7 +63,10 @@ export function ImportSteps({ source, onLeave }: ImportStepsProps): ReactElement
         <>
           <ColumnsCard columns={data.columns} roles={plan.roles} onAssign={plan.assign} />
           {!usable && (
-            <Banner tone="amber" message={t(data.columns.length < 2 ? 'reasons.one_column' : 'transfer.preview.needsRoles')} />
+            <Banner
+              tone="amber"
+              message={t(data.columns.length < 2 ? 'reasons.one_column' : 'reasons.missing_column')}
+            />
           )}
           {data.rows === 0 && <Banner tone="amber" message={t('transfer.preview.noRows')} />}
           <Button

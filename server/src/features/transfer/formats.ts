@@ -15,7 +15,7 @@ export const unguardFormula = (cell: string): string =>
 
 const NAMED_ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '\n': '<br>' };
 // HTML's own characters, white space that it would collapse, and the starts of sounds, clozes, comments and formulas.
-const UNSAFE_IN_ANKI = /[&<>"\n\r\t]|(?<=\s) | (?=\n)|\[(?=sound:|\/?anki:)|\{(?=\{)|^[#=+\-@＝＋－＠]/g;
+const UNSAFE_IN_ANKI = /[&<>"\n\r\t]|(?<=\s) | (?=\n)|\[(?=sound:|\/?anki:)|\{(?=\{)|^[#=+\-@＝＋－＠]/gi;
 
 const toHtml = (cell: string): string =>
   cell.replace(UNSAFE_IN_ANKI, (unsafe) => NAMED_ENTITIES[unsafe] ?? `&#${unsafe.charCodeAt(0)};`);

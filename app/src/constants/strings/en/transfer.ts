@@ -25,7 +25,6 @@ export const transfer = {
     useAs: 'Use “{{column}}” as',
     unused: 'Not imported: {{columns}}',
     listSeparator: ', ',
-    needsRoles: 'Choose one column for the expression and one for its meaning.',
     languageColumn: 'Rows that name their own language keep it.',
     import_one: 'Import {{count, number}} row',
     import_other: 'Import {{count, number}} rows',
@@ -99,6 +98,7 @@ export const transferReasons = {
   unclosed_quote: 'A quotation mark in this file is opened and never closed. Remove it and try again.',
   empty_file: 'There is nothing in this file.',
   one_column: 'Only one column was found. Put a tab or a comma between each expression and its meaning.',
+  missing_column: 'Choose one column for the expression and one for its meaning.',
   too_many_rows: 'This has more than 50,000 rows. Split it and import each part.',
   file_too_large: 'This is larger than 10 MB. Split it and import each part.',
 } as const;

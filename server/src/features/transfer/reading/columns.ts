@@ -13,6 +13,8 @@ const ROLES = new Map(
   Object.entries(NAMES).flatMap(([role, names]) => names.map((name) => [name, role as ColumnRole])),
 );
 
+const BOOKKEEPING = /^(#|no\.?|id|guid|tags?|deck|note ?type|level|date)$/i;
+
 const MAX_TITLE_ROWS = 20;
 
 /** Reads `Meaning`, `MEANINGS:` and `meaning (English)` alike. */
@@ -59,7 +61,7 @@ export function guessRoles(names: readonly string[], free: readonly number[], wi
     if (role && !roles.includes(role)) roles[index] = role;
   }
   for (const role of ['text', 'meaning'] as const) {
-    const index = free.find((candidate) => roles[candidate] === 'unused');
+    const index = free.find((at) => roles[at] === 'unused' && !BOOKKEEPING.test(names[at] ?? ''));
     if (index !== undefined && !roles.includes(role)) roles[index] = role;
   }
   return roles;

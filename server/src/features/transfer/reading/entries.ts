@@ -30,12 +30,18 @@ function languageIn(cell: string): string {
 }
 
 function checkRoles(roles: readonly ColumnRole[], lang: string | undefined): void {
-  if (!areUsableRoles(roles)) {
+  if (roles.length < 2) {
     throw new Refusal(
       'invalid',
       'Only one column was found. Put a tab, comma or semicolon between each expression and its meaning.',
       { reason: 'one_column' },
     );
+  }
+  if (!areUsableRoles(roles)) {
+    const missing = roles.includes('text') ? 'meaning' : 'text';
+    throw new Refusal('invalid', `No column holds the ${missing}. Name one "${missing}" in the header.`, {
+      reason: 'missing_column',
+    });
   }
   if (!lang && !roles.includes('language')) {
     throw new Refusal('invalid', 'The file has no language column, so name its language, as in lang=es.');
@@ -64,7 +70,10 @@ export function entriesOf(sheet: Sheet, { lang, columns }: ImportQuery): Entries
     if (!sheet.isOwn && Object.values(typed).some((value) => value && isGarbled(value))) return 'garbled';
 
     const language = cell('language');
-    const checked = expressionFieldsSchema.safeParse({ ...typed, langCode: language ? languageIn(language) : lang });
+    const checked = expressionFieldsSchema.safeParse({
+      ...typed,
+      langCode: language ? languageIn(language) : lang,
+    });
     if (checked.success) return checked.data;
     const [issue] = checked.error.issues;
     if (issue?.path[0] === 'langCode') return 'unknown_language';

@@ -1,6 +1,6 @@
 import { compile } from 'html-to-text';
 
-const MEDIA = / ?\[(?:sound:[^[\]]*|\/?anki:[^[\]]*)\]/g;
+const MEDIA = / ?\[(?:sound:[^[\]]*|\/?anki:[^[\]]*)\]/gi;
 const INNERMOST_CLOZE = /\{\{c\d[\d,]*::((?:(?!\{\{c\d|\}\})[^])*)\}\}/g;
 const MAX_CLOZE_DEPTH = 5;
 

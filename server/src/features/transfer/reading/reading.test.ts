@@ -234,6 +234,7 @@ test.each([
   [Buffer.from(Array.from({ length: 999 }, (_, index) => (index * 7) % 256)), 'not_text'],
   [' \n,,\n', 'empty_file'],
   ['uno\ndos', 'one_column'],
+  ['expression,reading,tags\n猫,ねこ,N5', 'missing_column'],
   ['a,b\n'.repeat(importLimits.rows + 1), 'too_many_rows'],
   ['a\tb\n'.repeat(2_000_000), 'too_many_rows'],
 ])('file %# is refused with its cause', (file, reason) => {
