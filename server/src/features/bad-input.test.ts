@@ -4,6 +4,7 @@ import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import type { z } from 'zod';
 import { encodeCursor } from '../platform/cursor';
 import { profileInput } from '../testing/clients';
+import { startLlm } from '../testing/llm';
 import { startTestServer } from '../testing/server';
 
 const allRoutes = Object.values(routes).flatMap((group) => Object.values<Route>(group));
@@ -19,15 +20,22 @@ const BAD_CURSORS = [null, {}, 2 ** 53 - 1, [2 ** 53 - 1, randomUUID()], [BAD_TI
 const NOT_OBJECTS = [null, 'text', 7, []];
 
 let server;
+let llm;
 let partner;
 let user;
 let conversationId;
 let targetId;
 let expression;
 let reportId;
+let roomId;
 
 beforeAll(async () => {
-  server = await startTestServer({ MESSAGES_PER_MINUTE: '100000', MODERATOR_EMAILS: 'staff@example.com' });
+  llm = await startLlm();
+  server = await startTestServer({
+    ...llm.env,
+    MESSAGES_PER_MINUTE: '100000',
+    MODERATOR_EMAILS: 'staff@example.com',
+  });
   // A moderator, so that no route turns them away before it reads the input.
   user = await server.signUp({ email: 'staff@example.com' });
   partner = await server.signUp({ speaks: ['es'], learning: ['en'] });
@@ -35,11 +43,12 @@ beforeAll(async () => {
   const socket = await partner.connect();
   targetId = (await socket.emitWithAck('message:send', { clientId: 'a', conversationId, text: 'I has' })).id;
   expression = (await user.post('/expressions', validInput(routes.expressions.create.body))).body;
+  roomId = (await user.post('/rooms', validInput(routes.rooms.create.body))).body.id;
   reportId = (await user.post('/reports', validInput(routes.safety.report.body))).body.id;
 });
 // Were the user signed out, suspended or deleted, every later input would be refused unread.
 afterEach(async () => expect((await user.get('/me')).body.status).toBe('active'));
-afterAll(() => server.stop());
+afterAll(() => server.stop().finally(llm.stop));
 
 /** An input that the schema accepts, so that one bad field at a time gets as far as it can. */
 function validInput(schema) {
@@ -48,6 +57,7 @@ function validInput(schema) {
     ...{ email: `${randomUUID()}@example.com`, code: '123456', userId: randomUUID(), state: 'foreground' },
     ...{ clientId: randomUUID(), conversationId, text: randomUUID(), seq: 1 },
     ...{ targetType: 'message', targetId, corrected: 'I have' },
+    ...{ roomId, topic: 'A topic', maxSpeakers: 2 },
     ...{ meaning: 'a meaning', langCode: 'es', source: 'manual', grade: 'good' },
   };
   const fields = Object.entries<z.ZodType>(schema.shape).map(([name, field]) => {
@@ -118,6 +128,7 @@ test.each(routeCases.filter(([, { access }]) => access !== 'public'))(
 
 test.each(allEvents)('$name answers bad input and keeps the socket', async ({ name, payload }) => {
   const socket = await user.connect();
+  if (name.startsWith('room:')) await socket.emitWithAck('room:join', { roomId, mic: 'granted' });
   for (const input of [...NOT_OBJECTS, 'x'.repeat(2_000_000)]) {
     expect((await socket.emitWithAck(name, input)).error.code).toBe('invalid');
   }

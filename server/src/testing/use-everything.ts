@@ -13,6 +13,11 @@ export async function accepted(call) {
   return body;
 }
 
+export const plainPhoto = () =>
+  sharp({ create: { width: 60, height: 60, channels: 3, background: 'teal' } })
+    .png()
+    .toBuffer();
+
 /**
  * One step for each feature that stores anything about a user, in which `user` fills all its tables.
  * `partner` and `moderator` exist already. Whatever the user types holds a `mark()`: a word found
@@ -21,8 +26,7 @@ export async function accepted(call) {
 export const steps = {
   async people({ user, bystander, mark }) {
     await accepted(user.put('/me/profile', profileInput({ displayName: mark(), bio: mark() })));
-    const picture = sharp({ create: { width: 60, height: 60, channels: 3, background: 'teal' } });
-    await accepted(user.put('/me/photo', await picture.png().toBuffer()));
+    await accepted(user.put('/me/photo', await plainPhoto()));
     await accepted(user.post('/blocks', { userId: bystander.id }));
   },
 
@@ -58,6 +62,19 @@ export const steps = {
     await accepted(user.post(`/cards/${expression.card.id}/undo`, { clientId: 'undone' }));
     const deleted = await saveExpression(user, { text: mark() });
     await accepted(user.delete(`/expressions/${deleted.id}?clientId=${randomUUID()}`));
+  },
+
+  async rooms({ user, partner, mark }) {
+    const open = (host, topic) => accepted(host.post('/rooms', { topic, langCode: 'es', maxSpeakers: 2 }));
+    const [own, visited] = [await open(user, mark()), await open(partner, 'Small talk')];
+    const socket = await user.connect();
+    for (const { id } of [own, visited]) await accepted(socket.emitWithAck('room:join', { roomId: id }));
+  },
+
+  // The cache is tied to no user and is in no export, so this reuses a mark that is.
+  async assist({ user }) {
+    const { bio } = (await accepted(user.get('/me'))).profile;
+    await accepted(user.post('/ai/correct', { text: `I is ${bio}`, lang: 'en' }));
   },
 
   async safety({ user, partner, mark }) {

@@ -4,6 +4,7 @@ import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { everyItem, startChatting } from '../../testing/chat';
 import { profileInput } from '../../testing/clients';
 import { startTestServer } from '../../testing/server';
+import { plainPhoto } from '../../testing/use-everything';
 import { MAIL_JOB } from './alerts';
 
 const MODERATORS = ['staff@example.com', 'colleague@example.com'];
@@ -109,13 +110,32 @@ test('a suspended user can still sign in and out, export and delete', async () =
   expect(await list('suspensions')).toEqual([]);
 });
 
-test('a snapshot outlasts an edit, and hiding a profile clears its bio', async () => {
+test('a snapshot outlasts an edit, and hiding a profile clears its bio and photo', async () => {
   const user = await server.signUp({ displayName: 'Seller', bio: 'Buy now' });
+  await user.put('/me/photo', await plainPhoto());
   const { id } = (await report(moderator, 'user', user.id)).body;
   await user.put('/me/profile', profileInput({ bio: 'Buy later' }));
-  expect((await queued(id)).content.texts).toEqual(['Seller', 'Buy now']);
+  expect((await queued(id)).content).toEqual({
+    texts: ['Seller', 'Buy now'],
+    photo: expect.stringMatching(/^data:image/),
+  });
   await resolve(id, 'hide');
-  expect((await user.get('/me')).body).toMatchObject({ status: 'active', profile: { bio: null } });
+  expect((await user.get('/me')).body).toMatchObject({
+    status: 'active',
+    profile: { bio: null, avatarUrl: null },
+  });
+});
+
+test('hiding a room closes it for those inside', async () => {
+  const [host, guest] = await Promise.all([server.signUp(), server.signUp()]);
+  const room = (await host.post('/rooms', { topic: 'A nasty topic', langCode: 'es', maxSpeakers: 2 })).body;
+  const socket = await host.connect();
+  await socket.emitWithAck('room:join', { roomId: room.id });
+  const { id } = (await report(guest, 'room', room.id)).body;
+  expect((await queued(id)).content.texts).toEqual(['A nasty topic']);
+  await resolve(id, 'hide');
+  await expect.poll(() => socket.received('room:state').at(-1)?.state).toBe('closed');
+  expect((await guest.get('/rooms')).body.items).toEqual([]);
 });
 
 test('a correction is reported through its message and hidden, and the message stays', async () => {
@@ -131,17 +151,20 @@ test('a correction is reported through its message and hidden, and the message s
   expect(await a.history()).toMatchObject([{ text: 'I goed home', state: 'sent', corrections: [] }]);
 });
 
-test('dismissing changes nothing, hiding takes the text from history and preview, and a report closes once', async () => {
+test('dismissing changes nothing, hiding takes the text from history, preview and search, and a report closes once', async () => {
   const { a, b } = await startChatting(server);
   const message = await a.send('Unwanted words');
   const [first, second] = [await report(b, 'message', message.id), await report(b, 'message', message.id)];
   const outcomes = await Promise.all([1, 2, 3].map(() => resolve(first.body.id, 'dismiss')));
   expect(outcomes.map(({ status }) => status).toSorted()).toEqual([204, 409, 409]);
   expect((await resolve(first.body.id, 'hide')).status).toBe(409);
-  expect(await b.history()).toMatchObject([{ text: 'Unwanted words' }]);
+  const found = async () =>
+    (await b.get(`/conversations/${message.message.conversationId}/search?q=unwanted`)).body.items;
+  expect(await found()).toHaveLength(1);
 
   await resolve(second.body.id, 'hide');
   expect(await b.history()).toMatchObject([{ state: 'hidden' }]);
+  expect(await found()).toEqual([]);
   expect(JSON.stringify([await a.history(), await b.history(), await b.list()])).not.toContain('Unwanted');
   expect((await resolve(randomUUID(), 'dismiss')).status).toBe(404);
 });

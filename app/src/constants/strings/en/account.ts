@@ -54,7 +54,7 @@ export const account = {
   goal: {
     title: 'Daily goal',
     label: 'Practice actions a day',
-    hint: 'A message, a correction or a reviewed card each count as one.',
+    hint: 'Each message, correction, card, writing entry and minute as a speaker counts as one.',
     save: 'Save goal',
   },
   data: {
