@@ -13,6 +13,8 @@ export interface PersonalData {
 export interface ReportedContent {
   userId: string;
   texts: string[];
+  /** A profile photo, as a `data:` URL. */
+  photo?: string;
 }
 
 /** A kind of content that can be reported. A correction is reported through its target. */
