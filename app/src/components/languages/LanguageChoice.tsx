@@ -5,6 +5,7 @@ import { Choice } from '../ui';
 import { LanguagePicker } from './LanguagePicker';
 
 interface LanguageChoiceProps {
+  label?: string;
   /** The likely languages, shown as chips. Any other is one more tap away. */
   suggested: readonly string[];
   value: string | undefined;
@@ -15,7 +16,13 @@ interface LanguageChoiceProps {
 
 const OTHER = 'other';
 
-export function LanguageChoice({ suggested, value, onChange, onClear }: LanguageChoiceProps): ReactElement {
+export function LanguageChoice({
+  label,
+  suggested,
+  value,
+  onChange,
+  onClear,
+}: LanguageChoiceProps): ReactElement {
   const { t } = useTranslation();
   const [picking, setPicking] = useState(false);
   const codes = [...new Set(value ? [...suggested, value] : suggested)];
@@ -27,7 +34,7 @@ export function LanguageChoice({ suggested, value, onChange, onClear }: Language
   return (
     <>
       <Choice
-        label={t('languages.language')}
+        label={label ?? t('languages.language')}
         labelHidden={onClear !== undefined}
         options={[
           ...(onClear ? [{ value: undefined, label: t('common.all') }] : []),

@@ -24,7 +24,12 @@ export function TranslateScreen(): ReactElement {
           multiline
           autoCorrect={false}
         />
-        <LanguageChoice suggested={langCodes} value={target} onChange={chooseTarget} />
+        <LanguageChoice
+          label={t('assist.screen.target')}
+          suggested={langCodes}
+          value={target}
+          onChange={chooseTarget}
+        />
         <Button label={t('assist.screen.action')} icon="language" onPress={submit} />
       </Card>
       {asked && <TranslationCard key={attempt} asked={asked} onChooseSource={chooseSource} />}
