@@ -1,13 +1,17 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { FileToSave, PickedFile } from '../lib/transfer/files';
+
+const SAVED_FOLDER = 'saved';
+/** Where expo-document-picker puts its copies. */
+const PICKED_FOLDER = 'DocumentPicker';
 
 /** Hands a file to the user: through the share sheet on a phone, as a download on the web. */
 export async function saveFile({ name, mimeType, content }: FileToSave): Promise<void> {
   // The file stays in the cache, because on Android the receiving app reads it after the sheet closes.
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
+  const file = new File(Paths.cache, SAVED_FOLDER, name);
+  file.create({ overwrite: true, intermediates: true });
   file.write(typeof content === 'string' ? content : new Uint8Array(content));
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
@@ -18,4 +22,12 @@ export async function pickFile(): Promise<PickedFile | undefined> {
   if (!asset) return undefined;
   const file = new File(asset.uri);
   return { name: asset.name, size: file.size, read: () => file.arrayBuffer() };
+}
+
+/** Deletes the app's own copies of the files that were saved or picked. */
+export function forgetSavedFiles(): void {
+  for (const name of [SAVED_FOLDER, PICKED_FOLDER]) {
+    const folder = new Directory(Paths.cache, name);
+    if (folder.exists) folder.delete();
+  }
 }

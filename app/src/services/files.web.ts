@@ -16,3 +16,6 @@ export async function pickFile(): Promise<PickedFile | undefined> {
   const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
   return file && { name: file.name, size: file.size, read: () => file.arrayBuffer() };
 }
+
+/** A browser keeps no copies. */
+export function forgetSavedFiles(): void {}

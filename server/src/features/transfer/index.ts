@@ -3,12 +3,19 @@ import { exportFiles, routes, type ExpressionFields, type ExportFormat } from '@
 import type { Context } from '../../platform/context';
 import { addImported, pagesOfExpressions } from '../expressions/bulk';
 import { writers } from './formats';
+import { giveWay } from './give-way';
 import { createProgressBoard } from './progress';
 import { createReader } from './reader';
 
-async function* exportedText(format: ExportFormat, pages: AsyncIterable<ExpressionFields[]>): AsyncGenerator<string> {
+async function* exportedText(
+  format: ExportFormat,
+  pages: AsyncIterable<ExpressionFields[]>,
+): AsyncGenerator<string> {
   yield writers[format].start;
-  for await (const page of pages) yield writers[format].rows(page);
+  for await (const page of pages) {
+    yield writers[format].rows(page);
+    await giveWay();
+  }
 }
 
 export function startTransfer(context: Context): void {
@@ -24,6 +31,7 @@ export function startTransfer(context: Context): void {
     let added = 0;
     let done = 0;
     for (const batch of batches) {
+      await giveWay();
       if (reply.raw.destroyed) break;
       const outcomes = await addImported(context, userId, JSON.parse(batch) as ExpressionFields[]);
       added += outcomes.filter(Boolean).length;
@@ -33,7 +41,9 @@ export function startTransfer(context: Context): void {
     return { added, duplicates: done - added, skipped };
   });
 
-  router.serve(routes.transfer.progress, async ({ caller, query }) => board.read(caller.userId, query.clientId));
+  router.serve(routes.transfer.progress, async ({ caller, query }) =>
+    board.read(caller.userId, query.clientId),
+  );
 
   router.serve(routes.transfer.export, async ({ caller, query: { format, lang }, reply }) => {
     const { name, mimeType } = exportFiles[format];
