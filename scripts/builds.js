@@ -28,6 +28,27 @@ export async function buildServer() {
   });
 }
 
+/** The worker holds the app's own files and nothing else: what a user wrote never passes through it. */
+async function generateServiceWorker() {
+  const { generateSW } = await import('workbox-build');
+  const { warnings } = await generateSW({
+    swDest: join(root, 'app/dist/service-worker.js'),
+    globDirectory: join(root, 'app/dist'),
+    globPatterns: ['**/*.{html,js,css,ttf,png,ico}'],
+    // The icon font is exported under a folder named `node_modules`, which is ignored by default.
+    globIgnores: [],
+    maximumFileSizeToCacheInBytes: 20_000_000,
+    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\b/,
+    navigateFallback: 'index.html',
+    cleanupOutdatedCaches: true,
+    inlineWorkboxRuntime: true,
+    babelPresetEnvTargets: ['chrome >= 100', 'safari >= 16'],
+    mode: 'production',
+    sourcemap: false,
+  });
+  if (warnings.length > 0) throw new Error(`The app would not open offline: ${warnings.join(' ')}`);
+}
+
 function compressWebBuild() {
   for (const file of filesIn('app/dist').filter((name) => /\.(js|css|ttf)$/.test(name))) {
     const content = readFileSync(join(root, file));
@@ -52,6 +73,7 @@ export async function buildWeb() {
       cwd: 'app',
       env: { ...expoEnv, WEB_BASE_PATH: '/app' },
     });
+    await generateServiceWorker();
     compressWebBuild();
   });
 }

@@ -44,7 +44,10 @@ test('acceptance check 5: both users see a correction as an inline diff', async 
   await button(page, 'Post correction').click();
   await shown(page, 'Change something first').waitFor();
 
-  await field(page, 'Corrected text').fill('I went home');
+  await button(page, 'Suggest correction').click();
+  await expect
+    .poll(() => field(page, 'Corrected text').inputValue(), { timeout: 60_000 })
+    .toBe('I went home');
   await field(page, 'Note (optional)').fill('“Go” is irregular.');
   await expect.poll(() => marked(page, 'added')).toEqual(['went']);
   await screenshot(page, 'correction-editor');
@@ -60,6 +63,19 @@ test('acceptance check 5: both users see a correction as an inline diff', async 
     );
   }
   await screenshot(learnerPage, 'correction-received');
+
+  await button(learnerPage, 'Correction actions').click();
+  await button(learnerPage, 'Report').waitFor();
+  await learnerPage.goto(`${server.url}/app/chats`);
+  await button(learnerPage, 'My corrections').click();
+  await button(learnerPage, 'Add to review').waitFor();
+  await screenshot(learnerPage, 'my-corrections');
+  await button(learnerPage, 'Add to review').click();
+  await expect
+    .poll(async () => (await learner.get('/cards/due')).body.items)
+    .toMatchObject([{ text: 'I went home', langCode: 'en' }]);
+  await button(learnerPage, 'Show in chat').click();
+  await learnerPage.locator('[aria-current=true]').getByText('I goed home').waitFor();
 });
 
 test('the editor opens from its address, shows Arabic right to left and asks before discarding', async () => {

@@ -61,6 +61,7 @@ test('two new users meet, chat, correct, save and review, and it all survives a 
     await expect.poll(() => addedWord(page).allTextContents()).toEqual(['went']);
   await screenshot(learner, 'main-chat');
 
+  await button(learner, 'Correction actions').click();
   await button(learner, 'Save expression').click();
   expect(await field(learner, 'Expression').inputValue()).toBe('I went home');
   await field(learner, 'Meaning').fill('Me fui a casa');

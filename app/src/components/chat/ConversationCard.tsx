@@ -5,26 +5,33 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOutboxEntries, useSession } from '../../hooks/account';
+import { usePartnerTyping } from '../../hooks/chat/conversations';
 import { unsentIn } from '../../lib/chat/outbox';
 import { formatDay, formatTime } from '../../lib/dates';
 import { radius, space, themed } from '../../lib/theme';
 import { Avatar } from '../people/Avatar';
 import { AppText, Card, Column, Row, UserText } from '../ui';
 import { DeliveryState } from './DeliveryState';
+import { MutedMark } from './MutedMark';
 
 export function ConversationCard({ conversation }: { conversation: Conversation }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const { userId } = useSession();
-  const { id, partner, lastMessage, unread } = conversation;
-  const unsent = unsentIn(useOutboxEntries(), id, 'message').at(-1);
+  const { id, partner, lastMessage, unread, readSeq, muted, correctedSeqs = [] } = conversation;
+  const typing = usePartnerTyping(id);
+  const waiting = unsentIn(useOutboxEntries(), id, 'message');
+  const unsent = waiting.at(-1);
+  const anyFailed = waiting.some(({ state }) => state === 'failed');
   const time = unsent?.queuedAt ?? lastMessage?.createdAt;
 
   function preview(): string {
+    if (typing) return t('chat.typing');
     if (unsent) return t('chat.ownPreview', { text: unsent.payload.text });
     if (!lastMessage) return t('chat.noMessages');
     const own = lastMessage.senderId === userId;
+    if (correctedSeqs.length > 0 && (own || lastMessage.seq <= readSeq)) return t('chat.correctedPreview');
     if (lastMessage.state === 'hidden' || (!own && !partner)) return t('chat.removed');
     return own ? t('chat.ownPreview', { text: lastMessage.text }) : lastMessage.text;
   }
@@ -41,6 +48,7 @@ export function ConversationCard({ conversation }: { conversation: Conversation 
           <UserText bold numberOfLines={1} style={styles.grow}>
             {partner?.displayName ?? t('common.deletedUser')}
           </UserText>
+          {muted && <MutedMark />}
           {time !== undefined && (
             <AppText variant="caption" tone={unread > 0 ? 'brand' : 'soft'}>
               {isToday(time) ? formatTime(time) : formatDay(time)}
@@ -50,16 +58,20 @@ export function ConversationCard({ conversation }: { conversation: Conversation 
         <Row>
           <UserText
             variant="small"
-            tone={unread > 0 ? undefined : 'soft'}
+            tone={typing ? 'brand' : unread > 0 ? undefined : 'soft'}
             numberOfLines={1}
             style={styles.grow}
           >
             {preview()}
           </UserText>
-          {unsent && <DeliveryState state={unsent.state} />}
+          {unsent && <DeliveryState state={anyFailed ? 'failed' : 'pending'} />}
           {unread > 0 && (
-            <View role="img" aria-label={t('chat.unread', { count: unread })} style={styles.unread}>
-              <AppText bold center variant="caption" tone="onFill">
+            <View
+              role="img"
+              aria-label={t('chat.unread', { count: unread })}
+              style={[styles.unread, muted && styles.quiet]}
+            >
+              <AppText bold center variant="caption" tone={muted ? 'neutral' : 'onFill'}>
                 {unread}
               </AppText>
             </View>
@@ -74,6 +86,7 @@ const useStyles = themed(({ colors }) =>
   StyleSheet.create({
     card: { flexDirection: 'row', alignItems: 'center', marginBottom: space.sm, padding: 12 },
     grow: { flex: 1 },
+    quiet: { backgroundColor: colors.border },
     unread: {
       minWidth: 20,
       paddingHorizontal: 6,

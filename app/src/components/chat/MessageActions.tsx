@@ -1,54 +1,103 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Conversation } from '@sle/core';
+import type { Conversation, Correction } from '@sle/core';
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useMessageLanguages } from '../../hooks/chat/languages';
+import { useListen } from '../../hooks/chat/listen';
 import { useSaveFromChat } from '../../hooks/chat/save-expression';
 import type { TimelineItem } from '../../lib/chat/timeline';
+import { radius, space, themed } from '../../lib/theme';
 import { toast } from '../../stores/overlays';
-import { ListRow, Sheet, UserText, type IconName } from '../ui';
+import { Sheet, UserText } from '../ui';
+import { ActionRows } from './ActionRows';
 
-interface MessageActionsProps {
+/** A message, or a correction that the user received on it. */
+export interface Held {
   item: TimelineItem;
+  correction?: Correction;
+}
+
+interface MessageActionsProps extends Held {
   conversation: Conversation;
+  translated: boolean;
+  onToggleTranslation: () => void;
   onClose: () => void;
 }
 
-export function MessageActions({ item, conversation, onClose }: MessageActionsProps): ReactElement {
+export function MessageActions({
+  item: { own, message, ...item },
+  correction,
+  conversation: { id: conversationId, partner, readOnly },
+  translated,
+  onToggleTranslation,
+  onClose,
+}: MessageActionsProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useNavigation();
-  const save = useSaveFromChat(conversation.partner);
-  const { own, text, message } = item;
+  const save = useSaveFromChat(partner);
+  const listen = useListen();
+  const langCodes = useMessageLanguages(partner, own);
+  const text = correction?.corrected ?? item.text;
 
-  const correct = (messageId: string): void =>
-    navigation.navigate('CorrectionEditor', { conversationId: conversation.id, messageId, original: text });
   const copy = async (): Promise<void> => {
     const copied = await setStringAsync(text).catch(() => false);
     toast(t(copied ? 'chat.copied' : 'chat.notCopied'));
   };
-  const row = (icon: IconName, label: string, act: () => unknown): ReactElement => (
-    <ListRow
-      icon={icon}
-      label={label}
-      trailing={null}
-      onPress={() => {
-        onClose();
-        act();
-      }}
-    />
-  );
 
   return (
-    <Sheet title={t('chat.actions')} onClose={onClose}>
-      <UserText tone="soft" numberOfLines={2}>
-        {text}
-      </UserText>
-      {message &&
-        !own &&
-        !conversation.readOnly &&
-        row('create-outline', t('chat.correct'), () => correct(message.id))}
-      {row('bookmark-outline', t('chat.saveExpression'), () => save(text))}
-      {row('copy-outline', t('chat.copy'), copy)}
+    <Sheet title={t(correction ? 'corrections.actions' : 'chat.actions')} onClose={onClose}>
+      <View style={styles.quote}>
+        <UserText variant="small" numberOfLines={2}>
+          {text}
+        </UserText>
+      </View>
+      <ActionRows
+        onClose={onClose}
+        actions={[
+          !correction && {
+            icon: 'language-outline',
+            label: t(translated ? 'chat.hideTranslation' : 'chat.translate'),
+            run: onToggleTranslation,
+          },
+          message &&
+            !own &&
+            !readOnly && {
+              icon: 'create-outline',
+              label: t('chat.correct'),
+              run: () =>
+                navigation.navigate('CorrectionEditor', {
+                  conversationId,
+                  messageId: message.id,
+                  original: text,
+                }),
+            },
+          { icon: 'bookmark-outline', label: t('chat.saveExpression'), run: () => save(text, correction) },
+          { icon: 'volume-high-outline', label: t('chat.listen'), run: () => listen(text, langCodes) },
+          { icon: 'copy-outline', label: t('chat.copy'), run: copy },
+          message &&
+            (!own || correction) && {
+              icon: 'flag-outline',
+              label: t('chat.report'),
+              danger: true,
+              run: () =>
+                navigation.navigate('Report', {
+                  targetType: 'message',
+                  targetId: message.id,
+                  userId: partner?.userId,
+                  correctionId: correction?.id,
+                }),
+            },
+        ]}
+      />
     </Sheet>
   );
 }
+
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    quote: { marginBottom: space.xs, padding: 12, borderRadius: radius.md, backgroundColor: colors.sunken },
+  }),
+);

@@ -1,34 +1,60 @@
 import type { Partner } from '@sle/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { TimelineItem } from '../../lib/chat/timeline';
+import { useMessageLanguages } from '../../hooks/chat/languages';
+import { looksTheSame, type TimelineItem } from '../../lib/chat/timeline';
 import { formatDay, formatTime } from '../../lib/dates';
 import { radius, size, space, themed } from '../../lib/theme';
-import { AppText, Column, Row, UserText } from '../ui';
+import { InlineTranslation } from '../assist/InlineTranslation';
+import { AppText, Column, Icon, Row, UserText } from '../ui';
+import { BubbleCorrection } from './BubbleCorrection';
 import { DeliveryState } from './DeliveryState';
 import { Holdable } from './Holdable';
-import { InlineCorrection } from './InlineCorrection';
+import type { Held } from './MessageActions';
 import { UnsentNotice } from './UnsentNotice';
 
 interface MessageBubbleProps {
   item: TimelineItem;
   partner: Partner | null;
   startsUnread: boolean;
-  onHold: (item: TimelineItem) => void;
+  /** It is the message that was jumped to. */
+  sought: boolean;
+  translated: boolean;
+  onHold: (held: Held) => void;
 }
 
-export function MessageBubble({ item, partner, startsUnread, onHold }: MessageBubbleProps): ReactElement {
+function Translation({ item, partner }: Pick<MessageBubbleProps, 'item' | 'partner'>): ReactElement {
+  return <InlineTranslation text={item.text} hints={useMessageLanguages(partner, item.own)} />;
+}
+
+function Bubble({
+  item,
+  partner,
+  startsUnread,
+  sought,
+  translated,
+  onHold,
+}: MessageBubbleProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { own, text, time, startsDay, corrections, message, unsent } = item;
+  const { key, own, text, time, delivery, startsDay, startsRun, endsRun, corrections, message, unsent } =
+    item;
   const erased = !own && !partner;
+  const gone = erased || message?.state === 'hidden';
+  const shape = [
+    styles.bubble,
+    own ? styles.ownTail : styles.theirTail,
+    !startsRun && (own ? styles.ownJoined : styles.theirJoined),
+  ];
   return (
-    <View>
+    <View id={key}>
       {startsDay && (
-        <AppText bold center variant="caption" tone="soft" style={styles.day}>
-          {formatDay(time)}
-        </AppText>
+        <View style={styles.day}>
+          <AppText bold variant="caption" tone="neutral">
+            {formatDay(time)}
+          </AppText>
+        </View>
       )}
       {startsUnread && (
         <Row style={styles.divider}>
@@ -39,38 +65,76 @@ export function MessageBubble({ item, partner, startsUnread, onHold }: MessageBu
           <View style={styles.rule} />
         </Row>
       )}
-      <Column gap="xs" testID="message" style={[styles.item, own && styles.ownItem]}>
-        {erased || message?.state === 'hidden' ? (
-          <View style={[styles.bubble, styles.theirs]}>
-            <AppText tone="soft">{t(erased ? 'common.deletedUser' : 'chat.removed')}</AppText>
-          </View>
+      <Column
+        gap="xs"
+        testID="message"
+        aria-current={sought || undefined}
+        style={[styles.item, own && styles.ownItem, endsRun && styles.lastItem, sought && styles.sought]}
+      >
+        {gone ? (
+          <Row style={[shape, styles.gone]}>
+            <Icon name="ban-outline" size={16} />
+            <AppText tone="soft" style={styles.goneText}>
+              {t(erased ? 'common.deletedUser' : 'chat.removed')}
+            </AppText>
+          </Row>
         ) : (
-          <Holdable onHold={() => onHold(item)} style={[styles.bubble, own ? styles.own : styles.theirs]}>
+          <Holdable onHold={() => onHold({ item })} style={[shape, own ? styles.own : styles.theirs]}>
             <UserText tone={own ? 'onFill' : undefined}>{text}</UserText>
           </Holdable>
         )}
-        {corrections.map((correction) => (
-          <InlineCorrection key={correction.key} correction={correction} partner={partner} />
-        ))}
-        <Row style={styles.foot}>
-          <AppText variant="caption" tone="soft">
-            {formatTime(time)}
-          </AppText>
-          {own && <DeliveryState state={unsent?.state ?? 'sent'} />}
-        </Row>
+        {translated && !gone && (
+          <View style={styles.translation}>
+            <Translation item={item} partner={partner} />
+          </View>
+        )}
+        {partner &&
+          corrections.map((shown) => (
+            <BubbleCorrection
+              key={shown.key}
+              correction={shown}
+              partner={partner}
+              onActions={(correction) => onHold({ item, correction })}
+            />
+          ))}
+        {endsRun && (
+          <Row style={styles.foot}>
+            <AppText variant="caption" tone="soft">
+              {formatTime(time)}
+            </AppText>
+            {delivery && <DeliveryState state={delivery} />}
+          </Row>
+        )}
         {unsent && <UnsentNotice entry={unsent} />}
       </Column>
     </View>
   );
 }
 
-const useStyles = themed(({ colors }) =>
+/** A new message redraws only the bubbles that it changes. */
+export const MessageBubble = memo(
+  Bubble,
+  ({ item: before, ...old }, { item: after, ...now }) =>
+    looksTheSame(before, after) &&
+    (Object.keys(now) as (keyof typeof now)[]).every((name) => old[name] === now[name]),
+);
+
+const useStyles = themed(({ colors, tones }) =>
   StyleSheet.create({
-    day: { paddingVertical: 12 },
-    divider: { paddingBottom: 12 },
+    day: {
+      alignSelf: 'center',
+      marginVertical: 12,
+      paddingHorizontal: 12,
+      paddingVertical: space.xs,
+      borderRadius: radius.full,
+      backgroundColor: colors.sunken,
+    },
+    divider: { paddingVertical: 12, paddingHorizontal: space.md },
     rule: { flex: 1, height: 1, backgroundColor: colors.brand },
-    item: { alignItems: 'flex-start', paddingBottom: space.sm },
+    item: { alignItems: 'flex-start', paddingHorizontal: 12, paddingVertical: 1.5 },
     ownItem: { alignItems: 'flex-end' },
+    lastItem: { paddingBottom: space.sm },
+    sought: { backgroundColor: tones.amber.tint },
     bubble: {
       maxWidth: '82%',
       minWidth: size.target,
@@ -78,15 +142,17 @@ const useStyles = themed(({ colors }) =>
       justifyContent: 'center',
       paddingHorizontal: 14,
       paddingVertical: space.sm,
-      borderRadius: radius.lg,
+      borderRadius: 20,
     },
-    own: { backgroundColor: colors.brandFill, borderBottomEndRadius: space.xs },
-    theirs: {
-      backgroundColor: colors.surface,
-      borderWidth: 1,
-      borderColor: colors.border,
-      borderBottomStartRadius: space.xs,
-    },
+    ownTail: { borderBottomEndRadius: 6 },
+    theirTail: { borderBottomStartRadius: 6 },
+    ownJoined: { borderTopEndRadius: 6 },
+    theirJoined: { borderTopStartRadius: 6 },
+    own: { backgroundColor: colors.brandFill },
+    theirs: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
+    gone: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.inputBorder },
+    goneText: { flexShrink: 1, fontStyle: 'italic' },
+    translation: { maxWidth: '86%' },
     foot: { paddingHorizontal: space.xs },
   }),
 );

@@ -1,97 +1,131 @@
-import { useState, type ReactElement, type RefObject } from 'react';
+import type { Conversation } from '@sle/core';
+import { useCallback, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import { useFirstUnread, useOlderMessages } from '../../hooks/chat/thread';
-import type { Thread } from '../../lib/chat/thread';
+import { ActivityIndicator, FlatList, StyleSheet, View, type ViewToken } from 'react-native';
+import { EXCERPT_STEP, type Paging } from '../../hooks/chat/history';
+import { useListPosition } from '../../hooks/chat/list-position';
+import type { Reading } from '../../hooks/chat/reading';
 import type { TimelineItem } from '../../lib/chat/timeline';
-import { space } from '../../lib/theme';
-import { AppText, EmptyState, ErrorBanner, IconButton } from '../ui';
-import { MessageActions } from './MessageActions';
+import { size, space } from '../../lib/theme';
+import { AppText, Button, ErrorBanner } from '../ui';
+import { JumpButton } from './JumpButton';
+import type { Held } from './MessageActions';
 import { MessageBubble } from './MessageBubble';
+import { TypingBubble } from './TypingBubble';
 
 interface MessageListProps {
-  thread: Thread;
-  items: TimelineItem[];
+  conversation: Conversation;
+  reading: Reading;
+  /** The keys of the bubbles whose translation is open. */
+  translated: ReadonlySet<string>;
   listRef: RefObject<FlatList<TimelineItem> | null>;
+  onHold: (held: Held) => void;
   onJumpToLatest: () => void;
 }
 
-const FAR_FROM_LATEST = 400;
+/** Enough bubbles to fill a tall phone. */
+const SCREENFUL = 18;
+// The wait keeps what is only scrolled past from counting as read.
+const IN_VIEW = { viewAreaCoveragePercentThreshold: 20, minimumViewTime: 200 };
 
-/** The history, anchored at its newest end. Older pages load as the user scrolls up. */
-export function MessageList({ thread, items, listRef, onJumpToLatest }: MessageListProps): ReactElement {
+function OlderEnd({ older }: { older: Paging }): ReactElement {
   const { t } = useTranslation();
-  const { conversation } = thread;
-  const { partner } = conversation;
-  const older = useOlderMessages(conversation.id);
-  const [held, setHeld] = useState<TimelineItem>();
-  const [scrolledAway, setScrolledAway] = useState(false);
-  const firstUnread = useFirstUnread(thread, items);
-  const hasOlder = thread.firstSeq > 1;
+  return (
+    <View style={styles.end}>
+      {!older.more ? (
+        <AppText center variant="small" tone="soft">
+          {t('chat.actionsHint')}
+        </AppText>
+      ) : older.error ? (
+        <ErrorBanner error={older.error} onRetry={older.load} />
+      ) : (
+        <ActivityIndicator animating={older.busy} aria-label={t('common.loading')} />
+      )}
+    </View>
+  );
+}
 
-  if (items.length === 0) {
-    const canGreet = partner && !conversation.readOnly;
-    return (
-      <ScrollView contentContainerStyle={styles.empty}>
-        <EmptyState
-          icon="hand-left-outline"
-          title={canGreet ? t('chat.firstMessageTitle', { name: partner.displayName }) : t('chat.noMessages')}
-          message={canGreet ? t('chat.firstMessageHint') : undefined}
+function NewerEnd({ newer }: { newer: Paging }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.end}>
+      {newer.error ? (
+        <ErrorBanner error={newer.error} onRetry={newer.load} />
+      ) : (
+        <Button
+          size="small"
+          variant="ghost"
+          label={t('chat.showNewer')}
+          busy={newer.busy}
+          onPress={newer.load}
         />
-      </ScrollView>
-    );
-  }
+      )}
+    </View>
+  );
+}
 
-  const hold = (item: TimelineItem): void => {
-    Keyboard.dismiss();
-    setHeld(item);
-  };
-  const top = !hasOlder ? (
-    <AppText center variant="small" tone="soft" style={styles.top}>
-      {t('chat.actionsHint')}
-    </AppText>
-  ) : older.isError ? (
-    <ErrorBanner error={older.error} onRetry={older.mutate} />
-  ) : (
-    <ActivityIndicator animating={older.isPending} aria-label={t('common.loading')} style={styles.top} />
+/** The history, anchored at its newest end. Pages load as the user scrolls. Mount it anew for each jump. */
+export function MessageList({
+  conversation: { id, partner, unread },
+  reading: { history, firstUnreadKey, onInView },
+  translated,
+  listRef,
+  onHold,
+  onJumpToLatest,
+}: MessageListProps): ReactElement {
+  const { items, place, older, newer } = history;
+  const { placed, following, listProps } = useListPosition(listRef, history);
+  const reportInView = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<TimelineItem>[] }) => {
+      // An unsent message lies below every stored one.
+      if (viewableItems.length > 0) onInView(viewableItems.map(({ item }) => item.message?.seq ?? Infinity));
+    },
+    [onInView],
   );
 
   return (
     <View style={styles.frame}>
       <FlatList
         inverted
+        {...listProps}
         ref={listRef}
         data={items}
-        initialNumToRender={20}
+        // The first rows are always drawn, so a step's new ones cannot push out those being read.
+        initialNumToRender={newer.more || !placed || !following ? EXCERPT_STEP + SCREENFUL : SCREENFUL}
+        windowSize={9}
         renderItem={({ item }) => (
-          <MessageBubble item={item} partner={partner} startsUnread={item === firstUnread} onHold={hold} />
+          <MessageBubble
+            item={item}
+            partner={partner}
+            startsUnread={item.key === firstUnreadKey}
+            sought={place?.why === 'sought' && item.message?.seq === place.seq}
+            translated={translated.has(item.key)}
+            onHold={onHold}
+          />
         )}
-        onEndReached={() => hasOlder && !older.isPending && !older.isError && older.mutate()}
+        onEndReached={() => older.more && !older.busy && !older.error && older.load()}
         onEndReachedThreshold={1}
-        onScroll={({ nativeEvent }) => setScrolledAway(nativeEvent.contentOffset.y > FAR_FROM_LATEST)}
-        scrollEventThrottle={100}
-        ListFooterComponent={top}
+        viewabilityConfig={IN_VIEW}
+        onViewableItemsChanged={reportInView}
+        ListHeaderComponent={
+          newer.more ? <NewerEnd newer={newer} /> : following ? <TypingBubble conversationId={id} /> : null
+        }
+        ListFooterComponent={<OlderEnd older={older} />}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        style={!placed && styles.unplaced}
       />
-      {scrolledAway && (
-        <IconButton
-          icon="arrow-down"
-          variant="primary"
-          label={t('chat.jumpToLatest')}
-          onPress={onJumpToLatest}
-          style={styles.jump}
-        />
-      )}
-      {held && <MessageActions item={held} conversation={conversation} onClose={() => setHeld(undefined)} />}
+      {!following && <JumpButton unread={unread} onPress={onJumpToLatest} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
-  jump: { position: 'absolute', bottom: space.sm, alignSelf: 'center' },
-  content: { paddingHorizontal: space.md },
-  empty: { flexGrow: 1, justifyContent: 'center' },
-  top: { padding: space.md },
+  unplaced: { opacity: 0 },
+  end: {
+    minHeight: size.target,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
 });

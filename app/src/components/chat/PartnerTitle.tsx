@@ -3,18 +3,21 @@ import type { Conversation } from '@sle/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { usePartnerTyping } from '../../hooks/chat/conversations';
 import { size, space } from '../../lib/theme';
 import { Avatar } from '../people/Avatar';
-import { AppText, Tappable, UserText } from '../ui';
+import { AppText, Row, Tappable, UserText } from '../ui';
+import { MutedMark } from './MutedMark';
 
-const BESIDE_TITLE = 96;
+const BESIDE_TITLE = 176;
 
 /** The chat's header, which leads to the partner's profile while they are within reach. */
 export function PartnerTitle({ conversation }: { conversation: Conversation }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
-  const { partner, readOnly } = conversation;
+  const { id, partner, readOnly, muted } = conversation;
+  const typing = usePartnerTyping(id);
   const name = partner?.displayName ?? t('common.deletedUser');
   return (
     <Tappable
@@ -25,12 +28,15 @@ export function PartnerTitle({ conversation }: { conversation: Conversation }): 
     >
       <Avatar person={partner} size={38} />
       <View style={styles.words}>
-        <UserText variant="heading" numberOfLines={1}>
-          {name}
-        </UserText>
-        {partner?.online && (
-          <AppText variant="caption" tone="green">
-            {t('chat.online')}
+        <Row gap="xs">
+          <UserText variant="heading" numberOfLines={1} style={styles.words}>
+            {name}
+          </UserText>
+          {muted && partner && <MutedMark />}
+        </Row>
+        {(typing || partner?.online) && (
+          <AppText variant="caption" tone={typing ? 'brand' : 'green'}>
+            {t(typing ? 'chat.typing' : 'chat.online')}
           </AppText>
         )}
       </View>

@@ -1,34 +1,95 @@
-import { useRef, type ReactElement } from 'react';
+import type { Conversation } from '@sle/core';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type FlatList } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, type FlatList } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useConnected } from '../../hooks/account';
-import { useReadMark, useTimeline } from '../../hooks/chat/thread';
+import { useReading, type Reading } from '../../hooks/chat/reading';
 import type { Thread } from '../../lib/chat/thread';
 import type { TimelineItem } from '../../lib/chat/timeline';
 import { space, themed } from '../../lib/theme';
-import { Banner, Column, ErrorBanner } from '../ui';
+import { Banner, Column, EmptyState, ErrorBanner, IconButton, Row } from '../ui';
 import { Composer } from './Composer';
+import { MessageActions, type Held } from './MessageActions';
 import { MessageList } from './MessageList';
 
 interface ThreadViewProps {
   thread: Thread;
+  /** The message to go to. Each new object is a new jump. */
+  sought?: { seq: number };
+  catchingUp: boolean;
   /** Why the last catch-up failed. */
   error: unknown;
   onRetry: () => void;
 }
 
-export function ThreadView({ thread, error, onRetry }: ThreadViewProps): ReactElement {
+function NoMessages({ conversation: { partner, readOnly } }: { conversation: Conversation }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const canGreet = partner && !readOnly;
+  return (
+    <ScrollView contentContainerStyle={styles.empty}>
+      <EmptyState
+        icon="hand-left-outline"
+        title={canGreet ? t('chat.firstMessageTitle', { name: partner.displayName }) : t('chat.noMessages')}
+        message={canGreet ? t('chat.firstMessageHint') : undefined}
+      />
+    </ScrollView>
+  );
+}
+
+function CorrectedNotice({ name, reading }: { name: string; reading: Reading }): ReactElement | null {
+  const { t } = useTranslation();
+  const { corrected, dismissCorrected, history } = reading;
+  const [seq] = corrected;
+  if (seq === undefined) return null;
+  return (
+    <Row>
+      <Column grow>
+        <Banner
+          tone="green"
+          icon="create-outline"
+          message={t('chat.correctedEarlier', { name, count: corrected.length })}
+          action={{ label: t('chat.showCorrection'), onPress: () => history.jumpTo({ seq, why: 'sought' }) }}
+        />
+      </Column>
+      <IconButton icon="close" label={t('common.close')} onPress={dismissCorrected} />
+    </Row>
+  );
+}
+
+export function ThreadView({ thread, sought, catchingUp, error, onRetry }: ThreadViewProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const connected = useConnected();
+  const { conversation } = thread;
+  const { id, readOnly, partner } = conversation;
+
   const list = useRef<FlatList<TimelineItem>>(null);
-  const jumpToLatest = (): void => list.current?.scrollToOffset({ offset: 0, animated: false });
-  const { id, readOnly, partner } = thread.conversation;
-  const items = useTimeline(thread);
-  useReadMark(thread);
+  const reading = useReading(thread, catchingUp);
+  const { items, visit, jumpTo } = reading.history;
+  useEffect(() => {
+    if (sought?.seq) jumpTo({ seq: sought.seq, why: 'sought' });
+  }, [jumpTo, sought]);
+  function jumpToLatest(): void {
+    reading.history.jumpToLatest();
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  const [held, setHeld] = useState<Held>();
+  const hold = useCallback((target: Held) => {
+    Keyboard.dismiss();
+    setHeld(target);
+  }, []);
+  const [translated, setTranslated] = useState<ReadonlySet<string>>(new Set());
+  function toggleTranslation(key: string): void {
+    const keys = new Set(translated);
+    if (!keys.delete(key)) keys.add(key);
+    setTranslated(keys);
+  }
+
   return (
     <KeyboardAvoidingView
       automaticOffset
@@ -36,8 +97,21 @@ export function ThreadView({ thread, error, onRetry }: ThreadViewProps): ReactEl
       keyboardVerticalOffset={-bottom}
       style={styles.screen}
     >
-      <MessageList listRef={list} thread={thread} items={items} onJumpToLatest={jumpToLatest} />
+      {items.length === 0 ? (
+        <NoMessages conversation={conversation} />
+      ) : (
+        <MessageList
+          key={visit}
+          listRef={list}
+          conversation={conversation}
+          reading={reading}
+          translated={translated}
+          onHold={hold}
+          onJumpToLatest={jumpToLatest}
+        />
+      )}
       <Column style={[styles.bar, { paddingBottom: bottom + space.sm }]}>
+        {partner && <CorrectedNotice name={partner.displayName} reading={reading} />}
         {connected ? (
           <ErrorBanner error={error} onRetry={onRetry} />
         ) : (
@@ -53,6 +127,15 @@ export function ThreadView({ thread, error, onRetry }: ThreadViewProps): ReactEl
           />
         )}
       </Column>
+      {held && (
+        <MessageActions
+          {...held}
+          conversation={conversation}
+          translated={translated.has(held.item.key)}
+          onToggleTranslation={() => toggleTranslation(held.item.key)}
+          onClose={() => setHeld(undefined)}
+        />
+      )}
     </KeyboardAvoidingView>
   );
 }
@@ -60,6 +143,7 @@ export function ThreadView({ thread, error, onRetry }: ThreadViewProps): ReactEl
 const useStyles = themed(({ colors }) =>
   StyleSheet.create({
     screen: { flex: 1 },
+    empty: { flexGrow: 1, justifyContent: 'center' },
     bar: {
       paddingTop: space.sm,
       paddingHorizontal: 12,

@@ -1,28 +1,38 @@
-import { chatLimits, directionOf } from '@sle/core';
+import { chatLimits, directionOf, Refusal, type Partner } from '@sle/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useCorrectionForm } from '../../hooks/corrections/form';
-import { useCorrectedPartner } from '../../hooks/corrections/target';
-import type { CorrectionTarget } from '../../lib/corrections/outbox';
+import { useCorrectionForm, type CorrectionFields } from '../../hooks/corrections/form';
+import { describeError } from '../../lib/i18n';
 import { space } from '../../lib/theme';
+import { SuggestButton } from '../assist/SuggestButton';
 import { AppText, Banner, Button, Card, FormInput, UserText } from '../ui';
 import { DiffText } from './DiffText';
 
-export function CorrectionForm({ target }: { target: CorrectionTarget }): ReactElement {
+interface CorrectionFormProps {
+  original: string;
+  /** Whoever wrote it, once known. */
+  writer?: Pick<Partner, 'displayName' | 'correctionStyle'>;
+  /** Its likely languages, most likely first. */
+  langCodes: readonly string[];
+  /** Sends or queues the correction. The screen closes once it resolves. */
+  onPost: (fields: CorrectionFields) => Promise<unknown>;
+}
+
+/** The content of a screen on which any text is corrected. */
+export function CorrectionForm({ original, writer, langCodes, onPost }: CorrectionFormProps): ReactElement {
   const { t } = useTranslation();
-  const partner = useCorrectedPartner(target.conversationId);
-  const { control, diff, post, posting, notStored } = useCorrectionForm(target);
+  const { control, diff, post, posting, error, fill } = useCorrectionForm(original, onPost);
   return (
     <>
       <Card style={styles.card}>
         <AppText bold variant="small" tone="soft">
           {t('corrections.original')}
         </AppText>
-        <UserText selectable>{target.original}</UserText>
+        <UserText selectable>{original}</UserText>
       </Card>
-      {partner?.correctionStyle && (
-        <Banner message={t(`corrections.styles.${partner.correctionStyle}`, { name: partner.displayName })} />
+      {writer?.correctionStyle && (
+        <Banner message={t(`corrections.styles.${writer.correctionStyle}`, { name: writer.displayName })} />
       )}
       <FormInput
         control={control}
@@ -32,8 +42,9 @@ export function CorrectionForm({ target }: { target: CorrectionTarget }): ReactE
         // The keyboard's language is often not the message's.
         autoCorrect={false}
         autoCapitalize="none"
-        style={{ writingDirection: directionOf(target.original) }}
+        style={{ writingDirection: directionOf(original) }}
       />
+      <SuggestButton text={original} langCodes={langCodes} onSuggestion={fill} />
       <Card style={styles.card}>
         <AppText bold variant="small" tone="soft">
           {t('corrections.changes')}
@@ -48,7 +59,13 @@ export function CorrectionForm({ target }: { target: CorrectionTarget }): ReactE
         maxCharacters={chatLimits.note}
         multiline
       />
-      {notStored && <Banner tone="red" icon="alert-circle" message={t('common.notStored')} />}
+      {error && (
+        <Banner
+          tone="red"
+          icon="alert-circle"
+          message={error instanceof Refusal ? describeError(error) : t('common.notStored')}
+        />
+      )}
       <Button label={t('corrections.post')} icon="checkmark" busy={posting} onPress={post} />
     </>
   );

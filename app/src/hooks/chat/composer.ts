@@ -1,7 +1,8 @@
 import { chatLimits, countCharacters, messageInputSchema } from '@sle/core';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { queueMessage } from '../../lib/chat/outbox';
+import { typingOf } from '../../lib/chat/typing';
 import { toast } from '../../stores/overlays';
 import { useSession } from '../account';
 import { useDraft } from './draft';
@@ -25,6 +26,13 @@ export function useComposer(conversationId: string, onQueued: () => void): Compo
   const storing = useRef(false);
   const used = countCharacters(text);
   const checked = messageInputSchema.shape.text.safeParse(text);
+  const typing = typingOf(session);
+  useEffect(() => () => typing.tell(conversationId, false), [typing, conversationId]);
+
+  function type(typed: string): void {
+    setText(typed);
+    typing.tell(conversationId, typed.trim() !== '');
+  }
 
   async function send(): Promise<void> {
     if (!checked.success || storing.current) return;
@@ -33,6 +41,7 @@ export function useComposer(conversationId: string, onQueued: () => void): Compo
       await queueMessage(session, conversationId, text);
       // Whatever was typed while the message was being stored stays.
       setText((typed) => (typed.startsWith(text) ? typed.slice(text.length) : typed));
+      typing.tell(conversationId, false);
       onQueued();
     } catch {
       toast(t('common.notStored'));
@@ -43,7 +52,7 @@ export function useComposer(conversationId: string, onQueued: () => void): Compo
 
   return {
     text,
-    setText,
+    setText: type,
     used: used >= COUNTER_FROM ? used : undefined,
     error: used > 0 ? checked.error?.issues[0]?.message : undefined,
     canSend: checked.success,

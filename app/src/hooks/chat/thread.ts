@@ -1,48 +1,47 @@
 import { useIsFocused } from '@react-navigation/native';
-import { focusManager, useMutation, useQuery } from '@tanstack/react-query';
-import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
-import { chatCacheOf, chatKeys } from '../../lib/chat/cache';
+import type { Conversation } from '@sle/core';
+import { focusManager, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { chatCacheOf } from '../../lib/chat/cache';
+import { chatKeys, chatListOf } from '../../lib/chat/list';
 import type { Thread } from '../../lib/chat/thread';
-import { firstUnread, timelineOf, type TimelineItem } from '../../lib/chat/timeline';
-import { useConnected, useOutboxEntries, useSession } from '../account';
+import { useConnected, useSession } from '../account';
 
 export function useThread(conversationId: string): UseQueryResult<Thread> {
   const cache = chatCacheOf(useSession());
   return useQuery({
     queryKey: chatKeys.thread(conversationId),
-    queryFn: ({ signal }) => cache.catchUp(conversationId, signal),
+    queryFn: () => cache.catchUp(conversationId),
   });
 }
 
-export function useOlderMessages(conversationId: string): UseMutationResult<Thread, Error, void> {
-  const cache = chatCacheOf(useSession());
-  return useMutation({ mutationFn: () => cache.loadOlder(conversationId) });
+/**
+ * The conversation as it was when the chat was opened, so that what was unread stays marked while
+ * it is read. The device's copy stands in until the first catch-up has ended, which is `settled`.
+ */
+export function useOpening(
+  conversation: Conversation,
+  catchingUp: boolean,
+): { opened: Conversation; settled: boolean } {
+  const list = chatListOf(useSession());
+  const [opening, setOpening] = useState({
+    opened: list.find(conversation.id) ?? conversation,
+    settled: false,
+  });
+  if (!opening.settled && !catchingUp) setOpening({ opened: conversation, settled: true });
+  return opening;
 }
 
-export function useTimeline(thread: Thread): TimelineItem[] {
-  const { userId } = useSession();
-  const entries = useOutboxEntries();
-  return useMemo(() => timelineOf(thread, entries, userId), [thread, entries, userId]);
-}
-
-/** Where the unread messages began when the chat was opened. It stays put while they are read. */
-export function useFirstUnread({ conversation }: Thread, items: TimelineItem[]): TimelineItem | undefined {
-  const cache = chatCacheOf(useSession());
-  const [whenOpened] = useState(() => cache.listed(conversation.id) ?? conversation);
-  return firstUnread(items, whenOpened);
-}
-
-/** Moves the read mark whenever something new is in front of the user. */
-export function useReadMark({ conversation: { id }, messages, syncedRev }: Thread): void {
+/** Moves the read mark to `seq` while the chat is in front of the user. */
+export function useReadMark({ conversation: { id }, syncedRev }: Thread, seq: number | undefined): void {
   const cache = chatCacheOf(useSession());
   const onScreen = useIsFocused();
   const connected = useConnected();
   const inForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
-  const seq = onScreen && inForeground && connected ? messages.at(-1)?.seq : undefined;
+  const watching = onScreen && inForeground && connected;
 
   useEffect(() => {
     // A mark that is lost is sent again with the next change or reconnection.
-    if (seq !== undefined) cache.markRead(id, seq).catch(() => undefined);
-  }, [cache, id, seq, syncedRev]);
+    if (watching && seq) cache.markRead(id, seq).catch(() => undefined);
+  }, [cache, id, watching, seq, syncedRev]);
 }

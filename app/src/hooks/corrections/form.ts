@@ -9,34 +9,37 @@ import {
 import { useMutation } from '@tanstack/react-query';
 import { useDeferredValue, useMemo } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
-import { queueCorrection, type CorrectionTarget } from '../../lib/corrections/outbox';
-import { useSession } from '../account';
 import { useDiscardGuard } from '../discard-guard';
 import { useSchemaForm } from '../forms';
 
-type Fields = Pick<CorrectionInput, 'corrected' | 'note'>;
+export type CorrectionFields = Pick<CorrectionInput, 'corrected' | 'note'>;
 
 interface CorrectionForm {
-  control: Control<Fields, unknown, Fields>;
+  control: Control<CorrectionFields, unknown, CorrectionFields>;
   /** Undefined while nothing is changed. */
   diff: DiffPart[] | undefined;
   post: () => void;
   posting: boolean;
-  /** The device could not store the correction. */
-  notStored: boolean;
+  error: Error | null;
+  /** Replaces the corrected text, as a suggestion does. */
+  fill: (corrected: string) => void;
 }
 
-/** Posting queues the correction and leaves the screen, so it works without a network. */
-export function useCorrectionForm(target: CorrectionTarget): CorrectionForm {
-  const session = useSession();
-  const { original } = target;
+/** Leaves the screen once `onPost` has resolved. If it rejects, what was typed stays. */
+export function useCorrectionForm(
+  original: string,
+  onPost: (fields: CorrectionFields) => Promise<unknown>,
+): CorrectionForm {
   const schema = correctionInputSchema
     .pick({ corrected: true, note: true })
     .refine(({ corrected }) => !changesNothing(original, corrected), breaks('unchanged', ['corrected']));
-  const { control, handleSubmit, formState } = useSchemaForm(schema, { corrected: original, note: '' });
+  const { control, handleSubmit, formState, setValue } = useSchemaForm(schema, {
+    corrected: original,
+    note: '',
+  });
   const leave = useDiscardGuard(formState.isDirty);
-  const queue = useMutation({
-    mutationFn: (fields: Fields) => queueCorrection(session, target, fields),
+  const posted = useMutation({
+    mutationFn: onPost,
     onSuccess: leave,
   });
 
@@ -49,8 +52,9 @@ export function useCorrectionForm(target: CorrectionTarget): CorrectionForm {
   return {
     control,
     diff,
-    post: () => void handleSubmit((fields) => queue.mutate(fields))(),
-    posting: formState.isSubmitting || queue.isPending || queue.isSuccess,
-    notStored: queue.isError,
+    post: () => void handleSubmit((fields) => posted.mutate(fields))(),
+    posting: formState.isSubmitting || posted.isPending || posted.isSuccess,
+    error: posted.error,
+    fill: (corrected) => setValue('corrected', corrected, { shouldDirty: true, shouldValidate: true }),
   };
 }

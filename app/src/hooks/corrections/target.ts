@@ -1,5 +1,6 @@
 import { routes, type Partner } from '@sle/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { problemOf } from '../../lib/problems';
 import type { Session } from '../../lib/session';
 import { useSession } from '../account';
 import { useThread } from '../chat/thread';
@@ -7,19 +8,17 @@ import { useThread } from '../chat/thread';
 async function findOriginal(
   { api, userId }: Session,
   conversationId: string,
-  messageId: string,
+  id: string,
 ): Promise<string | null> {
-  let cursor: string | undefined;
-  do {
-    const page = await api(routes.chat.messages, {
-      params: { id: conversationId },
-      query: { cursor, limit: 100 },
-    });
-    const message = page.items.find(({ id }) => id === messageId);
-    if (message) return message.senderId !== userId && message.state === 'sent' ? message.text : null;
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor !== undefined);
-  return null;
+  try {
+    const message = await api(routes.chat.message, { params: { id } });
+    const isPartners = message.conversationId === conversationId && message.senderId !== userId;
+    return isPartners && message.state === 'sent' ? message.text : null;
+  } catch (error) {
+    // `invalid` is a mistyped link.
+    if (['not_found', 'invalid'].includes(problemOf(error).code)) return null;
+    throw error;
+  }
 }
 
 /** The text to correct, or null if there is none. The server is asked only when the chat did not pass it on. */

@@ -1,25 +1,29 @@
-import { routes, type Conversation, type ResponseOf } from '@sle/core';
-import type { InfiniteData } from '@tanstack/react-query';
+import { routes, type Conversation, type Message } from '@sle/core';
+import { problemOf } from '../problems';
 import { perSession, type Session } from '../session';
-import { applyChange, hasGap, newestPart, shownMessages, startThread } from './thread';
+import { coalesced } from './coalesce';
+import { chatKeys, chatListOf } from './list';
+import { advanceSynced, applyChange, hasGap, newestPart, shownMessages, startThread } from './thread';
 import type { Thread, ThreadChange } from './thread';
-
-export type ConversationPages = InfiniteData<ResponseOf<typeof routes.chat.conversations>>;
-
-export const chatKeys = {
-  list: ['chat', 'list'],
-  threads: ['chat', 'thread'],
-  thread: (id: string) => ['chat', 'thread', id],
-} as const;
 
 const PAGE_SIZE = 40;
 const STORED_MESSAGES = 100;
+/** Further behind than this many changes, loading the newest page is quicker than catching up. */
+const MOST_CHANGES = 500;
 
 const storageKey = (id: string): string => `chat/thread/${id}`;
 
+/** A deleted partner's words must leave the device, also those that the server has yet to erase. */
+const lostPartner = (held: Conversation, now: Conversation): boolean => Boolean(held.partner && !now.partner);
+
 /** Keeps threads in step with the server, in the query cache and on the device. */
 export class ChatCache {
-  private readonly olderCursors = new Map<string, string | undefined>();
+  private readonly catchUps = new Map<string, () => Promise<void>>();
+  /**
+   * The threads whose history the server has confirmed since the link last dropped. Only they may
+   * count a live event as synced: after a restored backup, the same revisions mean other changes.
+   */
+  private confirmed = new Set<string>();
 
   constructor(private readonly session: Session) {}
 
@@ -28,99 +32,178 @@ export class ChatCache {
   }
 
   /** Shows what the device has, then fetches all that changed since. */
-  async catchUp(id: string, signal?: AbortSignal): Promise<Thread> {
-    const { api } = this.session;
+  async catchUp(id: string): Promise<Thread> {
     await this.restore(id);
-    const listed = this.listed(id);
-    if (listed && !this.thread(id)) this.put(startThread(listed));
-
-    const conversation = await api(routes.chat.conversation, { params: { id }, signal });
-    const held = this.thread(id);
-    // A deleted partner's words must also leave the device.
-    if (!held || (held.conversation.partner && !conversation.partner)) {
-      this.olderCursors.delete(id);
-      this.put(startThread(conversation));
-    }
-    let thread = this.apply(id, { conversation });
-
-    const since = thread.syncedRev;
-    let cursor: string | undefined;
-    do {
-      const query = { since, cursor, limit: 100 };
-      const page = await api(routes.chat.changedMessages, { params: { id }, query, signal });
-      thread = this.apply(id, { messages: page.items, syncedRev: page.items.at(-1)?.rev });
-      cursor = page.nextCursor ?? undefined;
-    } while (cursor);
-
-    return shownMessages(thread).length < PAGE_SIZE ? this.loadOlder(id) : thread;
+    const listed = chatListOf(this.session).find(id);
+    if (listed && !this.thread(id)) void this.put(startThread(listed));
+    const run = this.catchUps.get(id) ?? coalesced(() => this.fetchChanges(id));
+    this.catchUps.set(id, run);
+    await run();
+    return this.held(id);
   }
 
-  /** Extends the history backwards. A restored thread has no cursor, so it first walks past what it holds. */
-  async loadOlder(id: string): Promise<Thread> {
-    let thread = this.apply(id, {});
-    const { firstSeq } = thread;
-    while (thread.firstSeq > 1 && thread.firstSeq === firstSeq) {
-      const query = { cursor: this.olderCursors.get(id), limit: PAGE_SIZE };
-      const { items, nextCursor } = await this.session.api(routes.chat.messages, { params: { id }, query });
-      this.olderCursors.set(id, nextCursor ?? undefined);
-      thread = this.apply(id, { messages: items, firstSeq: nextCursor ? items.at(-1)?.seq : 1 });
-    }
-    return thread;
+  /** Catches up in the background. If that fails, the next heartbeat, reconnection or visit does it. */
+  async refresh(id: string): Promise<void> {
+    await this.catchUp(id).catch(() => undefined);
   }
 
-  /** Takes a live event or an acknowledgement. A thread that was never opened gets it when it is. */
-  async receive(id: string, change: ThreadChange): Promise<void> {
-    void this.refreshList();
-    await this.restore(id);
+  /** Catches up if the chats list shows that the device lacks something. */
+  async refreshIfBehind(listed: Conversation): Promise<void> {
+    await this.restore(listed.id);
+    const held = this.thread(listed.id);
+    const behind = !held || held.syncedRev !== listed.rev || lostPartner(held.conversation, listed);
+    if (behind) await this.refresh(listed.id);
+  }
+
+  /** Catches up one thread or all of them: at once if on screen, and otherwise when next opened. */
+  refreshShown(id?: string): void {
+    void this.session.queries.invalidateQueries({ queryKey: id ? chatKeys.thread(id) : chatKeys.threads });
+  }
+
+  linkDropped(): void {
+    this.confirmed = new Set();
+  }
+
+  /** Fetches those of the messages from one `seq` to another that are not held yet. */
+  async load(id: string, from: number, to: number): Promise<void> {
+    const first = Math.max(1, from);
+    const limit = to - first + 1;
+    if (this.held(id).messages.filter(({ seq }) => seq >= first && seq <= to).length >= limit) return;
+    const query = { before: to + 1, limit };
+    const { items } = await this.session.api(routes.chat.messages, { params: { id }, query });
+    await this.apply(id, { messages: items });
+  }
+
+  loadBefore(id: string, seq: number): Promise<void> {
+    return this.load(id, seq - PAGE_SIZE, seq - 1);
+  }
+
+  /** Takes a live event or an acknowledgement, and resolves once the device has stored it. */
+  async receive(message: Message): Promise<void> {
+    const id = message.conversationId;
+    const list = chatListOf(this.session);
+    list.patch((listed) => {
+      const last = listed.lastMessage;
+      const isNewest = !last || (message.seq === last.seq ? message.rev > last.rev : message.seq > last.seq);
+      return listed.id === id && isNewest ? { ...listed, lastMessage: message } : listed;
+    });
+    void list.refresh();
+    // A thread in memory changes before the next event is handled.
+    if (!this.thread(id)) await this.restore(id);
     if (!this.thread(id)) return;
-    // A correction moves the revision without saying to what.
-    if (hasGap(this.apply(id, change)) || change.correction) this.refreshThreads(id);
+    await this.apply(id, { messages: [message] });
+    const thread = this.thread(id);
+    if (thread && hasGap(thread)) void this.refresh(id);
+  }
+
+  /** Changes conversations wherever they are shown, without asking the server. */
+  patch(change: (conversation: Conversation) => Conversation): void {
+    chatListOf(this.session).patch(change);
+    for (const [key, thread] of this.session.queries.getQueriesData<Thread>({ queryKey: chatKeys.threads })) {
+      const conversation = thread && change(thread.conversation);
+      if (conversation !== thread?.conversation)
+        this.session.queries.setQueryData(key, { ...thread, conversation });
+    }
   }
 
   async markRead(id: string, seq: number): Promise<void> {
     await this.session.api(routes.chat.markRead, { params: { id }, body: { seq } });
-    await this.refreshList();
+    await chatListOf(this.session).refresh();
   }
 
-  async refreshList(): Promise<void> {
-    // An answer already on its way may be older than the change.
-    await this.session.queries.cancelQueries({ queryKey: chatKeys.list });
-    await this.session.queries.invalidateQueries({ queryKey: chatKeys.list });
+  async mute(id: string, muted: boolean): Promise<void> {
+    await this.session.api(routes.chat.mute, { params: { id }, body: { muted } });
+    this.patch((conversation) => (conversation.id === id ? { ...conversation, muted } : conversation));
+    void chatListOf(this.session).refresh();
   }
 
-  /** Catches up one thread or all of them: at once if on screen, and otherwise when next opened. */
-  refreshThreads(id?: string): void {
-    void this.session.queries.invalidateQueries({ queryKey: id ? chatKeys.thread(id) : chatKeys.threads });
+  private async fetchChanges(id: string): Promise<void> {
+    const { confirmed } = this;
+    const conversation = await this.fetchConversation(id);
+    const held = this.thread(id);
+    const stale =
+      !held ||
+      lostPartner(held.conversation, conversation) ||
+      conversation.rev - held.syncedRev > MOST_CHANGES;
+    if (stale) await this.startAfresh(conversation);
+    else await this.apply(id, { conversation });
+
+    const upToDate =
+      confirmed.has(id) && !hasGap(this.held(id)) && this.held(id).syncedRev >= conversation.rev;
+    if (!upToDate && !(await this.followRevisions(id))) {
+      await this.startAfresh(await this.fetchConversation(id));
+      await this.followRevisions(id);
+    }
+    confirmed.add(id);
+    await this.apply(id, {});
+
+    const thread = this.held(id);
+    if (shownMessages(thread).length < PAGE_SIZE) await this.loadBefore(id, thread.firstSeq);
   }
 
-  /** The conversation as the chats list has it, which may be newer than a thread that is off screen. */
-  listed(id: string): Conversation | undefined {
-    const pages = this.session.queries.getQueryData<ConversationPages>(chatKeys.list)?.pages ?? [];
-    return pages.flatMap(({ items }) => items).find((conversation) => conversation.id === id);
+  /** Applies the changes after the synced revision. False if the server never had that revision. */
+  private async followRevisions(id: string): Promise<boolean> {
+    const { syncedRev: since, syncedId: anchor } = this.held(id);
+    let cursor: string | undefined;
+    do {
+      const query = { since, anchor, cursor, limit: 100 };
+      const page = await this.session.api(routes.chat.changedMessages, { params: { id }, query });
+      if (page.reset) return false;
+      await this.apply(id, { messages: page.items, syncedTo: page.items.at(-1) });
+      cursor = page.nextCursor ?? undefined;
+    } while (cursor);
+    return true;
+  }
+
+  private async fetchConversation(id: string): Promise<Conversation> {
+    try {
+      return await this.session.api(routes.chat.conversation, { params: { id } });
+    } catch (error) {
+      if (problemOf(error).code === 'not_found') await this.forget(id);
+      throw error;
+    }
+  }
+
+  private startAfresh(conversation: Conversation): Promise<void> {
+    this.confirmed.delete(conversation.id);
+    return this.put(startThread(conversation));
+  }
+
+  private async forget(id: string): Promise<void> {
+    const query = this.session.queries.getQueryCache().find({ queryKey: chatKeys.thread(id) });
+    query?.setState({ data: undefined });
+    await this.session.storage.cache.remove(storageKey(id));
   }
 
   private async restore(id: string): Promise<void> {
     if (this.thread(id)) return;
     const stored = await this.session.storage.cache.get<Thread>(storageKey(id)).catch(() => undefined);
     if (this.thread(id)) return;
-    this.olderCursors.delete(id);
+    this.confirmed.delete(id);
     if (stored) this.session.queries.setQueryData(chatKeys.thread(id), stored);
   }
 
-  private apply(id: string, change: ThreadChange): Thread {
-    const held = this.thread(id);
-    if (!held) throw new Error('This conversation is not loaded');
-    return this.put(applyChange(held, change));
+  private held(id: string): Thread {
+    const thread = this.thread(id);
+    if (!thread) throw new Error('This conversation is not loaded');
+    return thread;
   }
 
-  private put(thread: Thread): Thread {
+  private async apply(id: string, change: ThreadChange): Promise<void> {
+    const changed = applyChange(this.held(id), change);
+    await this.put(this.confirmed.has(id) ? advanceSynced(changed) : changed);
+  }
+
+  private async put(thread: Thread): Promise<void> {
     const { id } = thread.conversation;
+    const before = this.thread(id);
     this.session.queries.setQueryData(chatKeys.thread(id), thread);
+    // The query cache keeps the object it had when nothing differs.
+    if (this.thread(id) === before) return;
     // The copy is only for offline reading: without it, the next catch-up fetches more.
-    this.session.storage.cache
+    await this.session.storage.cache
       .set(storageKey(id), newestPart(thread, STORED_MESSAGES))
       .catch(() => undefined);
-    return thread;
   }
 }
 

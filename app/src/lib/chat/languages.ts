@@ -1,8 +1,21 @@
 import { languagesOfKind, primaryLanguage, type ProfileLanguage } from '@sle/core';
+import { detect } from 'tinyld/light';
 
-/** The likely languages of an expression saved from a chat: first those that the partner can teach. */
+/** The languages that someone is likely to practise with a partner: first those that the partner can teach. */
 export function likelyLanguages(own: ProfileLanguage[], partners: ProfileLanguage[]): string[] {
   const learning = languagesOfKind(own, 'learning').map(({ langCode }) => langCode);
   const spoken = languagesOfKind(partners, 'speaks').map(({ langCode }) => primaryLanguage(langCode));
   return [...new Set([...learning.filter((code) => spoken.includes(primaryLanguage(code))), ...learning])];
+}
+
+/** Every language that two people may write in, starting with what the first of them practises. */
+export function languagesBetween(first: ProfileLanguage[], second: ProfileLanguage[]): string[] {
+  const all = [...second, ...first].map(({ langCode }) => langCode);
+  return [...new Set([...likelyLanguages(first, second), ...all])];
+}
+
+/** The candidate that a text reads like, or else the first. It is worked out on the device, so also offline. */
+export function guessLanguage(text: string, candidates: string[]): string | undefined {
+  const found = detect(text, { only: candidates.map(primaryLanguage) });
+  return candidates.find((code) => primaryLanguage(code) === found) ?? candidates[0];
 }

@@ -1,140 +1,281 @@
-import { randomUUID } from 'node:crypto';
 import { chatLimits } from '@sle/core';
-import { QueryObserver } from '@tanstack/react-query';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { sql } from 'drizzle-orm';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { everyItem, startChatting } from '../../../../server/src/testing/chat';
 import { startTestServer } from '../../../../server/src/testing/server';
-import { memoryStorage } from '../../testing/memory-storage';
-import { openSession } from '../session';
-import { chatCacheOf, chatKeys } from './cache';
-import { followChats } from './live';
+import { openChatDevice } from '../../testing/chat-device';
+import { queueCorrection } from '../corrections/outbox';
 import { queueMessage } from './outbox';
-import { timelineOf } from './timeline';
+import { typingOf } from './typing';
 
 let server;
 beforeAll(async () => {
-  server = await startTestServer({ MESSAGES_PER_MINUTE: '1000' });
+  server = await startTestServer();
 });
 afterAll(() => server.stop());
 
-const eventually = (read) => expect.poll(read, { timeout: 10_000 });
+const { poll } = expect;
+const numbered = (count) => Array.from({ length: count }, (_, index) => String(index));
 
 async function pair() {
-  const [user, partner] = await Promise.all([server.signUp(), server.signUp()]);
-  const { id } = (await user.post('/conversations', { userId: partner.id })).body;
-  const socket = await partner.connect();
-  onTestFinished(() => void socket.close());
-  const say = (text) =>
-    socket.emitWithAck('message:send', { clientId: randomUUID(), conversationId: id, text });
-  const stored = async () =>
-    (await user.get(`/conversations/${id}/messages`)).body.items.map(({ text }) => text).reverse();
-  return { user, partner, id, say, stored };
+  const { id, a: user, b: partner } = await startChatting(server);
+  onTestFinished(() => [user, partner].forEach(({ socket }) => socket.close()));
+  const open = (options = {}) => openChatDevice(server, user, id, options);
+  return {
+    id,
+    user,
+    partner,
+    open,
+    async online() {
+      const app = await open();
+      app.session.link.open();
+      await poll(app.badge).toBeDefined();
+      return app;
+    },
+    history: async () =>
+      (await everyItem(user, `/conversations/${id}/messages?limit=100`)).map(({ text }) => text).reverse(),
+  };
 }
 
-/** The app with one chat on screen and its link still closed. */
-async function openApp({ user, id }, { device = memoryStorage(), now = Date.now } = {}) {
-  const session = await openSession({
-    serverUrl: server.url,
-    token: user.token,
-    userId: user.id,
-    device: device as never,
-    now,
-    newId: randomUUID,
-    onAccountInDoubt: () => undefined,
+describe('the outbox', () => {
+  test('messages queued before a restart arrive in order with one sent as the link returns', async () => {
+    const { id, open, history } = await pair();
+    const first = await open();
+    await queueMessage(first.session, id, 'one');
+    await queueMessage(first.session, id, 'two');
+    first.session.end();
+
+    const { session, texts } = await open({ device: first.device });
+    expect(texts()).toEqual(['one', 'two']);
+    session.link.open();
+    await queueMessage(session, id, 'three');
+    await poll(session.outbox.entries).toEqual([]);
+    expect(await history()).toEqual(['one', 'two', 'three']);
+    expect(texts()).toEqual(['one', 'two', 'three']);
   });
-  onTestFinished(session.end);
-  const cache = chatCacheOf(session);
-  const query = { queryKey: chatKeys.thread(id), queryFn: ({ signal }) => cache.catchUp(id, signal) };
-  followChats(session);
-  await session.queries.fetchQuery(query);
-  new QueryObserver(session.queries, { ...query, refetchOnMount: false }).subscribe(() => undefined);
-  const items = () => timelineOf(cache.thread(id)!, session.outbox.entries(), user.id).reverse();
-  return { session, cache, device, items, texts: () => items().map(({ text }) => text) };
-}
 
-test('messages queued before a restart arrive in order with one sent as the link returns', async () => {
-  const chat = await pair();
-  const first = await openApp(chat);
-  await queueMessage(first.session, chat.id, 'one');
-  await queueMessage(first.session, chat.id, 'two');
-  first.session.end();
+  test('a message stored just before the app was killed shows as sent, once, however often it is repeated', async () => {
+    const { id, user, partner, open, history } = await pair();
+    const first = await open();
+    await queueMessage(first.session, id, 'once');
+    const clientId = first.session.outbox.entries()[0]!.id;
+    first.session.end();
+    for (let repeat = 0; repeat < 3; repeat++) await user.send('once', { clientId });
 
-  const { session, texts } = await openApp(chat, { device: first.device });
-  expect(texts()).toEqual(['one', 'two']);
-  session.link.open();
-  await queueMessage(session, chat.id, 'three');
-  await eventually(session.outbox.entries).toEqual([]);
-  expect(await chat.stored()).toEqual(['one', 'two', 'three']);
-  expect(texts()).toEqual(['one', 'two', 'three']);
+    const { session, items } = await open({ device: first.device });
+    expect(items()).toMatchObject([{ text: 'once', delivery: 'sent' }]);
+    session.link.open();
+    await poll(session.outbox.entries).toEqual([]);
+    expect(await history()).toEqual(['once']);
+    expect([(await partner.conversation()).unread, await user.actions()]).toEqual([1, 1]);
+  });
+
+  test('a send whose link closes before the acknowledgement is retried, and the queue moves on', async () => {
+    const { id, online, history } = await pair();
+    const { session } = await online();
+    const { link } = session;
+    const request = link.request.bind(link);
+    const spy = vi.spyOn(link, 'request').mockImplementationOnce((event, payload) => {
+      const answer = request(event, payload);
+      link.close();
+      link.open();
+      return answer;
+    });
+    await Promise.all([queueMessage(session, id, 'cut'), queueMessage(session, id, 'next')]);
+    await poll(session.outbox.entries).toEqual([]);
+    expect(spy.mock.settledResults[0]!.type).toBe('rejected');
+    expect(await history()).toEqual(['cut', 'next']);
+  });
+
+  test('a message fails after 24 hours, and Retry sends it', async () => {
+    const { id, open, history } = await pair();
+    let waited = 0;
+    const { session } = await open({ now: () => Date.now() + waited });
+    await queueMessage(session, id, 'late');
+    waited = chatLimits.pendingMs;
+    session.link.open();
+    await poll(session.outbox.entries).toMatchObject([{ state: 'failed', problem: { reason: 'expired' } }]);
+    await session.outbox.retry(session.outbox.entries()[0]!.id);
+    await poll(history).toEqual(['late']);
+  });
+
+  test('100 queued messages wait out the rate limit and all arrive in order', async () => {
+    const { id, open, history } = await pair();
+    const { session } = await open();
+    for (const text of numbered(100)) await queueMessage(session, id, text);
+
+    // The server's minute is cut short, so that each refusal asks for a wait of one second.
+    server.clock.set(server.clock.now());
+    const request = session.link.request.bind(session.link);
+    const refusals = [];
+    let sent = 0;
+    vi.spyOn(session.link, 'request').mockImplementation(async (event, payload) => {
+      const answer = await request(event, payload).catch((error) => {
+        if (error.problem.code === 'rate_limited') {
+          refusals.push(error.problem.retryAfter);
+          server.clock.advance(2000);
+        }
+        throw error;
+      });
+      if (++sent % chatLimits.messagesPerMinute === 0) server.clock.advance(59_500);
+      return answer;
+    });
+    session.link.open();
+    await poll(session.outbox.entries, { timeout: 60_000 }).toEqual([]);
+    expect(refusals).toEqual([1, 1, 1]);
+    expect(await history()).toEqual(numbered(100));
+  });
+
+  test('a correction shows at once, and stays one when it is stored', async () => {
+    const { id, partner, open } = await pair();
+    const { id: messageId } = await partner.send('I goed home');
+    const { session, items } = await open();
+    const target = { conversationId: id, messageId, original: 'I goed home' };
+    await queueCorrection(session, target, { corrected: 'I went home' });
+    expect(items()[0]!.corrections).toHaveLength(1);
+    await poll(session.outbox.entries).toEqual([]);
+    expect(items()[0]!.corrections).toMatchObject([{ own: true, stored: { corrected: 'I went home' } }]);
+  });
 });
 
-test('a message whose acknowledgement was lost is shown and stored once', async () => {
-  const chat = await pair();
-  const first = await openApp(chat);
-  await queueMessage(first.session, chat.id, 'once');
-  const [{ id: clientId }] = first.session.outbox.entries() as never as [{ id: string }];
-  first.session.end();
-  const socket = await chat.user.connect();
-  await socket.emitWithAck('message:send', { clientId, conversationId: chat.id, text: 'once' });
-  socket.close();
+describe('catching up', () => {
+  test('a message that lands between the first request and the subscription is shown once', async () => {
+    const { partner, open } = await pair();
+    const { session, texts } = await open();
+    const { message } = await partner.send('between');
+    session.link.open();
+    await poll(texts).toEqual([message.text]);
+    await partner.send('after');
+    await poll(texts).toEqual(['between', 'after']);
+  });
 
-  const { session, items } = await openApp(chat, { device: first.device });
-  expect(items()).toMatchObject([{ text: 'once', message: { seq: 1 } }]);
-  session.link.open();
-  await eventually(session.outbox.entries).toEqual([]);
-  expect(await chat.stored()).toEqual(['once']);
+  test('a live message after three missed ones brings all four', async () => {
+    const { partner, open } = await pair();
+    const { cache, texts } = await open();
+    for (const text of ['1', '2', '3']) await partner.send(text);
+    await cache.receive((await partner.send('4')).message);
+    await poll(texts).toEqual(['1', '2', '3', '4']);
+  });
+
+  test('two devices, one of them away, both get corrections, hidden messages and read marks', async () => {
+    const { id, user, partner, online } = await pair();
+    const [mine, theirs] = [await user.send('I goed home'), await partner.send('Rude words')];
+    const devices = [await online(), await online()];
+    const [here, away] = devices;
+    away!.session.link.close();
+
+    await partner.correct(mine.id, 'I went home');
+    await partner.read(2);
+    await server.context.reportables.get('message').hide(theirs.id, partner.id);
+    await here!.cache.markRead(id, 2);
+    away!.session.link.open();
+    for (const { items, badge, stored } of devices) {
+      await poll(items).toMatchObject([
+        { delivery: 'seen', corrections: [{ own: false }] },
+        { text: '', message: { state: 'hidden' } },
+      ]);
+      await poll(badge).toBe(0);
+      await poll(stored).not.toContain('Rude words');
+    }
+  });
+
+  test('the heartbeat brings a message whose event never came', async () => {
+    const { partner, online } = await pair();
+    const { cache, texts, badge } = await online();
+    const receive = vi.spyOn(cache, 'receive').mockResolvedValue();
+    await partner.send('unannounced');
+    await poll(() => receive.mock.calls).toHaveLength(1);
+    await server.context.jobs.run('chat heartbeat');
+    await poll(texts).toEqual(['unannounced']);
+    await poll(badge).toBe(1);
+  });
+
+  test('after a restored backup the chat is loaded afresh, and the outbox is kept', async () => {
+    const { id, partner, open } = await pair();
+    for (const text of ['kept', 'lost']) await partner.send(text);
+    const { session, cache, texts } = await open();
+    cache.linkDropped();
+    await queueMessage(session, id, 'queued');
+
+    await server.context.db.execute(sql`delete from messages where conversation_id = ${id} and seq = 2`);
+    await server.context.db.execute(sql`update conversations set last_seq = 1, rev = 1 where id = ${id}`);
+    await partner.send('new');
+    await cache.receive((await partner.send('newer')).message);
+    session.link.open();
+    await poll(session.outbox.entries).toEqual([]);
+    await poll(texts).toEqual(['kept', 'new', 'newer', 'queued']);
+  });
+
+  test('a chat that was never opened is kept on the device', async () => {
+    const { user, online } = await pair();
+    const { stored, list } = await online();
+    const stranger = await server.signUp();
+    const { body } = await stranger.post('/conversations', { userId: user.id });
+    const socket = await stranger.connect();
+    for (const text of ['Hello there', 'Anyone in?'])
+      await socket.emitWithAck('message:send', { clientId: text, conversationId: body.id, text });
+    socket.close();
+    await poll(() => list.find(body.id)?.unread).toBe(2);
+    await poll(stored).toContain('Hello there');
+  });
+
+  test('a history restored from the device pages back to its start', async () => {
+    const { id, partner, open } = await pair();
+    const first = await open();
+    for (const text of numbered(110)) {
+      server.clock.advance(3000);
+      await partner.send(text);
+    }
+    await first.cache.catchUp(id);
+    first.session.end();
+
+    const { cache, texts } = await open({ device: first.device });
+    expect(texts()).toEqual(numbered(110).slice(-100));
+    await cache.loadBefore(id, 11);
+    expect(texts()).toEqual(numbered(110));
+  });
 });
 
-test('a message fails after 24 hours, and Retry sends it', async () => {
-  const chat = await pair();
-  let waited = 0;
-  const { session } = await openApp(chat, { now: () => Date.now() + waited });
-  await queueMessage(session, chat.id, 'late');
-  waited = chatLimits.pendingMs;
-  session.link.open();
-  await eventually(session.outbox.entries).toMatchObject([
-    { state: 'failed', problem: { reason: 'expired' } },
+describe('the badge', () => {
+  test('drops to 0 when the sender of two unread messages is blocked', async () => {
+    const { user, partner, online } = await pair();
+    const { badge } = await online();
+    for (const text of ['one', 'two']) await partner.send(text);
+    await poll(badge).toBe(2);
+    await user.post('/blocks', { userId: partner.id });
+    await poll(badge).toBe(0);
+  });
+
+  test('clears when the chat of a deleted sender is opened, and their words leave the device', async () => {
+    const { id, partner, online } = await pair();
+    const { cache, badge, items, stored } = await online();
+    await partner.send('Parting words');
+    await poll(badge).toBe(1);
+    await partner.delete('/me');
+    await poll(() => cache.thread(id)!.conversation.partner).toBeNull();
+    await cache.markRead(id, 1);
+    await poll(badge).toBe(0);
+    await poll(items).toMatchObject([{ text: '' }]);
+    await poll(stored).not.toContain('Parting words');
+  });
+});
+
+test('typing and presence are shown without fetching anything', async () => {
+  const { id, user, partner, online } = await pair();
+  await Promise.all([user.send('Hi'), partner.send('Hola')]);
+  const { session, cache, list } = await online();
+  const typing = typingOf(session);
+  for (const isTyping of [true, true, false, false]) typing.tell(id, isTyping);
+  await poll(() => partner.socket.received('chat:typing').map((signal) => signal.typing)).toEqual([
+    true,
+    false,
   ]);
-  await session.outbox.retry(session.outbox.entries()[0]!.id);
-  await eventually(chat.stored).toEqual(['late']);
-});
+  partner.socket.emit('chat:typing', { conversationId: id, typing: true });
+  await poll(() => typing.partnerIsTyping(id)).toBe(true);
 
-test('a live message after three missed ones brings all four', async () => {
-  const chat = await pair();
-  const { cache, texts } = await openApp(chat);
-  for (const text of ['1', '2', '3']) await chat.say(text);
-  await cache.receive(chat.id, { messages: [(await chat.say('4')).message] });
-  await eventually(texts).toEqual(['1', '2', '3', '4']);
-});
-
-test('reconnecting brings a correction that was missed', async () => {
-  const chat = await pair();
-  const { session, items } = await openApp(chat);
-  session.link.open();
-  await queueMessage(session, chat.id, 'I goed home');
-  await eventually(session.outbox.entries).toEqual([]);
-  session.link.close();
-  const targetId = items()[0]!.message!.id;
-  await chat.partner.post('/corrections', {
-    clientId: 'c',
-    targetType: 'message',
-    targetId,
-    corrected: 'I went home',
-  });
-  session.link.open();
-  await eventually(() => items()[0]!.corrections).toMatchObject([{ corrected: 'I went home', own: false }]);
-});
-
-test('a history restored from the device pages back to its start', async () => {
-  const chat = await pair();
-  const all = Array.from({ length: 110 }, (_, index) => String(index));
-  const first = await openApp(chat);
-  for (const text of all) await chat.say(text);
-  await first.cache.catchUp(chat.id);
-  await eventually(() => [...first.device.items.values()].join()).toContain('"text":"109"');
-  first.session.end();
-
-  const { cache, texts } = await openApp(chat, { device: first.device });
-  expect(texts()).toEqual(all.slice(-100));
-  await cache.loadOlder(chat.id);
-  expect(texts()).toEqual(all);
+  vi.spyOn(session, 'api').mockReturnValue(new Promise(() => undefined));
+  partner.socket.emit('presence', { state: 'background' });
+  await poll(() =>
+    [list.find(id), cache.thread(id)!.conversation].map((held) => held!.partner!.online),
+  ).toEqual([false, false]);
 });

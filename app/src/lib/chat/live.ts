@@ -1,24 +1,67 @@
+import type { Conversation, Correction } from '@sle/core';
 import type { Session } from '../session';
 import { chatCacheOf } from './cache';
+import { coalesced } from './coalesce';
+import { chatListOf } from './list';
 import { registerCouriers } from './outbox';
+import { typingOf } from './typing';
+
+/** So many of the most recent chats are kept readable offline, whether or not they were opened. */
+const CHATS_KEPT_READY = 10;
 
 /** Sends queued work and follows the server's events. Returns the way to stop following. */
 export function followChats(session: Session): () => void {
-  const { link } = session;
+  const { link, userId } = session;
   const cache = chatCacheOf(session);
-  const refresh = (conversationId?: string): void => {
-    void cache.refreshList();
-    cache.refreshThreads(conversationId);
-  };
+  const list = chatListOf(session);
+
+  const keepReady = coalesced(async () => {
+    for (const [place, listed] of list.all().entries())
+      if (place < CHATS_KEPT_READY || !listed.partner || cache.thread(listed.id))
+        await cache.refreshIfBehind(listed);
+  });
+
+  function patchOne(id: string, change: (conversation: Conversation) => Partial<Conversation>): void {
+    cache.patch((held) => (held.id === id ? { ...held, ...change(held) } : held));
+  }
+
+  /** The corrected message came just before, so a thread that is on screen holds it. */
+  function announce({ conversationId: id, targetId, authorId }: Correction): void {
+    if (id === null || authorId === userId) return;
+    const seq = cache.thread(id)?.messages.find((message) => message.id === targetId)?.seq;
+    if (seq !== undefined)
+      patchOne(id, ({ correctedSeqs = [] }) => ({ correctedSeqs: [...correctedSeqs, seq] }));
+  }
 
   registerCouriers(session);
   const stops = [
-    // Catching up after the link is back leaves no moment that neither of them covers.
-    link.onConnection((connected) => connected && refresh()),
-    link.on('message:new', (message) => void cache.receive(message.conversationId, { messages: [message] })),
-    link.on('correction:new', (correction) => void cache.receive(correction.conversationId, { correction })),
-    link.on('conversation:changed', ({ conversationId }) => refresh(conversationId)),
-    link.on('presence', () => refresh()),
+    link.onConnection((connected) => {
+      if (!connected) return cache.linkDropped();
+      // Catching up after the link is back leaves no moment that neither of them covers.
+      void list.refresh();
+      cache.refreshShown();
+    }),
+    list.onFetched(() => void keepReady()),
+    link.on('chat:heartbeat', ({ stamp }) => {
+      void (stamp === list.stamp ? keepReady() : list.refresh());
+      cache.refreshShown();
+    }),
+    link.on('message:new', (message) => void cache.receive(message)),
+    link.on('message:changed', (message) => void cache.receive(message)),
+    link.on('correction:new', announce),
+    link.on('conversation:changed', ({ conversationId }) => {
+      void list.refresh();
+      cache.refreshShown(conversationId);
+    }),
+    link.on('conversation:seen', ({ conversationId, seenSeq }) =>
+      patchOne(conversationId, () => ({ seenSeq })),
+    ),
+    link.on('presence', ({ userId: partnerId, online }) =>
+      cache.patch((held) =>
+        held.partner?.userId === partnerId ? { ...held, partner: { ...held.partner, online } } : held,
+      ),
+    ),
+    typingOf(session).follow(),
   ];
   return () => stops.forEach((stop) => stop());
 }

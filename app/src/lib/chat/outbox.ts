@@ -49,14 +49,15 @@ export function registerCouriers(session: Session): void {
         ...entry.payload,
         ...queueing(entry),
       });
-      await cache.receive(message.conversationId, { messages: [message] });
+      await cache.receive(message);
     },
   });
   session.outbox.register('correction', {
     async deliver(entry) {
       const { conversationId, original, ...body } = entry.payload;
-      const correction = await session.api(routes.chat.correct, { body: { ...queueing(entry), ...body } });
-      await cache.receive(conversationId, { correction });
+      await session.api(routes.chat.correct, { body: { ...queueing(entry), ...body } });
+      // The unsent copy stays on screen until the corrected message has come.
+      await cache.refresh(conversationId);
     },
   });
 }

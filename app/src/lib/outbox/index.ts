@@ -58,11 +58,17 @@ export class Outbox {
     });
   }
 
-  /** Reads what is stored, which another tab may have changed. */
+  /** Reads what is stored, which another tab may have changed. An unchanged entry stays the same object. */
   load(): Promise<void> {
     return this.change(async () => {
       const stored = await this.shelf.values<OutboxEntry>(OUTBOX_PREFIX);
-      this.list = stored.sort((a, b) => a.order - b.order || (a.id < b.id ? -1 : 1));
+      const known = new Map(this.list.map((entry) => [entry.id, entry]));
+      this.list = stored
+        .map((entry) => {
+          const same = known.get(entry.id);
+          return same?.order === entry.order && same.state === entry.state ? same : entry;
+        })
+        .sort((a, b) => a.order - b.order || (a.id < b.id ? -1 : 1));
     });
   }
 
@@ -166,7 +172,7 @@ export class Outbox {
         this.waits.delete(lane);
         resolve();
       };
-      const timer = setTimeout(end, imposed ? retryAfter * 1000 : backoff);
+      const timer = setTimeout(end, Math.max((retryAfter ?? 0) * 1000, imposed ? 0 : backoff));
       this.waits.set(lane, { end, imposed });
     });
   }

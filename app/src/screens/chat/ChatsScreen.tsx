@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ConversationCard } from '../../components/chat/ConversationCard';
-import { EmptyState, ErrorBanner, ListCell, Loaded, usePullToRefresh } from '../../components/ui';
+import { Button, EmptyState, ErrorBanner, ListCell, Loaded, usePullToRefresh } from '../../components/ui';
 import { useConversations } from '../../hooks/chat/conversations';
 import { space } from '../../lib/theme';
 
@@ -14,6 +14,22 @@ export function ChatsScreen(): ReactElement {
   const query = useConversations();
   const pull = usePullToRefresh(query.refetch);
   const discover = (): void => navigation.navigate('Tabs', { screen: 'Discover' });
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () => (
+        <Button
+          size="small"
+          variant="ghost"
+          icon="create-outline"
+          label={t('corrections.mine.title')}
+          onPress={() => navigation.navigate('MyCorrections')}
+          style={styles.corrections}
+        />
+      ),
+    });
+  }, [navigation, t]);
+
   return (
     <FlashList
       {...pull}
@@ -43,4 +59,8 @@ export function ChatsScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ content: { padding: space.md }, error: { marginBottom: space.sm } });
+const styles = StyleSheet.create({
+  content: { padding: space.md },
+  error: { marginBottom: space.sm },
+  corrections: { marginEnd: space.xs },
+});

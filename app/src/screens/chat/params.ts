@@ -1,3 +1,5 @@
 export interface ChatScreens {
-  Chat: { conversationId: string };
+  /** With `sought`, the chat goes to the message that has this `seq`. */
+  Chat: { conversationId: string; sought?: { seq: number } };
+  ChatSearch: { conversationId: string };
 }

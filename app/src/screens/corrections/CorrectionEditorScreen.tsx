@@ -2,13 +2,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CorrectionForm } from '../../components/corrections/CorrectionForm';
 import { EmptyState, Loaded, Page } from '../../components/ui';
-import { useOriginal } from '../../hooks/corrections/target';
+import { useSession } from '../../hooks/account';
+import { useMessageLanguages } from '../../hooks/chat/languages';
+import { useCorrectedPartner, useOriginal } from '../../hooks/corrections/target';
+import { queueCorrection } from '../../lib/corrections/outbox';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function CorrectionEditorScreen({ route, navigation }: ScreenProps<'CorrectionEditor'>): ReactElement {
   const { t } = useTranslation();
   const { conversationId, messageId } = route.params;
   const query = useOriginal(conversationId, messageId, route.params.original);
+  const session = useSession();
+  const partner = useCorrectedPartner(conversationId);
+  const langCodes = useMessageLanguages(partner, false);
   return (
     <Page>
       <Loaded query={query}>
@@ -22,7 +28,13 @@ export function CorrectionEditorScreen({ route, navigation }: ScreenProps<'Corre
               action={{ label: t('common.back'), onPress: () => navigation.goBack() }}
             />
           ) : (
-            <CorrectionForm key={messageId} target={{ conversationId, messageId, original }} />
+            <CorrectionForm
+              key={messageId}
+              original={original}
+              writer={partner}
+              langCodes={langCodes}
+              onPost={(fields) => queueCorrection(session, { conversationId, messageId, original }, fields)}
+            />
           )
         }
       </Loaded>

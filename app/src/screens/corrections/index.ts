@@ -1,5 +1,6 @@
 import type { Feature } from '../../navigation/feature';
 import { CorrectionEditorScreen } from './CorrectionEditorScreen';
+import { MyCorrectionsScreen } from './MyCorrectionsScreen';
 
 export const correctionsFeature: Feature = {
   screens: {
@@ -8,5 +9,6 @@ export const correctionsFeature: Feature = {
       title: 'corrections.title',
       path: 'chats/:conversationId/correct/:messageId',
     },
+    MyCorrections: { component: MyCorrectionsScreen, title: 'corrections.mine.title', path: 'corrections' },
   },
 };

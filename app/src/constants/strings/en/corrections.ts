@@ -9,6 +9,17 @@ export const corrections = {
   post: 'Post correction',
   missing: 'This message cannot be corrected',
   missingHint: 'You can correct the messages that your partner sent in this chat.',
+  yours: 'Your correction',
+  by: 'Correction by {{name}}',
+  actions: 'Correction actions',
+  makeCard: 'Add to review',
+  mine: {
+    title: 'My corrections',
+    emptyTitle: 'No corrections yet',
+    empty: 'When a partner corrects you, it appears here, one tap from a review card.',
+    showInChat: 'Show in chat',
+    toChats: 'Go to your chats',
+  },
   styles: {
     everything: '{{name}} likes to have everything corrected.',
     main: '{{name}} likes to have only the main mistakes corrected.',

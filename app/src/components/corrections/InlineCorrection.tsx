@@ -1,0 +1,61 @@
+import type { Correction } from '@sle/core';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { radius, space, themed, useTheme } from '../../lib/theme';
+import { AppText, Column, Icon, Row, UserText } from '../ui';
+import { DiffText } from './DiffText';
+
+interface InlineCorrectionProps {
+  correction: Pick<Correction, 'diff' | 'note'>;
+  /** Says whose it is. */
+  title: string;
+  /** Beside the title, such as a date or a delivery state. */
+  aside?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+  /** What can be done with it. */
+  children?: ReactNode;
+}
+
+/** A correction of any text, as a small card. */
+export function InlineCorrection({
+  correction: { diff, note },
+  title,
+  aside,
+  style,
+  children,
+}: InlineCorrectionProps): ReactElement {
+  const styles = useStyles();
+  const { tones } = useTheme();
+  return (
+    <Column gap="xs" testID="correction" style={[styles.card, style]}>
+      <Row gap="xs">
+        <Icon name="create-outline" size={15} color={tones.green.text} />
+        <AppText bold variant="caption" tone="green" style={styles.title}>
+          {title}
+        </AppText>
+        {aside}
+      </Row>
+      <DiffText diff={diff} />
+      {note ? (
+        <UserText variant="small" tone="soft">
+          {note}
+        </UserText>
+      ) : null}
+      {children}
+    </Column>
+  );
+}
+
+const useStyles = themed(({ colors, shadow }) =>
+  StyleSheet.create({
+    card: {
+      padding: 12,
+      borderRadius: radius.md,
+      borderWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.surface,
+      boxShadow: shadow,
+    },
+    title: { flexGrow: 1, flexShrink: 1, marginEnd: space.xs },
+  }),
+);

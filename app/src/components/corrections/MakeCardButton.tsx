@@ -1,0 +1,43 @@
+import type { Correction, ProfileLanguage } from '@sle/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useOwnProfile } from '../../hooks/account';
+import { useCardFromCorrection } from '../../hooks/expressions/from-correction';
+import { guessLanguage, likelyLanguages } from '../../lib/chat/languages';
+import { Button } from '../ui';
+
+interface MakeCardButtonProps {
+  correction: Pick<Correction, 'original' | 'corrected' | 'note'>;
+  /** Those of whoever corrected, which hint at the text's language. */
+  authorLanguages?: ProfileLanguage[];
+  /** The text's language, where it is known. */
+  langCode?: string;
+}
+
+/** Turns a correction that the user received into a review card, in one tap and also offline. */
+export function MakeCardButton({
+  correction,
+  authorLanguages = [],
+  langCode,
+}: MakeCardButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const makeCard = useCardFromCorrection();
+  const likely = likelyLanguages(useOwnProfile().languages, authorLanguages);
+  function make(): void {
+    const first = langCode ?? guessLanguage(correction.corrected, likely);
+    makeCard(correction, first === undefined ? likely : [...new Set([first, ...likely])]);
+  }
+  return (
+    <Button
+      size="small"
+      variant="tinted"
+      icon="albums-outline"
+      label={t('corrections.makeCard')}
+      onPress={make}
+      style={styles.button}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexShrink: 1 } });
