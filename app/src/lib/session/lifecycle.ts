@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { routes, type Me } from '@sle/core';
 import { randomUUID } from 'expo-crypto';
+import { forgetSavedFiles } from '../../services/files';
 import { readServerUrl } from '../../services/server-address';
 import { forgetToken, readToken, saveToken } from '../../services/token-store';
 import { useAccountStore } from '../../stores/account';
@@ -48,6 +49,7 @@ async function leave(session: Session, unsentWork: 'keep' | 'wipe'): Promise<voi
   await session.storage.cache.clear();
   if (unsentWork === 'wipe') await session.storage.kept.clear();
   setState({ phase: 'signedOut', session: undefined, me: undefined });
+  forgetSavedFiles();
 }
 
 /** Asks the server about the account. A 401 signs out, keeping unsent work for this account's return. */

@@ -5,7 +5,6 @@ import type { Member } from '../../platform/caller';
 import type { Context } from '../../platform/context';
 import { takeTurns, type Database } from '../../platform/db';
 import { notFound, rateLimited } from '../../platform/failures';
-import type { ReportedContent } from '../../platform/user-content';
 import { users } from '../accounts/tables';
 import { hasBlocked } from '../people/reach';
 import { profiles } from '../people/tables';
@@ -34,9 +33,7 @@ export async function fileReport(
 ): Promise<FiledReport> {
   const { db, clock, reportables } = context;
   const { targetType, targetId, correctionId, reason, detail } = input;
-  const content: (ReportedContent & { photo?: string }) | undefined = await reportables
-    .get(targetType)
-    ?.find(reporter, targetId, correctionId);
+  const content = await reportables.get(targetType)?.find(reporter, targetId, correctionId);
   if (!content) throw notFound(targetType);
   const [author] = await db
     .select({
