@@ -1,4 +1,5 @@
 import { Refusal } from '@sle/core';
+import { overloaded } from './db/backlog';
 
 export interface BatcherOptions<Item, Result> {
   /** Gives each item's result or refusal, in order. If it throws, every item fails. */
@@ -16,13 +17,6 @@ interface Waiting<Item, Result> {
   keys: string[];
   resolve(result: Result): void;
   reject(error: unknown): void;
-}
-
-export function overloaded(): Refusal {
-  return new Refusal('unavailable', 'The server is busy. Try again shortly.', {
-    retryAfter: 2,
-    reason: 'overloaded',
-  });
 }
 
 /** Does work in groups. Nothing waits for a timer: a batch is whatever arrived while earlier ones ran. */

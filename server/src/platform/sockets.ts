@@ -5,6 +5,7 @@ import type { Bus } from './bus';
 import { admit, bearerToken, type Authenticator, type Caller, type Member } from './caller';
 import { invalidInput, problemFor } from './failures';
 import type { Log } from './log';
+import { encodeEvent, gatherWrites } from './socket-links';
 
 declare module './bus' {
   interface Topics {
@@ -46,6 +47,7 @@ export class Sockets {
       serveClient: false,
       maxHttpBufferSize: MAX_EVENT_BYTES,
     });
+    this.io.engine.on('connection', gatherWrites);
     this.io.use((socket, next) => {
       this.identify(socket).then(next, (error: unknown) => {
         const problem = problemFor(error, log);
@@ -110,7 +112,11 @@ export class Sockets {
   }
 
   private emit(userIds: readonly string[], name: string, payload: unknown): void {
-    for (const userId of userIds) for (const { socket } of this.devicesOf(userId)) socket.emit(name, payload);
+    let packet: string | undefined;
+    for (const userId of userIds) {
+      for (const { socket } of this.devicesOf(userId))
+        socket.conn.write((packet ??= encodeEvent(name, payload)));
+    }
   }
 
   private async identify(socket: Socket): Promise<undefined> {

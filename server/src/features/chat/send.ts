@@ -1,6 +1,7 @@
 import { events, Refusal, type Message } from '@sle/core';
-import { Batcher, overloaded } from '../../platform/batcher';
+import { Batcher } from '../../platform/batcher';
 import type { Context } from '../../platform/context';
+import { overloaded } from '../../platform/db/backlog';
 import { problemFor } from '../../platform/failures';
 import type { Limit } from './limits';
 import { storeMessages, type Send, type StoredMessage } from './store';
