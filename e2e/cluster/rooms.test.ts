@@ -31,6 +31,30 @@ async function voiceOf(member) {
   return voice;
 }
 
+test('a room’s audio is on one node, and moves to another when that one is killed', async () => {
+  const [ana, ben] = [await first.signUp(), await first.signUp()];
+  const { id, channelName } = await createRoom(ana);
+  const host = await enterRoom(on(first, ana), id);
+  const guest = await enterRoom(on(second, ben), id);
+  await guest.send('mute', { muted: false });
+  const [hearing, talking] = await Promise.all([voiceOf(host), voiceOf(guest)]);
+  for (const { answer } of [hearing, talking]) expect(answer).toMatch(/ 472\d\d typ host/);
+  talking.talk(1);
+  await expect.poll(() => hearing.heard(1)).toBeGreaterThan(10);
+  await expect.poll(guest.speaking).toEqual([ben.id]);
+
+  await first.kill();
+  onTestFinished(() => first.resume(), 60_000);
+  await expect.poll(() => guest.state().channelName).not.toBe(channelName);
+  expect(guest.state().members[0]).toMatchObject({ role: 'host', connected: false });
+  const back = await enterRoom(on(second, ana), id);
+  const [hearingAgain, talkingAgain] = await Promise.all([voiceOf(back), voiceOf(guest)]);
+  expect(hearingAgain.answer).toMatch(/ 473\d\d typ host/);
+  talkingAgain.talk(1);
+  await expect.poll(() => hearingAgain.heard(1)).toBeGreaterThan(10);
+  expect(guest.state()).toMatchObject({ hostId: ana.id, speakerCount: 2 });
+});
+
 test('people who join through two nodes at once share the places, and a lost notice heals', async () => {
   const ana = await first.signUp();
   const { id } = await createRoom(ana, { maxSpeakers: 2 });
@@ -48,28 +72,4 @@ test('people who join through two nodes at once share the places, and a lost not
   await redis.halt();
   await host.send('close');
   await expect.poll(() => guests[0].state().state).toBe('closed');
-  await redis.resume();
-});
-
-test('a room’s audio is on one node, and moves to another when that one is killed', async () => {
-  const [ana, ben] = [await first.signUp(), await first.signUp()];
-  const { id, channelName } = await createRoom(ana);
-  const host = await enterRoom(on(first, ana), id);
-  const guest = await enterRoom(on(second, ben), id);
-  await guest.send('mute', { muted: false });
-  const [hearing, talking] = await Promise.all([voiceOf(host), voiceOf(guest)]);
-  for (const { answer } of [hearing, talking]) expect(answer).toMatch(/ 472\d\d typ host/);
-  talking.talk(1);
-  await expect.poll(() => hearing.heard(1)).toBeGreaterThan(10);
-  await expect.poll(guest.speaking).toEqual([ben.id]);
-
-  await first.kill();
-  await expect.poll(() => guest.state().channelName).not.toBe(channelName);
-  expect(guest.state().members[0]).toMatchObject({ role: 'host', connected: false });
-  const back = await enterRoom(on(second, ana), id);
-  const [hearingAgain, talkingAgain] = await Promise.all([voiceOf(back), voiceOf(guest)]);
-  expect(hearingAgain.answer).toMatch(/ 473\d\d typ host/);
-  talkingAgain.talk(1);
-  await expect.poll(() => hearingAgain.heard(1)).toBeGreaterThan(10);
-  expect(guest.state()).toMatchObject({ hostId: ana.id, speakerCount: 2 });
 });

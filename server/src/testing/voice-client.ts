@@ -32,6 +32,8 @@ export async function connectVoice(
 
   const counts = new Map<number, number>();
   const transport = uplink.dtlsTransport;
+  // Spares werift's own handling of each packet, since one process may be 50 devices.
+  transport.onRtp.allUnsubscribe();
   transport.onRtp.subscribe(({ payload }) => {
     counts.set(payload[0], (counts.get(payload[0]) ?? 0) + 1);
     onPacket(payload[0], performance.now() - payload.readDoubleBE(1));

@@ -58,7 +58,8 @@ export class RoomCall {
     this.update({});
     this.stopListening = [
       link.on('room:state', (room) => room.id === roomId && this.adopt(room)),
-      link.on('room:left', (left) => left.roomId === roomId && this.end('removed')),
+      // Before the room is known, this is the echo of an earlier stay.
+      link.on('room:left', (left) => left.roomId === this.current.room?.id && this.end('removed')),
       link.onConnection(() => this.connect()),
       voice.onLost(() => this.connect()),
       voice.onSpeaking(

@@ -7,15 +7,15 @@ import { RoomsScreen } from './RoomsScreen';
 
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 
-test('without the WebRTC module, the rooms tab says so', () => {
+test('without the WebRTC module, the rooms tab says so', async () => {
   render(<RoomsScreen />);
-  expect(screen.getByText(/This build has no voice support/)).toBeTruthy();
+  expect(await screen.findByText(/This build has no voice support/)).toBeTruthy();
 });
 
-test('a denied microphone leads to the settings', () => {
+test('a denied microphone leads to the settings', async () => {
   const me = { userId: 'me', role: 'listener', invited: true };
   render(<CallBar call={{ phase: 'live', me, microphoneProblem: 'denied' }} controls={{}} />);
-  fireEvent.press(screen.getByText('Open settings'));
+  fireEvent.press(await screen.findByText('Open settings'));
   expect(openSettings).toHaveBeenCalledTimes(1);
 });
 

@@ -2,6 +2,7 @@ import { events, noSuchRoom, Refusal, type RoomAction, type RoomView } from '@sl
 import type { Context } from '../../platform/context';
 import type { Device } from '../../platform/sockets';
 import { readRoomsWith } from './changes';
+import { leaving } from './facts';
 import type { LocalRooms } from './local-rooms';
 import { iceServersFor, type VoiceSettings } from './settings';
 import { viewOf } from './views';
@@ -55,12 +56,18 @@ export function serveControls(context: Context, local: LocalRooms, settings: Voi
     inTurn(from, async () => {
       const { userId } = from.caller;
       const device = { nodeId: bus.nodeId, socketId: from.socket.id };
+      if (leaving.get(from) === roomId) leaving.delete(from);
       const view = await act(userId, roomId, { type: 'join', device, mic, resuming });
       await leaveOtherRooms(userId, roomId);
       return { ...view, iceServers: iceServersFor(settings, userId, clock.now()) };
     }),
   );
-  sockets.serve(rooms.leave, ({ roomId }, from) => actInTurn(from, roomId, { type: 'leave' }));
+  sockets.serve(rooms.leave, ({ roomId }, from) =>
+    inTurn(from, () => {
+      leaving.set(from, roomId);
+      return act(from.caller.userId, roomId, { type: 'leave' });
+    }),
+  );
   sockets.serve(rooms.close, ({ roomId }, from) => actInTurn(from, roomId, { type: 'close' }));
   sockets.serve(rooms.mute, ({ roomId, muted }, from) => actInTurn(from, roomId, { type: 'mute', muted }));
   sockets.serve(rooms.raiseHand, ({ roomId, raised }, from) =>

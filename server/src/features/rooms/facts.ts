@@ -14,6 +14,9 @@ export interface Facts extends RoomFacts {
   people: ReadonlyMap<string, Person>;
 }
 
+/** The room that each device last asked to leave, so that it goes even if that could not be stored. */
+export const leaving = new WeakMap<Device, string>();
+
 /** A member's socket, if it is open on this node. */
 export function deviceOf(
   { sockets }: Context,
@@ -51,13 +54,14 @@ export async function readFacts(
     people[ageGroupAt(now, person.adultYear ?? Infinity)].set(person.userId, person);
   }
   const pairs = blocked.map(({ blockerId, blockedId }) => [blockerId, blockedId] as const);
-  return ({ ageGroup }) => ({
+  return ({ id, ageGroup }) => ({
     now: now.getTime(),
     people: people[ageGroup],
     blocks: pairs,
     linkOf(member) {
-      if (member.nodeId === context.bus.nodeId) return deviceOf(context, member) ? 'up' : 'down';
-      return liveNodes.has(member.nodeId) ? undefined : 'lost';
+      if (member.nodeId !== context.bus.nodeId) return liveNodes.has(member.nodeId) ? undefined : 'lost';
+      const device = deviceOf(context, member);
+      return device && leaving.get(device) !== id ? 'up' : 'down';
     },
   });
 }

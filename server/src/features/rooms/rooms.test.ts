@@ -1,7 +1,7 @@
 import { createHmac } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '@sle/core';
 import { eq } from 'drizzle-orm';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { createRoom, enterRoom, rolesIn, roomSocket } from '../../testing/rooms';
 import { startTestServer } from '../../testing/server';
 import { users } from '../accounts/tables';
@@ -114,6 +114,19 @@ test('a dropped host keeps the room for 15 seconds, and then it is handed over',
   await expect.poll(connected).toBe(false);
   await pass(15_000);
   await expect.poll(() => guest.state()).toMatchObject({ hostId: guest.id, members: [{ role: 'host' }] });
+});
+
+test('someone who leaves while the database is away does not stay behind', async () => {
+  const [, host, guest] = await gather(2);
+  const outage = vi
+    .spyOn(server.context.db, 'transaction')
+    .mockRejectedValue(new Error('Connection terminated'));
+  const { error } = await guest.send('leave');
+  outage.mockRestore();
+  expect(error.code).toBe('unavailable');
+  await pass(0);
+  await pass(15_000);
+  await expect.poll(() => idsIn(host.state())).toEqual([host.id]);
 });
 
 test('a person is in one room, on one device, and leaving cannot overtake joining', async () => {

@@ -9,7 +9,7 @@ const REPEAT_SPEAKING_MS = 2000;
 export class Switchboard {
   private readonly rooms = new Map<string, { audio: RoomAudio; told: string; toldAt: number }>();
   // werift finds a free port and binds it in two steps, so two connections at once would collide.
-  private readonly answering = new PQueue({ concurrency: 1 });
+  private readonly answering = new PQueue({ concurrency: 1, timeout: 5000 });
   private lastPort = 0;
 
   constructor(private readonly network: AudioNetwork) {}
