@@ -245,7 +245,7 @@ test('a card from a correction shows the mistake on its back, never speaks it, a
   expect(await page.getByText('sabo').count()).toBe(0);
   const spoken = await listen(page);
 
-  await page.getByRole('switch', { name: 'Type the answer' }).click();
+  await page.getByRole('checkbox', { name: 'Type the answer' }).click();
   await shown(page, correction.original).waitFor();
   expect(await button(page, /^Play/).count()).toBe(0);
   await page.keyboard.type('Yo se la respuesta');

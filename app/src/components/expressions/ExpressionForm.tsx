@@ -4,9 +4,10 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useEditor } from '../../hooks/expressions/editor';
+import { space, themed } from '../../lib/theme';
 import type { ExpressionSeed } from '../../screens/expressions/params';
 import { LanguageChoice } from '../languages/LanguageChoice';
-import { Banner, Button, Card, FormInput } from '../ui';
+import { Banner, Button, Card, Column, FormInput, Page, useBottomPadding } from '../ui';
 import { ChatSource } from './ChatSource';
 import { MistakeDetails } from './MistakeDetails';
 
@@ -18,6 +19,8 @@ interface ExpressionFormProps {
 
 export function ExpressionForm({ expression, seed }: ExpressionFormProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const paddingBottom = useBottomPadding();
   const { form, suggestedLanguages, problem, isSaving, save, remove } = useEditor(expression, seed);
   const { control } = form;
   const { field: language } = useController({ control, name: 'langCode' });
@@ -25,41 +28,66 @@ export function ExpressionForm({ expression, seed }: ExpressionFormProps): React
   const correction = expression?.correction ?? seed?.correction;
   const shared = { control, multiline: true, style: styles.short };
   return (
-    <>
-      {seed?.source === 'chat' && <ChatSource form={form} seed={seed} />}
-      <Card>
-        <FormInput
-          {...shared}
-          name="text"
-          label={t('expressions.editor.text')}
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
-        {correction && <MistakeDetails correction={correction} corrected={text} />}
-        <FormInput {...shared} name="meaning" label={t('expressions.editor.meaning')} autoCapitalize="none" />
-        <FormInput {...shared} name="example" label={t('expressions.editor.example')} autoCorrect={false} />
-        <FormInput
-          control={control}
-          name="reading"
-          label={t('expressions.editor.reading')}
-          hint={t('expressions.editor.readingHint')}
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
-        <LanguageChoice suggested={suggestedLanguages} value={language.value} onChange={language.onChange} />
-      </Card>
-      {problem !== undefined && <Banner tone="red" icon="alert-circle" message={problem} />}
-      <Button label={t('common.save')} busy={isSaving} onPress={save} />
-      {expression && (
-        <Button
-          variant="outline"
-          icon="trash-outline"
-          label={t('expressions.editor.delete')}
-          onPress={() => remove(expression)}
-        />
-      )}
-    </>
+    <Column grow gap="none">
+      <Page contentStyle={styles.fields}>
+        {seed?.source === 'chat' && <ChatSource form={form} seed={seed} />}
+        <Card>
+          <FormInput
+            {...shared}
+            name="text"
+            label={t('expressions.editor.text')}
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+          {correction && <MistakeDetails correction={correction} corrected={text} />}
+          <FormInput
+            {...shared}
+            name="meaning"
+            label={t('expressions.editor.meaning')}
+            autoCapitalize="none"
+          />
+          <FormInput {...shared} name="example" label={t('expressions.editor.example')} autoCorrect={false} />
+          <FormInput
+            control={control}
+            name="reading"
+            label={t('expressions.editor.reading')}
+            hint={t('expressions.editor.readingHint')}
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+          <LanguageChoice
+            suggested={suggestedLanguages}
+            value={language.value}
+            onChange={language.onChange}
+          />
+        </Card>
+        {expression && (
+          <Button
+            variant="outline"
+            icon="trash-outline"
+            label={t('expressions.editor.delete')}
+            onPress={() => remove(expression)}
+          />
+        )}
+      </Page>
+      <Column style={[styles.foot, { paddingBottom }]}>
+        {problem !== undefined && <Banner tone="red" icon="alert-circle" message={problem} />}
+        <Button label={t('common.save')} busy={isSaving} onPress={save} />
+      </Column>
+    </Column>
   );
 }
 
-const styles = StyleSheet.create({ short: { minHeight: 68 } });
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    short: { minHeight: 68 },
+    fields: { paddingBottom: space.md },
+    foot: {
+      paddingHorizontal: space.md,
+      paddingTop: 12,
+      borderTopWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.surface,
+    },
+  }),
+);

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Expression } from '@sle/core';
 import { useLayoutEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { languageName } from '../../lib/languages';
 import { size, space } from '../../lib/theme';
-import { AppText, Card, Pill, Row, UserText } from '../ui';
+import { AppText, Card, IconButton, Pill, Row, UserText } from '../ui';
 import { CardBack } from './CardBack';
 import { PlayButton } from './PlayButton';
 
@@ -28,6 +29,7 @@ const LONG_TEXT = 40;
 /** Only the side in view is drawn, so that a screen reader cannot give the answer away. */
 export function FlipCard({ expression, flipped, typed, onFlip }: FlipCardProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const angle = useSharedValue(0);
   const turning = useAnimatedStyle(() => ({
     transform: [{ perspective: 1200 }, { rotateY: `${angle.get()}deg` }],
@@ -40,12 +42,13 @@ export function FlipCard({ expression, flipped, typed, onFlip }: FlipCardProps):
     angle.set(withSequence(edgeOn, withTiming(0, { duration: FLIP_MS })));
   }, [angle, flipped]);
 
+  const isAsking = typed !== undefined && !flipped;
   // When typing, a card from a correction asks for the corrected sentence, which Play would give away.
-  const mistake = typed === undefined || flipped ? undefined : expression.correction?.original;
+  const mistake = isAsking ? expression.correction?.original : undefined;
   const front = mistake ?? expression.text;
   const hint = expression.correction ? 'expressions.correction.hint' : 'expressions.review.flipHint';
   return (
-    <Animated.View style={[styles.frame, turning]}>
+    <Animated.View style={[isAsking ? styles.aboveKeyboard : styles.frame, turning]}>
       <Card onPress={onFlip} style={styles.face} testID="review-card">
         <UserText center variant={front.length > LONG_TEXT ? 'subtitle' : 'display'}>
           {front}
@@ -63,6 +66,13 @@ export function FlipCard({ expression, flipped, typed, onFlip }: FlipCardProps):
           <Pill tone="brand" label={languageName(expression.langCode)} />
           {expression.card.intervalDays === 0 && <Pill tone="purple" label={t('expressions.review.new')} />}
         </Row>
+        {flipped && (
+          <IconButton
+            icon="create-outline"
+            label={t('expressions.edit', { text: expression.text })}
+            onPress={() => navigation.navigate('ExpressionEditor', { expressionId: expression.id })}
+          />
+        )}
         {mistake === undefined && <PlayButton expression={expression} />}
       </Row>
     </Animated.View>
@@ -71,6 +81,7 @@ export function FlipCard({ expression, flipped, typed, onFlip }: FlipCardProps):
 
 const styles = StyleSheet.create({
   frame: { flexGrow: 1 },
+  aboveKeyboard: { minHeight: 200 },
   face: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -51,7 +51,7 @@ export function ReviewStep({ expression, typing, children }: ReviewStepProps): R
         typed={typing ? typed : undefined}
         onFlip={flip}
       />
-      <Column style={styles.controls}>{flips === 0 ? asking : children}</Column>
+      <Column style={(!typing || flips > 0) && styles.controls}>{flips === 0 ? asking : children}</Column>
     </>
   );
 }

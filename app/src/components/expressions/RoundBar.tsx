@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Round } from '../../hooks/expressions/round';
 import { useShortcuts } from '../../hooks/expressions/shortcuts';
-import { AppText, Column, IconButton, ProgressBar, Row } from '../ui';
+import { AppText, Chip, Column, IconButton, ProgressBar, Row } from '../ui';
 
 interface RoundBarProps {
   round: Round;
@@ -11,7 +11,11 @@ interface RoundBarProps {
 }
 
 /** The round's progress, between Undo and the switch for typed answers. */
-export function RoundBar({ round: { given, total, undo }, typing, onTyping }: RoundBarProps): ReactElement {
+export function RoundBar({
+  round: { current, secondLook, given, total, undo },
+  typing,
+  onTyping,
+}: RoundBarProps): ReactElement {
   const { t } = useTranslation();
   useShortcuts({ z: undo });
   // A new key takes the focus off a pressed button, which would otherwise get the space that flips the card.
@@ -30,15 +34,16 @@ export function RoundBar({ round: { given, total, undo }, typing, onTyping }: Ro
       <AppText bold variant="small" tone="soft">
         {t('expressions.review.position', { position: Math.min(given.length + 1, total), total })}
       </AppText>
-      <IconButton
-        key={String(typing)}
-        role="switch"
-        aria-checked={typing}
-        variant={typing ? 'primary' : 'tinted'}
-        icon="pencil"
-        label={t('expressions.typing.switch')}
-        onPress={() => onTyping(!typing)}
-      />
+      {(current ?? secondLook) && (
+        <Chip
+          key={String(typing)}
+          icon={typing ? 'checkmark' : 'text'}
+          label={t('expressions.typing.short')}
+          aria-label={t('expressions.typing.switch')}
+          selected={typing}
+          onPress={() => onTyping(!typing)}
+        />
+      )}
     </Row>
   );
 }

@@ -8,8 +8,8 @@ import { Row } from './Stack';
 import { Tappable } from './Tappable';
 
 const SHOWN_MS = { plain: 3500, withAction: 8000 };
-// Clear of the tab bar and of a chat's composer.
-const LIFT = 76;
+// Clear of the tab bar, a chat's composer and the grade buttons.
+const LIFT = 88;
 
 const dismiss = (): void => useOverlayStore.setState({ toast: undefined });
 

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
-import { collectionOf } from '../../lib/expressions/collection';
+import { useCallback, useSyncExternalStore } from 'react';
+import { collectionOf, type Collection } from '../../lib/expressions/collection';
 import { expressionKeys } from '../../lib/expressions/keys';
 import type { CollectionView } from '../../lib/expressions/view';
 import { useSession } from '../account';
@@ -13,10 +13,30 @@ export interface Synced<Data> {
   refetch: () => Promise<unknown>;
 }
 
+/**
+ * Passes changes on once the coming frame is drawn, several as one. A grade then shows the next
+ * card before any figure is worked out again, and a syncing backlog does not render for each entry.
+ */
+function subscribeAfterPaint(collection: Collection, onChange: () => void): () => void {
+  let isWaiting = false;
+  const tell = (): void => {
+    isWaiting = false;
+    onChange();
+  };
+  return collection.subscribe(() => {
+    if (!isWaiting) requestAnimationFrame(() => setTimeout(tell));
+    isWaiting = true;
+  });
+}
+
 /** The expressions on the device, shown at once and synced when a screen opens or the app or network returns. */
 export function useCollection(syncEveryMs?: number): Synced<CollectionView> {
   const collection = collectionOf(useSession());
-  const view = useSyncExternalStore(collection.subscribe, collection.view);
+  const subscribe = useCallback(
+    (onChange: () => void) => subscribeAfterPaint(collection, onChange),
+    [collection],
+  );
+  const view = useSyncExternalStore(subscribe, collection.view);
   const { error, isFetching, refetch } = useQuery({
     queryKey: expressionKeys.due,
     queryFn: () => collection.sync().then(() => null),

@@ -6,8 +6,12 @@ import { useExpression } from '../../hooks/expressions/expressions';
 import type { ScreenProps } from '../../navigation/routes';
 
 function SavedExpressionForm({ id }: { id: string }): ReactElement {
+  const query = useExpression(id);
+  if (query.data) return <ExpressionForm expression={query.data} />;
   return (
-    <Loaded query={useExpression(id)}>{(expression) => <ExpressionForm expression={expression} />}</Loaded>
+    <Page>
+      <Loaded query={query}>{() => null}</Loaded>
+    </Page>
   );
 }
 
@@ -17,7 +21,5 @@ export function ExpressionEditorScreen({ navigation, route }: ScreenProps<'Expre
   useLayoutEffect(() => {
     if (expressionId) navigation.setOptions({ title: t('expressions.editor.editTitle') });
   }, [expressionId, navigation, t]);
-  return (
-    <Page>{expressionId ? <SavedExpressionForm id={expressionId} /> : <ExpressionForm seed={seed} />}</Page>
-  );
+  return expressionId ? <SavedExpressionForm id={expressionId} /> : <ExpressionForm seed={seed} />;
 }

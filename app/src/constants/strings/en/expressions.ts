@@ -72,6 +72,7 @@ export const expressions = {
     note: 'Note',
   },
   typing: {
+    short: 'Type',
     switch: 'Type the answer',
     meaning: 'Type the meaning',
     sentence: 'Type the corrected sentence',
