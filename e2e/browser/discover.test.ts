@@ -113,7 +113,9 @@ test('Say hi opens a chat, unless the other person takes no new ones', async () 
 });
 
 test('a blocked person can be reported, and their chat read', async () => {
-  const [user, pest] = await Promise.all(['Eve', 'Pest'].map((displayName) => server.signUp({ displayName })));
+  const [user, pest] = await Promise.all(
+    ['Eve', 'Pest'].map((displayName) => server.signUp({ displayName })),
+  );
   const conversationId = (await pest.post('/conversations', { userId: user.id })).body.id;
   const socket = await pest.connect();
   await socket.emitWithAck('message:send', { clientId: 'one', conversationId, text: 'Buy my course' });
@@ -135,12 +137,19 @@ test('a photo chosen in Edit profile shows to others until it is removed', async
   const page = await browser.open(server, { user: bea, path: 'settings' });
   await button(page, /Edit profile/).click();
   async function choose(buffer) {
-    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Add a photo').click()]);
+    const [chooser] = await Promise.all([
+      page.waitForEvent('filechooser'),
+      button(page, 'Add a photo').click(),
+    ]);
     await chooser.setFiles({ name: 'me.png', mimeType: 'image/png', buffer });
   }
   await choose(Buffer.from('not a picture'));
   await shown(page, /That file could not be read/).waitFor();
-  await choose(await sharp({ create: { width: 90, height: 60, channels: 3, background: 'teal' } }).png().toBuffer());
+  await choose(
+    await sharp({ create: { width: 90, height: 60, channels: 3, background: 'teal' } })
+      .png()
+      .toBuffer(),
+  );
   await button(page, 'Change photo').waitFor();
   await screenshot(page, 'edit-profile-photo');
 
@@ -159,7 +168,7 @@ test('the last list shows after a restart without the server, and catches up whe
   const page = await browser.open(server, { user: alex });
   await card(page, 'Beatriz').waitFor();
   // Everything but the app's own files fails, as on a phone without a network.
-  const isData = ({ pathname }) => !pathname.startsWith('/app/');
+  const isData = ({ pathname }) => !pathname.startsWith('/app');
   await page.route(isData, (route) => route.abort());
   await page.reload();
   await button(page, 'Retry').waitFor();

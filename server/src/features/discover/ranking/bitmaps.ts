@@ -1,89 +1,103 @@
 /* eslint-disable @typescript-eslint/no-non-null-assertion -- every bitmap has WORDS words */
+import { matchPoints } from '@sle/core';
 
-/** How many profiles a bitmap covers: few enough that one search's bitmaps stay in the processor's cache. */
+/** How many profiles a bitmap covers. */
 export const SLOTS = 16_384;
 const WORDS = SLOTS / 32;
 
 export type Bitmap = Int32Array;
 
 export const newBitmap = (): Bitmap => new Int32Array(WORDS);
-const NOBODY = newBitmap();
 
 export function setBit(bitmap: Bitmap, slot: number, on: boolean): void {
   if (on) bitmap[slot >>> 5]! |= 1 << slot;
   else bitmap[slot >>> 5]! &= ~(1 << slot);
 }
 
-/** Visits the set bits, highest slot first. */
-export function forEachSlot(bitmap: Bitmap, visit: (slot: number) => void): void {
-  for (let word = WORDS - 1; word >= 0; word--) {
-    for (let bits = bitmap[word]!; bits !== 0; ) {
-      const bit = 31 - Math.clz32(bits);
-      bits ^= 1 << bit;
-      visit(word * 32 + bit);
-    }
-  }
-}
-
-/** Arithmetic on bitmaps, 32 profiles at a time. Results are reused, and so last until `reset`. */
-export class Workspace {
-  private readonly spare: Bitmap[] = [];
-  private used = 0;
-
-  reset(): void {
-    this.used = 0;
-  }
-
-  /** Those of `among` whose bit in `bitmap` is as wanted, or undefined if there are none. */
-  select(among: Bitmap, bitmap: Bitmap, wanted: boolean): Bitmap | undefined {
-    const result = this.take();
-    const flip = wanted ? 0 : -1;
-    let any = 0;
-    for (let word = 0; word < WORDS; word++) any |= result[word] = among[word]! & (bitmap[word]! ^ flip);
-    return any === 0 ? undefined : result;
-  }
-
-  union(bitmaps: readonly Bitmap[]): Bitmap {
-    if (bitmaps.length <= 1) return bitmaps[0] ?? NOBODY;
-    const result = this.take().fill(0);
-    for (const bitmap of bitmaps) for (let word = 0; word < WORDS; word++) result[word]! |= bitmap[word]!;
-    return result;
-  }
-
-  /**
-   * Gives every profile the points of each bitmap that it is in. The totals come back bit-sliced:
-   * the nth bitmap holds bit n of every total. This is column addition with carry-save adders.
-   */
-  total(groups: readonly { bitmaps: readonly Bitmap[]; points: number }[]): Bitmap[] {
-    const slices: Bitmap[] = [];
-    let carries: Bitmap[] = [];
-    for (let bit = 0; carries.length > 0 || groups.some(({ points }) => points >> bit > 0); bit++) {
-      const column = carries;
-      for (const { bitmaps, points } of groups) if ((points >> bit) & 1) column.push(...bitmaps);
-      carries = [];
-      while (column.length > 1) {
-        const sum = this.take();
-        const carry = this.take();
-        add(column.pop()!, column.pop()!, column.pop() ?? NOBODY, sum, carry);
-        column.push(sum);
-        carries.push(carry);
-      }
-      slices.push(column[0] ?? NOBODY);
-    }
-    return slices;
-  }
-
-  private take(): Bitmap {
-    return (this.spare[this.used++] ??= newBitmap());
-  }
-}
-
-function add(first: Bitmap, second: Bitmap, third: Bitmap, sum: Bitmap, carry: Bitmap): void {
+/** Leaves in `kept` only those who are in at least one of the bitmaps. */
+export function keepAnyOf(kept: Bitmap, bitmaps: readonly Bitmap[]): void {
   for (let word = 0; word < WORDS; word++) {
-    const a = first[word]!;
-    const b = second[word]!;
-    const c = third[word]!;
-    sum[word] = a ^ b ^ c;
-    carry[word] = (a & b) | ((a ^ b) & c);
+    if (kept[word] === 0) continue;
+    let any = 0;
+    for (let index = 0; index < bitmaps.length; index++) any |= bitmaps[index]![word]!;
+    kept[word]! &= any;
+  }
+}
+
+export interface Contest {
+  /** The fewest points that are still of interest. It may rise with each `enter`. */
+  readonly floor: number;
+  enter(slot: number, points: number): void;
+}
+
+/** One bit of "count ≥ least" for 32 counts, given the answer for the bits below it. */
+function notBelow(sofar: number, slice: number, leastBit: number): number {
+  return (sofar & slice) | ((sofar | slice) & ((leastBit & 1) - 1));
+}
+
+/** Which of 32 bit-sliced counts are at least `least`, which is from 0 to 31. */
+function atLeast(least: number, s0: number, s1: number, s2: number, s3: number, s4: number): number {
+  const low = notBelow(notBelow(notBelow(-1, s0, least), s1, least >> 1), s2, least >> 2);
+  return notBelow(notBelow(low, s3, least >> 3), s4, least >> 4);
+}
+
+/**
+ * Enters everyone eligible whose points for languages and interests reach the floor, highest slot
+ * first. It counts for 32 profiles at once: `l0` to `l4` are the bits of their 32 language counts,
+ * and `i0` to `i3` of their interest counts. Local variables keep those in registers, which is
+ * several times faster than adding whole bitmaps.
+ */
+export function enterBest(
+  eligible: Bitmap,
+  languages: readonly Bitmap[],
+  interests: readonly Bitmap[],
+  contest: Contest,
+): void {
+  const { language: perLanguage, interest: perInterest } = matchPoints;
+  let floor = -1;
+  let fewest = 0;
+  for (let word = WORDS - 1; word >= 0; word--) {
+    if (eligible[word] === 0) continue;
+    if (floor !== contest.floor) {
+      floor = contest.floor;
+      fewest = Math.max(0, Math.ceil((floor - interests.length * perInterest) / perLanguage)) | 0;
+    }
+
+    // prettier-ignore
+    let l0 = 0, l1 = 0, l2 = 0, l3 = 0, l4 = 0;
+    for (let index = 0; index < languages.length; index++) {
+      const bits = languages[index]![word]!;
+      l4 ^= bits & l0 & l1 & l2 & l3;
+      l3 ^= bits & l0 & l1 & l2;
+      l2 ^= bits & l0 & l1;
+      l1 ^= bits & l0;
+      l0 ^= bits;
+    }
+    // Most words end here: even with every interest, nobody in them has enough languages.
+    let remaining = eligible[word]! & atLeast(fewest, l0, l1, l2, l3, l4);
+    if (remaining === 0) continue;
+
+    // prettier-ignore
+    let i0 = 0, i1 = 0, i2 = 0, i3 = 0;
+    for (let index = 0; index < interests.length; index++) {
+      const bits = interests[index]![word]!;
+      i3 ^= bits & i0 & i1 & i2;
+      i2 ^= bits & i0 & i1;
+      i1 ^= bits & i0;
+      i0 ^= bits;
+    }
+
+    for (let count = fewest; remaining !== 0; count++) {
+      const more = atLeast(count + 1, l0, l1, l2, l3, l4);
+      const lacking = Math.max(0, ((floor - count * perLanguage) / perInterest) | 0);
+      for (let bits = remaining & ~more & atLeast(lacking, i0, i1, i2, i3, 0); bits !== 0;) {
+        const bit = 31 - Math.clz32(bits);
+        bits ^= 1 << bit;
+        const shared =
+          ((i0 >> bit) & 1) + 2 * ((i1 >> bit) & 1) + 4 * ((i2 >> bit) & 1) + 8 * ((i3 >> bit) & 1);
+        contest.enter(word * 32 + bit, count * perLanguage + shared * perInterest);
+      }
+      remaining &= more;
+    }
   }
 }

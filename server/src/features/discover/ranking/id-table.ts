@@ -1,6 +1,11 @@
 const ID_BYTES = 16;
 const FREE = -1;
 
+function hexDigit(text: string, at: number): number {
+  const code = text.charCodeAt(at);
+  return (code & 15) + 9 * (code >> 6);
+}
+
 /** Numbers UUIDs 0, 1, 2… in 24 bytes each. A `Map` of a million strings would outweigh the rest of the index. */
 export class IdTable {
   private count = 0;
@@ -36,7 +41,10 @@ export class IdTable {
   /** Writes the id just past the last one, where it stays if it is added. */
   private stage(id: string): number {
     if (this.count * ID_BYTES === this.ids.length) this.grow();
-    this.ids.write(id.replaceAll('-', ''), this.count * ID_BYTES, ID_BYTES, 'hex');
+    for (let byte = 0, at = 0; byte < ID_BYTES; byte++, at += 2) {
+      if (id[at] === '-') at++;
+      this.ids[this.count * ID_BYTES + byte] = hexDigit(id, at) * 16 + hexDigit(id, at + 1);
+    }
     return this.count;
   }
 

@@ -6,7 +6,7 @@ import {
   type DiscoverQuery,
   type MatchTerms,
 } from '@sle/core';
-import { forEachSlot, SLOTS, Workspace, type Bitmap } from './bitmaps';
+import { enterBest, keepAnyOf, newBitmap, SLOTS, type Bitmap, type Contest } from './bitmaps';
 import type { IdTable } from './id-table';
 import { studyCode, type Segment } from './segment';
 
@@ -34,33 +34,36 @@ export interface Search {
   limit: number;
 }
 
-// Searches never overlap, so they share one.
-const workspace = new Workspace();
+// Searches never overlap, so they share it.
+const filtered = newBitmap();
 
 /** The viewer's age group, narrowed by the filters. */
-function eligibleIn(segment: Segment, { ageGroup, terms, now, filters }: Search): Bitmap | undefined {
+function eligibleIn(segment: Segment, { ageGroup, terms, now, filters }: Search): Bitmap {
   const { lang, online, learnsMine, level, interest } = filters;
-  const required: Bitmap[][] = [];
-  if (online === 'true') required.push([segment.online], [segment.showsPresence]);
-  if (lang) required.push(segment.speaks.of([primaryLanguage(lang)]));
-  if (learnsMine === 'true') required.push(segment.learning.of(terms.speaks));
-  if (level?.length) required.push(segment.levels.of([...new Set(level)]));
-  if (interest?.length) required.push(segment.interests.of([...new Set(interest)]));
-  return required.reduce(
-    (among, anyOf) => among && workspace.select(among, workspace.union(anyOf), true),
-    workspace.select(segment.listed, segment.adultsIn(now.getUTCFullYear()), ageGroup === 'adult'),
-  );
+  filtered.set(segment.listedIn(ageGroup, now.getUTCFullYear()));
+  if (online === 'true') {
+    keepAnyOf(filtered, [segment.online]);
+    keepAnyOf(filtered, [segment.showsPresence]);
+  }
+  if (lang) keepAnyOf(filtered, segment.speaks.of([primaryLanguage(lang)]));
+  if (learnsMine === 'true') keepAnyOf(filtered, segment.learning.of(terms.speaks));
+  if (level?.length) keepAnyOf(filtered, segment.levels.of([...new Set(level)]));
+  if (interest?.length) keepAnyOf(filtered, segment.interests.of([...new Set(interest)]));
+  return filtered;
 }
 
 /**
- * One search. Bitmaps give everyone's points for languages and interests at once. The point for
- * being active depends on the time, so it is added one by one, to the few who could reach the page.
+ * One search. Bitmaps give everyone's points for languages and interests. The point for being
+ * active depends on the time, so it is added one by one, to the few who could reach the page.
  */
-export class Shortlist {
+export class Shortlist implements Contest {
   /** In order, and at most `limit` long. */
   readonly best: Candidate[] = [];
+  floor = 0;
   /** The place to beat, once the list is full. */
   private last?: Candidate;
+  private segment?: Segment;
+  private firstNumber = 0;
   private readonly activeSince: number;
   /** Set when the level must be that of one of the viewer's languages. */
   private readonly studies?: Set<number>;
@@ -77,45 +80,33 @@ export class Shortlist {
   }
 
   addFrom(segment: Segment, position: number): void {
-    workspace.reset();
-    const eligible = eligibleIn(segment, this.search);
-    if (!eligible) return;
-    const { terms, after } = this.search;
-    const slices = workspace.total([
-      { bitmaps: segment.speaks.of(terms.learning), points: matchPoints.language },
-      { bitmaps: segment.learning.of(terms.speaks), points: matchPoints.language },
-      { bitmaps: segment.interests.of(terms.interests), points: matchPoints.interest },
-    ]);
-
-    // Splits a group by one bit of its points, the higher half first, down to groups with equal points.
-    const split = (group: Bitmap, bit: number, points: number): void => {
-      const slice = slices[bit];
-      if (!slice) return forEachSlot(group, (slot) => this.consider(segment, position, slot, points));
-      for (const least of [points + (1 << bit), points]) {
-        const most = least + (1 << bit) - 1 + matchPoints.recentlyActive;
-        if ((after && least > after.score) || (this.last && most < this.last.score)) continue;
-        const half = workspace.select(group, slice, least > points);
-        if (half) split(half, bit - 1, least);
-      }
-    };
-    split(eligible, slices.length - 1, 0);
+    const { speaks, learning, interests } = this.search.terms;
+    this.segment = segment;
+    this.firstNumber = position * SLOTS;
+    const languages = [...segment.speaks.of(learning), ...segment.learning.of(speaks)];
+    enterBest(eligibleIn(segment, this.search), languages, segment.interests.of(interests), this);
   }
 
-  private consider(segment: Segment, position: number, slot: number, points: number): void {
-    const { after, now, limit } = this.search;
-    const number = position * SLOTS + slot;
+  enter(slot: number, points: number): void {
+    const { segment, search } = this;
+    if (!segment) return;
+    const number = this.firstNumber + slot;
     const activeAt = segment.activeAt[slot] ?? 0;
     const score = activeAt >= this.activeSince ? points + matchPoints.recentlyActive : points;
     if (this.last && this.compare(score, activeAt, number, this.last) > 0) return;
-    if (after && this.compare(score, activeAt, number, after) <= 0) return;
-    if ((segment.suspendedUntil.get(slot) ?? 0) > now.getTime()) return;
+    if (search.after && this.compare(score, activeAt, number, search.after) <= 0) return;
+    if ((segment.suspendedUntil.get(slot) ?? 0) > search.now.getTime()) return;
     if (this.studies && !segment.studiesAny(slot, this.studies)) return;
+    this.insert(score, activeAt, number, segment.versions[slot] ?? 0);
+  }
 
-    const place = this.best.findLastIndex((rank) => this.compare(score, activeAt, number, rank) > 0) + 1;
-    const version = segment.versions[slot] ?? 0;
-    this.best.splice(place, 0, { score, activeAt, userId: this.ids.idAt(number), version });
-    if (this.best.length > limit) this.best.pop();
-    this.last = this.best[limit - 1];
+  private insert(score: number, activeAt: number, number: number, version: number): void {
+    const { best } = this;
+    const place = best.findLastIndex((rank) => this.compare(score, activeAt, number, rank) > 0) + 1;
+    best.splice(place, 0, { score, activeAt, userId: this.ids.idAt(number), version });
+    if (best.length > this.search.limit) best.pop();
+    this.last = best[this.search.limit - 1];
+    if (this.last) this.floor = Math.max(0, this.last.score - matchPoints.recentlyActive);
   }
 
   /** Negative if the numbered profile comes before `rank`. */

@@ -3,6 +3,7 @@ import {
   learningLevels,
   primaryLanguage,
   profileLimits,
+  type AgeGroup,
   type Interest,
   type ProfileLanguage,
 } from '@sle/core';
@@ -52,7 +53,6 @@ class Facet {
 
 /** The index for a run of `SLOTS` profiles. It grows by whole segments, so nothing large is copied. */
 export class Segment {
-  readonly listed = newBitmap();
   readonly online = newBitmap();
   readonly showsPresence = newBitmap();
   readonly speaks = new Facet();
@@ -63,19 +63,21 @@ export class Segment {
   /** 0 for an empty slot. */
   readonly versions = new Float64Array(SLOTS);
   readonly suspendedUntil = new Map<number, number>();
+  /** 0 for someone who is not listed. */
   private readonly adultYears = new Uint16Array(SLOTS);
   /** A short list for each profile, since a bitmap for each language at each level would be far larger. */
   private readonly studies = new Uint16Array(SLOTS * STUDIES);
-  private readonly adults = { year: 0, bitmap: newBitmap() };
+  /** The listed profiles of each age group, as they are in `groupsYear`. */
+  private readonly groups = { teen: newBitmap(), adult: newBitmap() };
+  private groupsYear = 0;
 
   put(slot: number, entry: Entry): void {
     this.clear(slot);
     this.versions[slot] = entry.version;
     if (!entry.listed) return;
-    setBit(this.listed, slot, true);
     setBit(this.showsPresence, slot, entry.activeAt !== null);
-    setBit(this.adults.bitmap, slot, entry.adultYear <= this.adults.year);
     this.adultYears[slot] = entry.adultYear;
+    this.regroup(slot);
     this.activeAt[slot] = entry.activeAt ?? 0;
     if (entry.suspendedUntil !== null) this.suspendedUntil.set(slot, entry.suspendedUntil);
     for (const interest of entry.interests) this.interests.add(slot, interest);
@@ -92,18 +94,18 @@ export class Segment {
   clear(slot: number): void {
     if (this.versions[slot] === 0) return;
     this.versions[slot] = this.activeAt[slot] = this.adultYears[slot] = 0;
-    setBit(this.listed, slot, false);
+    this.regroup(slot);
     for (const facet of [this.speaks, this.learning, this.levels, this.interests]) facet.clear(slot);
     this.studies.fill(0, slot * STUDIES, (slot + 1) * STUDIES);
     this.suspendedUntil.delete(slot);
   }
 
-  adultsIn(year: number): Bitmap {
-    if (year !== this.adults.year) {
-      this.adults.year = year;
-      this.adultYears.forEach((from, slot) => setBit(this.adults.bitmap, slot, from <= year));
+  listedIn(ageGroup: AgeGroup, year: number): Bitmap {
+    if (year !== this.groupsYear) {
+      this.groupsYear = year;
+      for (let slot = 0; slot < SLOTS; slot++) this.regroup(slot);
     }
-    return this.adults.bitmap;
+    return this.groups[ageGroup];
   }
 
   studiesAny(slot: number, codes: ReadonlySet<number>): boolean {
@@ -111,5 +113,11 @@ export class Segment {
       if (codes.has(this.studies[study] ?? 0)) return true;
     }
     return false;
+  }
+
+  private regroup(slot: number): void {
+    const adultYear = this.adultYears[slot] ?? 0;
+    setBit(this.groups.teen, slot, adultYear > this.groupsYear);
+    setBit(this.groups.adult, slot, adultYear > 0 && adultYear <= this.groupsYear);
   }
 }
