@@ -115,6 +115,8 @@ CREATE TABLE "reports" (
 --> statement-breakpoint
 ALTER TABLE "conversation_members" ADD COLUMN "muted" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "conversation_members" ADD COLUMN "changes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "conversations" ADD COLUMN "opener_unread" integer;--> statement-breakpoint
+ALTER TABLE "conversations" ADD COLUMN "invitee_unread" integer;--> statement-breakpoint
 ALTER TABLE "corrections" ADD COLUMN "hidden" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "messages" ADD COLUMN "search_text" text;--> statement-breakpoint
 ALTER TABLE "expressions" ADD COLUMN "mistake" text;--> statement-breakpoint

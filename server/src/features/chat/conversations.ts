@@ -22,10 +22,10 @@ const knownToMember = sql`(${members.opened} or ${conversations.lastSeq} > 0)`;
 const newestFirst = [desc(conversations.activeAt), desc(conversations.id)];
 const { userId: partnerId, displayName, avatarUrl, languages, correctionStyle, hidesPresence } = profiles;
 
-const seenSeq = sql<number>`case when ${showsSignals(members.partnerId, members.conversationId)} then (
-    select partner.read_seq from ${members} partner
-    where partner.user_id = ${members.partnerId} and partner.conversation_id = ${members.conversationId}
-  ) else 0 end`;
+const seenSeq = sql<number>`(
+  select case when partner.read_seq > 0 and ${showsSignals(members.partnerId, members.conversationId)} then partner.read_seq else 0 end
+  from ${members} partner
+  where partner.user_id = ${members.partnerId} and partner.conversation_id = ${members.conversationId})`;
 
 const prepare = (db: Database, name: string, which: SQL) =>
   db
@@ -109,6 +109,7 @@ async function select(
         : null,
     lastMessage: last && show(last),
     seenSeq: reachable ? conversation.seenSeq : 0,
+    correctedSeqs: conversation.unread > 0 ? conversation.correctedSeqs : [],
     readOnly: !reachable,
   }));
 }

@@ -14,6 +14,7 @@ import type { Context } from '../../platform/context';
 import type { Database } from '../../platform/db';
 import { notFound } from '../../platform/failures';
 import { recordActions } from '../practice/record';
+import { recountUnread } from './counters';
 import { requireMessage } from './history';
 import { correctionLimit, enforce } from './limits';
 import { reachablePartner } from './membership';
@@ -70,6 +71,7 @@ export async function correctMessage(
       createdAt: now,
     };
     await tx.insert(corrections).values(row);
+    await recountUnread(tx, conversationId, [target.senderId]);
     await recordActions(tx, [practiceActionOf(author, input, now)], now);
     const made = showCorrection(row);
     return {

@@ -5,6 +5,7 @@ import type { Context } from '../../platform/context';
 import { countSetting, readSettings } from '../../platform/settings';
 import { listConversations, readConversation, readConversationWith } from './conversations';
 import { serveCorrections } from './corrections-route';
+import { countOlderConversations } from './counters';
 import { announceChange, startHeartbeat } from './heartbeat';
 import { listChangedMessages, listMessages, requireMessage } from './history';
 import { Lanes } from './lanes';
@@ -93,6 +94,7 @@ export function startChat(context: Context): void {
   sharePresence(context);
   followReach(context);
   startHeartbeat(context);
+  countOlderConversations(context);
   context.personalData.push(chatData(context));
   context.reportables.set('message', reportableMessages(context));
 }

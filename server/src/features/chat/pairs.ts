@@ -39,9 +39,15 @@ async function create(tx: Database, openerId: string, partnerId: string, now: Da
   await requireWelcome(tx, openerId, partnerId, now);
   await enforce(tx, conversationLimit, openerId, now);
   const id = randomUUID();
-  await tx
-    .insert(conversations)
-    .values({ id, pair: pairOf(openerId, partnerId), openerId, createdAt: now, activeAt: now });
+  await tx.insert(conversations).values({
+    id,
+    pair: pairOf(openerId, partnerId),
+    openerId,
+    openerUnread: 0,
+    inviteeUnread: 0,
+    createdAt: now,
+    activeAt: now,
+  });
   await tx.insert(members).values([
     { conversationId: id, userId: openerId, partnerId },
     { conversationId: id, userId: partnerId, partnerId: openerId },

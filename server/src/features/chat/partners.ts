@@ -2,11 +2,14 @@ import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { withinReach } from '../people/reach';
 import type { Id } from './membership';
 
-/** SQL: whether the user has sent a message in the conversation. Reading from its start finds one soonest. */
+/**
+ * SQL: whether the user has sent a message in the conversation. `offset 0` keeps the planner to reading
+ * from its start until it meets one, where it would otherwise gather everything that the user has sent.
+ */
 export function hasWritten(userId: Id, conversationId: Id): SQL<boolean> {
-  return sql`(${sql`select written.seq from messages written
-    where written.conversation_id = ${conversationId} and written.sender_id = ${userId}
-    order by written.seq limit 1`}) is not null`;
+  return sql`exists (${sql`select from (
+      select sender_id from messages written where written.conversation_id = ${conversationId} order by written.seq offset 0
+    ) in_order where in_order.sender_id = ${userId}`})`;
 }
 
 /** SQL: a subquery of the ids of the user's partners: people within reach with whom both sides have sent a message. */

@@ -1,6 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import type { Reportable } from '../../platform/user-content';
+import { recountUnread } from './counters';
 import { findMessage, readMessages } from './history';
 import { conversationMembers as members, corrections, messages } from './tables';
 import { lockConversation, revise } from './writing';
@@ -29,6 +30,7 @@ async function hide({ db, sockets }: Context, messageId: string, userId: string)
       .returning({ id: corrections.id });
     if (hiddenMessages.length + hiddenCorrections.length === 0) return [];
     await revise(tx, target.conversationId, [messageId]);
+    await recountUnread(tx, target.conversationId, [userId, target.partnerId]);
     return readMessages(tx, [messageId]);
   });
   if (changed) sockets.send([userId, target.partnerId], 'message:changed', changed);

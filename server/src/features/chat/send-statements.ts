@@ -71,7 +71,7 @@ export const lockConversations = statement<Standing>(
     ) conversation on true`,
 );
 
-/** Stores messages that are already numbered, and moves their conversations on to the last of them. */
+/** Stores messages that are already numbered, moves their conversations on, and counts them as unread. */
 export const insertMessages = statement(
   'insert messages',
   sql`with stored as (
@@ -80,9 +80,13 @@ export const insertMessages = statement(
         ${slot('ids', 'uuid[]')}, ${slot('conversationIds', 'uuid[]')}, ${slot('senderIds', 'uuid[]')},
         ${slot('clientIds', 'text[]')}, ${slot('seqs', 'int[]')}, ${slot('revs', 'int[]')},
         ${slot('texts', 'text[]')}, ${slot('searchTexts', 'text[]')})
-      returning conversation_id, seq, rev
+      returning conversation_id, sender_id, seq, rev
     )
-    update conversations set last_seq = newest.seq, rev = newest.rev, active_at = ${slot('now', 'timestamptz')}
-    from (select conversation_id, max(seq) as seq, max(rev) as rev from stored group by 1) newest
+    update conversations set last_seq = newest.seq, rev = newest.rev, active_at = ${slot('now', 'timestamptz')},
+      opener_unread = opener_unread + cardinality(array_remove(senders, opener_id)),
+      invitee_unread = invitee_unread + cardinality(array_positions(senders, opener_id))
+    from (
+      select conversation_id, max(seq) as seq, max(rev) as rev, array_agg(sender_id) as senders from stored group by 1
+    ) newest
     where id = newest.conversation_id`,
 );

@@ -26,6 +26,9 @@ export const conversations = pgTable(
     lastSeq: integer().notNull().default(0),
     /** Rises with each change to a message, under this row's lock, so revisions commit in order. */
     rev: integer().notNull().default(0),
+    /** What each member has not read, kept here because a send writes this row anyway. Null until first counted. */
+    openerUnread: integer(),
+    inviteeUnread: integer(),
     createdAt: moment().notNull(),
     activeAt: moment().notNull(),
   },

@@ -1,36 +1,28 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
+import type { Database } from '../../platform/db';
 import { perDatabase } from '../../platform/db/statement';
 import { hasBlocked } from '../people/reach';
+import { afterMarks, recountUnread, unreadCorrections } from './counters';
 import { noteChange, oneMoreChange, stampOfChats } from './heartbeat';
-import { memberRow } from './membership';
+import { memberRow, requireMember } from './membership';
 import { signalledPartner } from './signals';
-import { conversationMembers as members, conversations, corrections, messages } from './tables';
+import { conversationMembers as members, conversations, messages } from './tables';
+import { lockConversation } from './writing';
 
 // The SQL here is over a member joined to the conversation.
 
 /** Whether they have blocked its other member. */
 export const blockedPartner = hasBlocked(members.userId, members.partnerId);
 
-const nothingUnread = sql`${members.readRev} = ${conversations.rev} or ${blockedPartner}
-  or (select status from users partner where partner.id = ${members.partnerId}) = 'deleting'`;
+const partnerIsGone = sql`(${blockedPartner}
+  or (select status from users partner where partner.id = ${members.partnerId}) = 'deleting')`;
 
-const correctionsUnread = sql`${corrections} unread
-  where unread.conversation_id = ${members.conversationId} and unread.rev > ${members.readRev}
-    and unread.author_id = ${members.partnerId} and not unread.hidden`;
+export const unreadCount = sql<number>`(case when ${partnerIsGone} then 0 else ${afterMarks} end)::int`;
 
-/** It is counted from the marks, so it cannot drift. */
-export const unreadCount = sql<number>`(case when ${nothingUnread} then 0 else
-  (select count(*) from ${messages} unread
-    where unread.conversation_id = ${members.conversationId} and unread.seq > ${members.readSeq}
-      and unread.sender_id = ${members.partnerId} and unread.state = 'sent')
-  + (select count(*) from ${correctionsUnread})
-  end)::int`;
-
-export const correctedSeqs = sql<number[]>`case when ${nothingUnread} then '{}' else array(
-    select target.seq from ${messages} target
-    where target.id = any(array(select target_id from ${correctionsUnread})) order by target.seq limit 20
-  ) end`;
+export const correctedSeqs = sql<number[]>`array(
+  select target.seq from ${messages} target
+  where target.id = any(array(select target_id from ${unreadCorrections})) order by target.seq limit 20)`;
 
 const totalsQuery = perDatabase((db) =>
   db
@@ -52,18 +44,18 @@ export async function readTotals(
   return totals ?? { totalUnread: 0, stamp: '0' };
 }
 
-/** Moves the mark forward, never past the newest message, and tells the devices that may know if it moved. */
-export async function markRead(
-  context: Context,
+/** Gives the mark's new place if it moved. */
+async function moveMark(
+  tx: Database,
   userId: string,
   conversationId: string,
   seq: number,
-): Promise<void> {
-  const { db, sockets } = context;
+): Promise<number | undefined> {
+  await lockConversation(tx, conversationId);
   const upTo = sql`least(${seq}::bigint, ${conversations.lastSeq})`;
   const readSeq = sql`greatest(${members.readSeq}, ${upTo})`;
   const readRev = sql`greatest(${members.readRev}, case when ${upTo} = ${conversations.lastSeq} then ${conversations.rev} end)`;
-  const [moved] = await db
+  const [moved] = await tx
     .update(members)
     .set({ readSeq, readRev, changes: oneMoreChange })
     .from(conversations)
@@ -74,14 +66,28 @@ export async function markRead(
         sql`(${readSeq} > ${members.readSeq} or ${readRev} > ${members.readRev})`,
       ),
     )
-    .returning({ seenSeq: members.readSeq });
-  if (!moved) return;
+    .returning({ readSeq: members.readSeq });
+  if (moved) await recountUnread(tx, conversationId, [userId]);
+  return moved?.readSeq;
+}
+
+/** Moves the mark forward, never past the newest message, and tells the devices that may know if it moved. */
+export async function markRead(
+  context: Context,
+  userId: string,
+  conversationId: string,
+  seq: number,
+): Promise<void> {
+  const { db, sockets } = context;
+  await requireMember(db, userId, conversationId);
+  const seenSeq = await db.transaction((tx) => moveMark(tx, userId, conversationId, seq));
+  if (seenSeq === undefined) return;
   sockets.send([userId], 'conversation:changed', { conversationId });
 
   const partnerId = await signalledPartner(context, userId, conversationId);
   if (!partnerId) return;
   await noteChange(db, partnerId, conversationId);
-  sockets.send([partnerId], 'conversation:seen', { conversationId, ...moved });
+  sockets.send([partnerId], 'conversation:seen', { conversationId, seenSeq });
 }
 
 export async function setMuted(
