@@ -1,5 +1,5 @@
 import { chatLimits, directionOf } from '@sle/core';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { useComposer } from '../../hooks/chat/composer';
@@ -24,7 +24,11 @@ function isSendKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
   return ON_WEB && key === 'Enter' && !shiftKey && !isComposing && keyCode !== IME_KEY_CODE;
 }
 
-export function Composer({ conversationId, partnerToGreet, onQueued }: ComposerProps): ReactElement {
+export const Composer = memo(function Composer({
+  conversationId,
+  partnerToGreet,
+  onQueued,
+}: ComposerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -72,7 +76,7 @@ export function Composer({ conversationId, partnerToGreet, onQueued }: ComposerP
       </Row>
     </Column>
   );
-}
+});
 
 const useStyles = themed(({ colors }) =>
   StyleSheet.create({

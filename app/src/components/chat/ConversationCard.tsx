@@ -4,9 +4,8 @@ import { isToday } from 'date-fns/isToday';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useOutboxEntries, useSession } from '../../hooks/account';
-import { usePartnerTyping } from '../../hooks/chat/conversations';
-import { unsentIn } from '../../lib/chat/outbox';
+import { useSession } from '../../hooks/account';
+import { usePartnerTyping, useUnsent } from '../../hooks/chat/conversations';
 import { formatDay, formatTime } from '../../lib/dates';
 import { radius, space, themed } from '../../lib/theme';
 import { Avatar } from '../people/Avatar';
@@ -21,9 +20,7 @@ export function ConversationCard({ conversation }: { conversation: Conversation 
   const { userId } = useSession();
   const { id, partner, lastMessage, unread, readSeq, muted, correctedSeqs = [] } = conversation;
   const typing = usePartnerTyping(id);
-  const waiting = unsentIn(useOutboxEntries(), id, 'message');
-  const unsent = waiting.at(-1);
-  const anyFailed = waiting.some(({ state }) => state === 'failed');
+  const { unsent, anyFailed } = useUnsent(id);
   const time = unsent?.queuedAt ?? lastMessage?.createdAt;
 
   function preview(): string {

@@ -24,7 +24,7 @@ interface MessageListProps {
 }
 
 /** Enough bubbles to fill a tall phone. */
-const SCREENFUL = 18;
+const SCREENFUL = 16;
 // The wait keeps what is only scrolled past from counting as read.
 const IN_VIEW = { viewAreaCoveragePercentThreshold: 20, minimumViewTime: 200 };
 
@@ -39,7 +39,7 @@ function OlderEnd({ older }: { older: Paging }): ReactElement {
       ) : older.error ? (
         <ErrorBanner error={older.error} onRetry={older.load} />
       ) : (
-        <ActivityIndicator animating={older.busy} aria-label={t('common.loading')} />
+        older.busy && <ActivityIndicator aria-label={t('common.loading')} />
       )}
     </View>
   );
@@ -92,7 +92,8 @@ export function MessageList({
         data={items}
         // The first rows are always drawn, so a step's new ones cannot push out those being read.
         initialNumToRender={newer.more || !placed || !following ? EXCERPT_STEP + SCREENFUL : SCREENFUL}
-        windowSize={9}
+        // Each new message redraws every row's cell, so fewer are kept while the latest is in view.
+        windowSize={following ? 3 : 9}
         renderItem={({ item }) => (
           <MessageBubble
             item={item}

@@ -1,8 +1,7 @@
 import type { Conversation } from '@sle/core';
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, type FlatList } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useConnected } from '../../hooks/account';
 import { useReading, type Reading } from '../../hooks/chat/reading';
@@ -68,15 +67,12 @@ export function ThreadView({ thread, sought, catchingUp, error, onRetry }: Threa
   const { id, readOnly, partner } = conversation;
 
   const list = useRef<FlatList<TimelineItem>>(null);
-  const reading = useReading(thread, catchingUp);
-  const { items, visit, jumpTo } = reading.history;
-  useEffect(() => {
-    if (sought?.seq) jumpTo({ seq: sought.seq, why: 'sought' });
-  }, [jumpTo, sought]);
-  function jumpToLatest(): void {
-    reading.history.jumpToLatest();
+  const reading = useReading(thread, catchingUp, sought);
+  const { items, visit, jumpToLatest: showLatest } = reading.history;
+  const jumpToLatest = useCallback(() => {
+    showLatest();
     list.current?.scrollToOffset({ offset: 0, animated: false });
-  }
+  }, [showLatest]);
 
   const [held, setHeld] = useState<Held>();
   const hold = useCallback((target: Held) => {
@@ -91,12 +87,7 @@ export function ThreadView({ thread, sought, catchingUp, error, onRetry }: Threa
   }
 
   return (
-    <KeyboardAvoidingView
-      automaticOffset
-      behavior="padding"
-      keyboardVerticalOffset={-bottom}
-      style={styles.screen}
-    >
+    <>
       {items.length === 0 ? (
         <NoMessages conversation={conversation} />
       ) : (
@@ -136,13 +127,12 @@ export function ThreadView({ thread, sought, catchingUp, error, onRetry }: Threa
           onClose={() => setHeld(undefined)}
         />
       )}
-    </KeyboardAvoidingView>
+    </>
   );
 }
 
 const useStyles = themed(({ colors }) =>
   StyleSheet.create({
-    screen: { flex: 1 },
     empty: { flexGrow: 1, justifyContent: 'center' },
     bar: {
       paddingTop: space.sm,

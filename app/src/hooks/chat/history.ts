@@ -93,6 +93,10 @@ export function useHistory(given: Thread): History {
     },
   });
   const hasNewer = excerpt !== undefined && excerpt.upTo !== Infinity;
+  const jumpToLatest = useCallback(() => {
+    const jump = ++latestJump.current;
+    if (hasNewer) setShown({ visit: jump });
+  }, [hasNewer]);
 
   return {
     items,
@@ -106,9 +110,6 @@ export function useHistory(given: Thread): History {
       load: () => excerpt && newer.mutate(excerpt),
     },
     jumpTo,
-    jumpToLatest() {
-      const jump = ++latestJump.current;
-      if (hasNewer) setShown({ visit: jump });
-    },
+    jumpToLatest,
   };
 }

@@ -26,6 +26,7 @@ export function useListPosition(
   const [laidOut, setLaidOut] = useState(false);
   const [following, setFollowing] = useState(!newer.more);
   const measured = useRef(true);
+  const offset = useRef(0);
 
   useEffect(() => {
     if (placed || !laidOut) return;
@@ -45,7 +46,7 @@ export function useListPosition(
   useHeldPosition(list, newestKey, !following);
   const follows = useRef(false);
   useLayoutEffect(() => {
-    if (follows.current) list.current?.scrollToOffset({ offset: 0, animated: false });
+    if (follows.current && offset.current > 0) list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [list, newestKey]);
   useLayoutEffect(() => {
     follows.current = following && placed;
@@ -58,6 +59,7 @@ export function useListPosition(
       onLayout: ({ nativeEvent }) => nativeEvent.layout.height > 0 && setLaidOut(true),
       onScrollToIndexFailed: () => void (measured.current = false),
       onScroll({ nativeEvent: { contentOffset } }) {
+        offset.current = contentOffset.y;
         setFollowing(!newer.more && contentOffset.y < FOLLOW_WITHIN);
         if (contentOffset.y < PAGE_WITHIN && newer.more && !newer.busy && !newer.error) newer.load();
       },

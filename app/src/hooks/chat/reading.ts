@@ -35,20 +35,24 @@ function useUnseenCorrections({ conversation, messages }: Thread, inView: number
 }
 
 /** Where a chat opens, what in it is new to the user, and how far they have read. */
-export function useReading(thread: Thread, catchingUp: boolean): Reading {
+export function useReading(thread: Thread, catchingUp: boolean, sought?: { seq: number }): Reading {
   const history = useHistory(thread);
   const { jumpTo, items } = history;
   const { opened, settled } = useOpening(thread.conversation, catchingUp);
   const { readSeq, unread, lastMessage } = opened;
   const unreadFrom = unread > 0 && (lastMessage?.seq ?? 0) > readSeq ? readSeq + 1 : undefined;
   useEffect(() => {
-    if (unreadFrom !== undefined) jumpTo({ seq: unreadFrom, why: 'unread' });
-  }, [jumpTo, unreadFrom]);
+    if (sought?.seq) jumpTo({ seq: sought.seq, why: 'sought' });
+  }, [jumpTo, sought]);
+  const openAt = sought ? undefined : unreadFrom;
+  useEffect(() => {
+    if (openAt !== undefined) jumpTo({ seq: openAt, why: 'unread' });
+  }, [jumpTo, openAt]);
 
   const [inView, setInView] = useState<number[]>([]);
   const [furthest, setFurthest] = useState(0);
   // While the unread messages are being fetched, the latest ones are on screen but not yet read.
-  const awaitsUnread = unreadFrom !== undefined && history.visit === 0 && thread.firstSeq > unreadFrom;
+  const awaitsUnread = openAt !== undefined && history.visit === 0 && thread.firstSeq > openAt;
   const readTo = awaitsUnread ? 0 : Math.min(newestSeq(thread), Math.max(0, ...inView));
   if (settled && readTo > furthest) setFurthest(readTo);
   useReadMark(thread, furthest);

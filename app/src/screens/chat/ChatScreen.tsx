@@ -1,4 +1,7 @@
 import { useLayoutEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ChatMenu } from '../../components/chat/ChatMenu';
 import { PartnerTitle } from '../../components/chat/PartnerTitle';
 import { ThreadView } from '../../components/chat/ThreadView';
@@ -8,6 +11,7 @@ import type { ScreenProps } from '../../navigation/routes';
 
 export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactElement {
   const { conversationId, sought } = route.params;
+  const { bottom } = useSafeAreaInsets();
   const query = useThread(conversationId);
   const conversation = query.data?.conversation;
 
@@ -33,5 +37,17 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactEle
       )}
     </Loaded>
   );
-  return query.data ? loaded : <Page>{loaded}</Page>;
+  if (!query.data) return <Page>{loaded}</Page>;
+  return (
+    <KeyboardAvoidingView
+      automaticOffset
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={styles.screen}
+    >
+      {loaded}
+    </KeyboardAvoidingView>
+  );
 }
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });
