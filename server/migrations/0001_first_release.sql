@@ -26,6 +26,14 @@ CREATE TABLE "message_senders" (
 	"counted" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "card_answers" (
+	"user_id" uuid NOT NULL,
+	"client_id" text NOT NULL,
+	"card_id" text NOT NULL,
+	"answered_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "card_answers_user_id_client_id_pk" PRIMARY KEY("user_id","client_id")
+);
+--> statement-breakpoint
 CREATE TABLE "card_tallies" (
 	"user_id" uuid NOT NULL,
 	"language" text NOT NULL,
@@ -43,6 +51,14 @@ CREATE TABLE "review_undos" (
 	"expression_id" uuid NOT NULL,
 	"client_id" text NOT NULL,
 	CONSTRAINT "review_undos_expression_id_client_id_pk" PRIMARY KEY("expression_id","client_id")
+);
+--> statement-breakpoint
+CREATE TABLE "push_devices" (
+	"sign_in" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	"platform" text NOT NULL,
+	CONSTRAINT "push_devices_token_unique" UNIQUE("token")
 );
 --> statement-breakpoint
 CREATE TABLE "photos" (
@@ -131,9 +147,12 @@ ALTER TABLE "profiles" ADD COLUMN "changed_in" bigint DEFAULT pg_current_xact_id
 ALTER TABLE "deletions" ADD CONSTRAINT "deletions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "suggestion_uses" ADD CONSTRAINT "suggestion_uses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "message_senders" ADD CONSTRAINT "message_senders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_answers" ADD CONSTRAINT "card_answers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_tallies" ADD CONSTRAINT "card_tallies_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "collections" ADD CONSTRAINT "collections_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "review_undos" ADD CONSTRAINT "review_undos_expression_id_expressions_id_fk" FOREIGN KEY ("expression_id") REFERENCES "public"."expressions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_sign_in_tokens_hash_fk" FOREIGN KEY ("sign_in") REFERENCES "public"."tokens"("hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "voice_rooms" ADD CONSTRAINT "voice_rooms_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feedback" ADD CONSTRAINT "feedback_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -145,6 +164,7 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_reported_user_id_users_id_fk" FORE
 CREATE INDEX "deletions_email_hash_index" ON "deletions" USING btree ("email_hash");--> statement-breakpoint
 CREATE INDEX "suggestion_uses_user_id_created_at_index" ON "suggestion_uses" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "translation_cache_created_at_index" ON "translation_cache" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "push_devices_user_id_index" ON "push_devices" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "voice_rooms_created_at_id_index" ON "voice_rooms" USING btree ("created_at","id") WHERE state = 'open';--> statement-breakpoint
 CREATE INDEX "voice_rooms_creator_id_index" ON "voice_rooms" USING btree ("creator_id");--> statement-breakpoint
 CREATE INDEX "feedback_position_index" ON "feedback" USING btree ("position");--> statement-breakpoint

@@ -10,3 +10,8 @@ export function localDateAt(time: Date, utcOffsetMinutes: number): string {
 export function addDays(localDate: string, days: number): string {
   return localDateAt(new Date(Date.parse(localDate) + days * DAY_MS), 0);
 }
+
+/** The seven dates that end with this one. */
+export function weekEnding(localDate: string): string[] {
+  return Array.from({ length: 7 }, (_, index) => addDays(localDate, index - 6));
+}

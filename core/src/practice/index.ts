@@ -1,3 +1,4 @@
 export * from './days';
 export * from './routes';
 export * from './streak';
+export * from './progress';

@@ -77,6 +77,14 @@ export const steps = {
     await accepted(user.post('/ai/correct', { text: `I is ${bio}`, lang: 'en' }));
   },
 
+  async decks({ user }) {
+    await accepted(user.post('/decks/answers', { clientId: randomUUID(), cardId: 'es-vocabulary-1' }));
+  },
+
+  async notifications({ user, mark }) {
+    await accepted(user.put('/me/push-token', { token: mark(), platform: 'ios' }));
+  },
+
   async safety({ user, partner, mark }) {
     await accepted(user.post('/feedback', { text: mark(), appVersion: '1.0.0' }));
     await accepted(

@@ -1,5 +1,12 @@
-import { localDateAt, shownStreak, type PracticeSummary } from '@sle/core';
-import { and, eq } from 'drizzle-orm';
+import {
+  addDays,
+  localDateAt,
+  shownStreak,
+  weekEnding,
+  type PracticeDay,
+  type PracticeSummary,
+} from '@sle/core';
+import { and, between, eq } from 'drizzle-orm';
 import type { Member } from '../../platform/caller';
 import { utcOffsetIn } from '../../platform/clock';
 import type { Context } from '../../platform/context';
@@ -14,24 +21,29 @@ export async function readSummary(
 ): Promise<PracticeSummary> {
   const now = clock.now();
   const localDate = localDateAt(now, utcOffsetIn(membership.timezone, now));
-  const [row] = await db
-    .select({ dailyGoal: profiles.dailyGoal, today: practiceDays, streak: streaks })
+  const rows = await db
+    .select({ dailyGoal: profiles.dailyGoal, day: practiceDays, streak: streaks })
     .from(profiles)
     .leftJoin(
       practiceDays,
-      and(eq(practiceDays.userId, profiles.userId), eq(practiceDays.localDate, localDate)),
+      and(
+        eq(practiceDays.userId, userId),
+        between(practiceDays.localDate, addDays(localDate, -6), localDate),
+      ),
     )
     .leftJoin(streaks, eq(streaks.userId, profiles.userId))
     .where(eq(profiles.userId, userId));
-  if (!row) throw notFound('profile');
-  const { dailyGoal, today, streak } = row;
+  if (!rows[0]) throw notFound('profile');
+  const { dailyGoal, streak } = rows[0];
+  const dayOn = (date: string): PracticeDay =>
+    rows.find(({ day }) => day?.localDate === date)?.day ?? { localDate: date, actions: 0, goalMet: false };
   const { dueCount } = await countDue(db, userId, now);
   return {
-    localDate,
-    actions: today?.actions ?? 0,
+    ...dayOn(localDate),
     dailyGoal,
-    goalMet: today?.goalMet ?? false,
     streak: { current: streak ? shownStreak(streak, localDate) : 0, longest: streak?.longest ?? 0 },
     dueCount,
+    week: weekEnding(localDate).map(dayOn),
+    latestRun: streak?.lastGoalDate ? { length: streak.current, endsOn: streak.lastGoalDate } : null,
   };
 }

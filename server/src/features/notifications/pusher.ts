@@ -1,0 +1,87 @@
+import { alertBody, chatAlertTag, MINUTE_MS } from '@sle/core';
+import { inArray } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
+import PQueue from 'p-queue';
+import { Batcher } from '../../platform/batcher';
+import type { Context } from '../../platform/context';
+import type { StoredMessage } from '../chat/store';
+import { profiles } from '../people/tables';
+import { devicesOf } from './devices';
+import type { PushSender } from './sender';
+
+declare module '../../platform/bus' {
+  interface Topics {
+    'push:registered': { userId: string };
+  }
+}
+
+const MOST_WAITING = 10_000;
+
+/** Decides which messages are pushed, and calls the sender so that it can neither slow nor fail a send. */
+export class Pusher {
+  /** Users found to have no device. An entry lapses, in case the notice of a new device is lost. */
+  private readonly deviceless = new LRUCache<string, true>({ max: 100_000, ttl: MINUTE_MS });
+  private registrations = 0;
+  private readonly calls = new PQueue({ concurrency: 32, timeout: 15_000 });
+  private readonly lookUps = new Batcher<StoredMessage, void>({
+    run: (batch) => this.push(batch).then(() => batch.map(() => undefined)),
+    batchesAtOnce: 1,
+    largestBatch: 1000,
+    capacity: MOST_WAITING,
+  });
+
+  constructor(
+    private readonly context: Context,
+    readonly sender: PushSender,
+  ) {
+    context.bus.subscribe('push:registered', ({ userId }) => {
+      this.registrations++;
+      this.deviceless.delete(userId);
+    });
+  }
+
+  consider(stored: StoredMessage): void {
+    const { muted, recipientId } = stored;
+    if (muted || this.context.presence.isOnline(recipientId) || this.deviceless.has(recipientId)) return;
+    this.lookUps.add(stored).catch(this.logFailure);
+  }
+
+  call(work: (sender: PushSender) => Promise<void> | void): void {
+    if (this.calls.size >= MOST_WAITING) this.context.log.warn('The push sender is too far behind');
+    else this.calls.add(async () => work(this.sender)).catch(this.logFailure);
+  }
+
+  /** Resolves once every message so far has been passed over, or queued for the sender. */
+  settled(): Promise<void> {
+    return this.lookUps.settled();
+  }
+
+  private readonly logFailure = (err: unknown): void => this.context.log.warn({ err }, 'A push failed');
+
+  private async push(batch: StoredMessage[]): Promise<void> {
+    const registrationsBefore = this.registrations;
+    const recipients = [...new Set(batch.map(({ recipientId }) => recipientId))];
+    const devicesByUser = await devicesOf(this.context, recipients);
+    if (this.registrations === registrationsBefore)
+      for (const id of recipients) if (!devicesByUser.has(id)) this.deviceless.set(id, true);
+    if (devicesByUser.size === 0) return;
+
+    const senders = await this.context.db
+      .select({ userId: profiles.userId, name: profiles.displayName })
+      .from(profiles)
+      .where(
+        inArray(
+          profiles.userId,
+          batch.map(({ message }) => message.senderId),
+        ),
+      );
+    const names = new Map(senders.map(({ userId, name }) => [userId, name]));
+    for (const { recipientId, message } of batch) {
+      const { senderId, conversationId, text } = message;
+      const [devices, name] = [devicesByUser.get(recipientId), names.get(senderId)];
+      if (!devices || name === undefined) continue;
+      const details = { devices, senderId, conversationId, tag: chatAlertTag(conversationId) };
+      this.call((sender) => sender.send(recipientId, name, alertBody(text), details));
+    }
+  }
+}
