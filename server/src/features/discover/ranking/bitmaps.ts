@@ -30,22 +30,20 @@ export interface Contest {
   enter(slot: number, points: number): void;
 }
 
-/** One bit of "count ≥ least" for 32 counts, given the answer for the bits below it. */
-function notBelow(sofar: number, slice: number, leastBit: number): number {
-  return (sofar & slice) | ((sofar | slice) & ((leastBit & 1) - 1));
-}
-
-/** Which of 32 bit-sliced counts are at least `least`, which is from 0 to 31. */
+/** Which of 32 bit-sliced counts are at least `least`, which is from 0 to 31. Higher bits overrule lower. */
 function atLeast(least: number, s0: number, s1: number, s2: number, s3: number, s4: number): number {
-  const low = notBelow(notBelow(notBelow(-1, s0, least), s1, least >> 1), s2, least >> 2);
-  return notBelow(notBelow(low, s3, least >> 3), s4, least >> 4);
+  let reached = least & 1 ? s0 : -1;
+  reached = least & 2 ? reached & s1 : reached | s1;
+  reached = least & 4 ? reached & s2 : reached | s2;
+  reached = least & 8 ? reached & s3 : reached | s3;
+  return least & 16 ? reached & s4 : reached | s4;
 }
 
 /**
  * Enters everyone eligible whose points for languages and interests reach the floor, highest slot
  * first. It counts for 32 profiles at once: `l0` to `l4` are the bits of their 32 language counts,
  * and `i0` to `i3` of their interest counts. Local variables keep those in registers, which is
- * several times faster than adding whole bitmaps.
+ * faster than adding whole bitmaps.
  */
 export function enterBest(
   eligible: Bitmap,
