@@ -4,7 +4,7 @@ import { addExpressions } from '../../server/src/testing/expressions';
 import { startLlm } from '../../server/src/testing/llm';
 import { startTestServer } from '../../server/src/testing/server';
 import { button, screenshot, shown, startBrowser } from '../support/browser';
-import { startCable } from '../support/cable';
+import { listen, openOnCable } from '../support/expressions';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -23,26 +23,6 @@ const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const savedBy = async (user) => (await user.get('/expressions')).body.items;
 const save = (user, text, meaning, langCode = 'es') =>
   user.post('/expressions', { text, meaning, langCode, source: 'manual' });
-
-/** The app behind a cable. Its own files load even when that is cut, as an installed app's do. */
-async function openOnCable(user, path: string, options = {}) {
-  const cable = await startCable(server);
-  const page = await browser.open(cable, { user, path, serviceWorkers: 'block', ...options });
-  await page.route('**/app/**', async (route) => {
-    const response = await route.fetch({ url: route.request().url().replace(cable.url, server.url) });
-    await route.fulfill({ response });
-  });
-  return { page, cable };
-}
-
-/** Gives the browser a Spanish voice only, and returns the way to read what it last spoke. */
-async function listen(page) {
-  await page.evaluate(() => {
-    speechSynthesis.getVoices = () => [{ lang: 'es-ES', name: 'Spanish', voiceURI: 'es' }];
-    speechSynthesis.speak = ({ text, lang }) => void (globalThis.spoken = { text, lang });
-  });
-  return () => page.evaluate(() => globalThis.spoken);
-}
 
 async function grade(page, name: RegExp) {
   await button(page, 'Show answer').click();
@@ -90,7 +70,7 @@ test('acceptance check 6: Good on two different days gives intervals of 1 and th
 test('a review is done offline by keyboard, with an undo and a second look, reloaded, and then synced', async () => {
   const user = await server.signUp();
   await addExpressions(server, user, 22, (index) => ({ langCode: index === 21 ? 'fr' : 'es' }));
-  const { page, cable } = await openOnCable(user, 'review', { colorScheme: 'dark' });
+  const { page, cable } = await openOnCable(browser, server, user, 'review', { colorScheme: 'dark' });
   await shown(page, 'palabra 0').waitFor();
   await screenshot(page, 'review-start');
   cable.cut();
@@ -135,7 +115,7 @@ test('expressions are spoken, searched, filtered, added, edited, deleted and res
   const user = await server.signUp();
   await save(user, 'el corazón', 'the heart');
   await save(user, 'break a leg', 'good luck', 'en');
-  const { page, cable } = await openOnCable(user, 'expressions');
+  const { page, cable } = await openOnCable(browser, server, user, 'expressions');
   await shown(page, 'break a leg').waitFor();
   await screenshot(page, 'expressions');
   cable.cut();
@@ -193,7 +173,7 @@ test('expressions are spoken, searched, filtered, added, edited, deleted and res
 test('a collection larger than the device holds is searched and edited through the server', async () => {
   const user = await server.signUp();
   await addExpressions(server, user, 1300);
-  const { page, cable } = await openOnCable(user, 'expressions');
+  const { page, cable } = await openOnCable(browser, server, user, 'expressions');
   await page.getByRole('group', { name: 'Saved: 1,300' }).waitFor();
   await field(page, 'Search expressions').fill('palabra 1050');
   await button(page, 'Edit palabra 1050').click();
@@ -234,13 +214,17 @@ test('words picked from a message are saved with its sentence, its language and 
     .toMatchObject([{ text: 'echo de menos', meaning: 'I miss', example, langCode: 'es', source: 'chat' }]);
 });
 
-test('a card from a correction shows the mistake on its back, never speaks it, and takes a typed answer', async () => {
-  const user = await server.signUp();
+test('one tap offline makes a correction a card that shows the mistake, never speaks it, and is typed', async () => {
+  const { id, a: user, b: partner } = await startChatting(server, {}, { speaks: ['es'], learning: ['en'] });
   const correction = { original: 'Yo sabo la respuesta', note: 'Saber is irregular.' };
-  const card = { text: 'Yo sé la respuesta', meaning: correction.note, langCode: 'es', source: 'chat' };
-  await user.post('/expressions', { ...card, correction });
-  await save(user, 'el café', 'coffee, café');
-  const page = await browser.open(server, { user, path: 'review' });
+  const card = { text: 'Yo sé la respuesta' };
+  await partner.correct((await user.send(correction.original)).id, card.text, { note: correction.note });
+  const { page, cable } = await openOnCable(browser, server, user, `chats/${id}`);
+  await button(page, 'Add to review').waitFor();
+  cable.cut();
+  await button(page, 'Add to review').click();
+  await shown(page, 'Saved as a review card').waitFor();
+  await page.goto(`${cable.url}/app/review`);
   await shown(page, card.text).waitFor();
   expect(await page.getByText('sabo').count()).toBe(0);
   const spoken = await listen(page);
@@ -258,8 +242,8 @@ test('a card from a correction shows the mistake on its back, never speaks it, a
   await expect.poll(spoken).toEqual({ text: card.text, lang: 'es' });
   await screenshot(page, 'review-correction');
   await page.keyboard.press('3');
-
-  await field(page, 'Type the meaning').fill('Coffee');
-  await button(page, 'Check').click();
-  await shown(page, 'Your answer is right').waitFor();
+  await shown(page, 'All caught up').waitFor();
+  cable.mend();
+  await page.reload();
+  await expect.poll(() => savedBy(user)).toMatchObject([{ ...card, correction, card: { repetitions: 1 } }]);
 });

@@ -1,19 +1,14 @@
-import { randomUUID } from 'node:crypto';
 import { DAY_MS, grades, HOUR_MS, newCard, replayReviews } from '@sle/core';
 import fc from 'fast-check';
-import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { addExpressions, saveExpression as saveOnServer } from '../../../../server/src/testing/expressions';
 import { startTestServer } from '../../../../server/src/testing/server';
+import { openDevice } from '../../testing/expression-device';
 import { memoryStorage } from '../../testing/memory-storage';
 import { utcOffsetAt } from '../dates';
-import { noConnection } from '../problems';
-import { openSession } from '../session';
 import { CARDS_CHARACTERS } from '../storage';
 import { queueChange, queueGrade } from './changes';
-import { collectionOf } from './collection';
-import { workloadOf } from './due';
 import { deleteExpression, editExpression, saveExpression } from './edit';
-import { searchExpressions } from './search';
 
 const timezone = Intl.DateTimeFormat().resolvedOptions().timeZone;
 const SAFARI_CHARACTERS = 2_500_000;
@@ -34,68 +29,6 @@ const input = (text, fields = {}) => ({
   ...fields,
 });
 const stored = async (user) => (await user.get('/expressions?limit=100')).body.items;
-
-/** The app's own session, outbox and collection, with a network that is down unless a method opens it. */
-async function openDevice(user, storage = memoryStorage()) {
-  const session = await openSession({
-    serverUrl: server.url,
-    token: user.token,
-    userId: user.id,
-    device: storage as never,
-    now,
-    newId: randomUUID,
-    onAccountInDoubt: () => undefined,
-  });
-  onTestFinished(session.end);
-  const { api, outbox } = session;
-  let send: (request: () => Promise<unknown>) => Promise<unknown>;
-  const goOffline = () => void (send = () => Promise.reject(noConnection()));
-  goOffline();
-  session.api = ((route, options) => send(() => api(route, options))) as never;
-  const collection = collectionOf(session);
-  await collection.loaded;
-  collection.startSending();
-
-  async function whileOnline(work) {
-    send = (request) => request();
-    await work();
-    goOffline();
-  }
-  async function wakeUntil(isDone: () => boolean) {
-    while (!isDone()) {
-      outbox.wake();
-      await new Promise((resolve) => setTimeout(resolve, 1));
-    }
-  }
-  return {
-    session,
-    storage,
-    view: () => collection.view()!,
-    list: (typed = '', lang?: string) => searchExpressions(collection.view()!, typed, lang),
-    workload: (lang?: string) => workloadOf(collection.view()!, now(), lang),
-    sync: () =>
-      whileOnline(async () => {
-        await wakeUntil(() => outbox.entries().every(({ state }) => state === 'failed'));
-        await collection.sync();
-      }),
-    /** The server gets the oldest change, and the device never hears back. */
-    async loseAnAnswer() {
-      let isLost = outbox.entries().length === 0;
-      send = async (request) => {
-        goOffline();
-        await request().catch(() => undefined);
-        isLost = true;
-        throw noConnection();
-      };
-      await wakeUntil(() => isLost);
-      goOffline();
-    },
-    restart() {
-      session.end();
-      return openDevice(user, storage);
-    },
-  };
-}
 
 const anyStep = fc.record({
   action: fc.constantFrom(
@@ -118,7 +51,7 @@ test('two devices that work offline and sync in any order agree, and no grade is
         const history = new Map();
         const begin = (text) => history.set(text, { log: [], undone: [], deletions: 0, fields: {} });
         for (const text of ['uno', 'dos']) begin((await saveOnServer(user, { text })).text);
-        const devices = [await openDevice(user), await openDevice(user)];
+        const devices = [await openDevice(server, user), await openDevice(server, user)];
         for (const device of devices) await device.sync();
         const undoable = [0, 1].map(
           () =>
@@ -202,7 +135,7 @@ test('two devices that work offline and sync in any order agree, and no grade is
 
 test('an expression saved offline is searched, edited and graded before it syncs, and shows once', async () => {
   const user = await server.signUp({ timezone });
-  const device = await openDevice(user);
+  const device = await openDevice(server, user);
   const { id } = await saveExpression(device.session, input('学校', { langCode: 'ja', reading: 'がっこう' }));
   await editExpression(device.session, device.view().find(id)!, { meaning: 'École' });
   await queueGrade(device.session, id, 'good');
@@ -224,7 +157,7 @@ test('of a large collection, 1,000 cards are reviewed offline over three days in
   const example = 'Una frase de ejemplo bastante larga, como las que se guardan de una conversación.';
   await addExpressions(server, user, 1500, (index) => ({ example, langCode: index === 1250 ? 'fr' : 'es' }));
   const storage = memoryStorage(SAFARI_CHARACTERS);
-  let device = await openDevice(user, storage);
+  let device = await openDevice(server, user, storage);
   await device.sync();
   expect(device.workload('fr').items).toMatchObject([{ text: 'palabra 1250' }]);
   for (let chat = 0; chat < 40; chat++)
@@ -249,7 +182,7 @@ test('of a large collection, 1,000 cards are reviewed offline over three days in
 test('very long cards are held only as far as there is room, the next ones due first', async () => {
   const user = await server.signUp({ timezone });
   await addExpressions(server, user, 400, () => ({ example: 'x'.repeat(2000) }));
-  const device = await openDevice(user);
+  const device = await openDevice(server, user);
   await device.sync();
   const { items, dueCount } = device.workload();
   expect(dueCount).toBe(400);
@@ -261,7 +194,7 @@ test('very long cards are held only as far as there is room, the next ones due f
 test('an edit that the server refuses is kept as failed, and holds up nothing', async () => {
   const user = await server.signUp({ timezone });
   const saved = await saveOnServer(user, { text: 'uno' });
-  const device = await openDevice(user);
+  const device = await openDevice(server, user);
   await device.sync();
   await saveOnServer(user, { text: 'dos' });
   await editExpression(device.session, saved, { text: 'dos' });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@sle/core';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { encodeCursor } from '../../platform/cursor';
 import { expressionInput, gradeCard, saveExpression } from '../../testing/expressions';
@@ -199,3 +200,26 @@ test.each(['unknown', '%00', randomUUID()])(
     expect((await user.get(`/expressions/${id}`)).body.error.code).toBe('not_found');
   },
 );
+
+test('a deletion is undone with the schedule intact, for 7 days, unless it was saved afresh', async () => {
+  const expression = await saveExpression(user, { text: 'first' });
+  const due = async () => (await user.get('/cards/due')).body;
+  const path = `/expressions/${expression.id}`;
+  const restore = (clientId) => user.post(`${path}/restore`, { clientId });
+  const card = (await gradeCard(user, expression)).body;
+  await user.delete(`${path}?clientId=one`);
+  expect([(await user.get(path)).status, (await user.get('/expressions')).body.items]).toEqual([404, []]);
+  expect((await due()).nextDueAt).toBeNull();
+  expect((await restore('another')).status).toBe(404);
+  expect((await restore('one')).body.card).toEqual(card);
+  await user.delete(`${path}?clientId=one`);
+  expect((await due()).nextDueAt).toBe(card.dueAt);
+
+  await user.delete(`${path}?clientId=two`);
+  const afresh = await saveExpression(user, { text: 'first' });
+  expect((await restore('two')).status).toBe(409);
+  await user.delete(`/expressions/${afresh.id}`);
+  server.clock.advance(7 * DAY_MS + 1);
+  await server.context.jobs.run('purge deleted expressions');
+  expect((await restore('two')).status).toBe(404);
+});

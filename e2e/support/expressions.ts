@@ -1,0 +1,21 @@
+import { startCable } from './cable';
+
+/** The app behind a cable. Its own files load even when that is cut, as an installed app's do. */
+export async function openOnCable(browser, server, user, path: string, options = {}) {
+  const cable = await startCable(server);
+  const page = await browser.open(cable, { user, path, serviceWorkers: 'block', ...options });
+  await page.route('**/app/**', async (route) => {
+    const response = await route.fetch({ url: route.request().url().replace(cable.url, server.url) });
+    await route.fulfill({ response });
+  });
+  return { page, cable };
+}
+
+/** Gives the browser a Spanish voice only, and returns the way to read what it last spoke. */
+export async function listen(page) {
+  await page.evaluate(() => {
+    speechSynthesis.getVoices = () => [{ lang: 'es-ES', name: 'Spanish', voiceURI: 'es' }];
+    speechSynthesis.speak = ({ text, lang }) => void (globalThis.spoken = { text, lang });
+  });
+  return () => page.evaluate(() => globalThis.spoken);
+}
