@@ -1,5 +1,5 @@
 import type { Conversation } from '@sle/core';
-import { useCallback, type ReactElement, type RefObject } from 'react';
+import { useCallback, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet, View, type ViewToken } from 'react-native';
 import { EXCERPT_STEP, type Paging } from '../../hooks/chat/history';
@@ -13,12 +13,16 @@ import type { Held } from './MessageActions';
 import { MessageBubble } from './MessageBubble';
 import { TypingBubble } from './TypingBubble';
 
+export interface MessageListHandle {
+  scrollToLatest: () => void;
+}
+
 interface MessageListProps {
   conversation: Conversation;
   reading: Reading;
   /** The keys of the bubbles whose translation is open. */
   translated: ReadonlySet<string>;
-  listRef: RefObject<FlatList<TimelineItem> | null>;
+  ref: Ref<MessageListHandle>;
   onHold: (held: Held) => void;
   onJumpToLatest: () => void;
 }
@@ -69,12 +73,14 @@ export function MessageList({
   conversation: { id, partner, unread },
   reading: { history, firstUnreadKey, onInView },
   translated,
-  listRef,
+  ref,
   onHold,
   onJumpToLatest,
 }: MessageListProps): ReactElement {
   const { items, place, older, newer } = history;
-  const { placed, following, listProps } = useListPosition(listRef, history);
+  const listRef = useRef<FlatList<TimelineItem>>(null);
+  const { placed, following, scrollToLatest, listProps } = useListPosition(listRef, history);
+  useImperativeHandle(ref, () => ({ scrollToLatest }), [scrollToLatest]);
   const reportInView = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken<TimelineItem>[] }) => {
       // An unsent message lies below every stored one.

@@ -1,17 +1,16 @@
 import type { Conversation } from '@sle/core';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, type FlatList } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useConnected } from '../../hooks/account';
 import { useReading, type Reading } from '../../hooks/chat/reading';
 import type { Thread } from '../../lib/chat/thread';
-import type { TimelineItem } from '../../lib/chat/timeline';
 import { space, themed } from '../../lib/theme';
 import { Banner, Column, EmptyState, ErrorBanner, IconButton, Row } from '../ui';
 import { Composer } from './Composer';
 import { MessageActions, type Held } from './MessageActions';
-import { MessageList } from './MessageList';
+import { MessageList, type MessageListHandle } from './MessageList';
 
 interface ThreadViewProps {
   thread: Thread;
@@ -66,12 +65,12 @@ export function ThreadView({ thread, sought, catchingUp, error, onRetry }: Threa
   const { conversation } = thread;
   const { id, readOnly, partner } = conversation;
 
-  const list = useRef<FlatList<TimelineItem>>(null);
+  const list = useRef<MessageListHandle>(null);
   const reading = useReading(thread, catchingUp, sought);
   const { items, visit, jumpToLatest: showLatest } = reading.history;
   const jumpToLatest = useCallback(() => {
     showLatest();
-    list.current?.scrollToOffset({ offset: 0, animated: false });
+    list.current?.scrollToLatest();
   }, [showLatest]);
 
   const [held, setHeld] = useState<Held>();
@@ -93,7 +92,7 @@ export function ThreadView({ thread, sought, catchingUp, error, onRetry }: Threa
       ) : (
         <MessageList
           key={visit}
-          listRef={list}
+          ref={list}
           conversation={conversation}
           reading={reading}
           translated={translated}

@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useRef, useState, type RefObject } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import type { FlatList, FlatListProps } from 'react-native';
 import type { TimelineItem } from '../../lib/chat/timeline';
 import type { History } from './history';
@@ -9,6 +9,7 @@ interface ListPosition {
   placed: boolean;
   /** The latest message is in view, and new ones scroll in. */
   following: boolean;
+  scrollToLatest: () => void;
   listProps: Partial<FlatListProps<TimelineItem>>;
 }
 
@@ -44,10 +45,14 @@ export function useListPosition(
 
   const newestKey = items[0]?.key;
   useHeldPosition(list, newestKey, !following);
+  const scrollToLatest = useCallback(() => {
+    // Scrolling forces a layout even when there is nowhere to go.
+    if (offset.current > 0) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [list]);
   const follows = useRef(false);
   useLayoutEffect(() => {
-    if (follows.current && offset.current > 0) list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [list, newestKey]);
+    if (follows.current) scrollToLatest();
+  }, [scrollToLatest, newestKey]);
   useLayoutEffect(() => {
     follows.current = following && placed;
   });
@@ -55,6 +60,7 @@ export function useListPosition(
   return {
     placed,
     following,
+    scrollToLatest,
     listProps: {
       onLayout: ({ nativeEvent }) => nativeEvent.layout.height > 0 && setLaidOut(true),
       onScrollToIndexFailed: () => void (measured.current = false),
