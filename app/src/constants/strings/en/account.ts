@@ -67,8 +67,79 @@ export const account = {
     deleteForGood: 'Delete my account',
     deleted: 'Your account was deleted.',
   },
+  server: {
+    change: 'Use another server',
+    current: 'Server: {{host}}',
+    title: 'Choose your server',
+    address: 'Server address',
+    hint: 'Your school or community gives you this address. Each server has its own accounts.',
+    use: 'Use this server',
+    useStandard: 'Go back to {{host}}',
+  },
+  policies: {
+    privacy: {
+      title: 'Privacy',
+      link: 'Privacy notice',
+      operator: {
+        title: 'Who holds your data',
+        text: 'Whoever runs this server holds your data. The app has no advertising and no tracking. To ask them something, use Send feedback in Settings.',
+      },
+      stored: {
+        title: 'What is stored',
+        text: 'Your e-mail address, birth year, time zone, profile, photo, settings and last time online. Your messages, corrections, expressions, reviews, writing and practice days, the rooms that you join, and your blocks, reports and feedback. Voice rooms are not recorded, and pronunciation recordings stay on your device.',
+      },
+      seen: {
+        title: 'What other learners see',
+        text: 'People in your age group see your name, photo, bio, languages, interests, streak, local time and when you were last online. They never see your e-mail address or birth year. Your partners see the writing that you publish. In Settings you can hide from Discover and hide when you are online.',
+      },
+      staff: {
+        title: 'What moderators see',
+        text: 'Moderators see what is reported, the age group of its author, and feedback. Data is encrypted on its way to the server, but not from end to end: whoever runs the server can read its database and sees your network address.',
+      },
+      services: {
+        title: 'Other services',
+        text: 'Text that you translate or have checked goes to this server, or to a language service that its operator chose. The result is kept for up to 29 days without your name. Sign-in codes go through the operator’s mail service. Text that is read aloud goes to your device’s speech service.',
+      },
+      erasure: {
+        title: 'Exporting and deleting',
+        text: 'In Settings you can export your data or delete your account. Deleting erases your data within an hour, and your messages then show “Deleted user”. A scrambled form of your address stays for 30 days, and the evidence in an open report for up to 29. Expressions that others saved from your messages stay theirs. The operator’s backups may last longer.',
+      },
+    },
+    rules: {
+      title: 'Community rules',
+      link: 'Community rules',
+      kind: {
+        title: 'Be kind',
+        text: 'Everyone here is learning. Correct the sentence, not the person. No insults, threats, bullying or hate.',
+      },
+      purpose: {
+        title: 'Keep it about learning',
+        text: 'This is not a dating app. No sexual content, no advertising, no spam and no asking for money.',
+      },
+      age: {
+        title: 'Give your real age',
+        text: 'You must be at least 13. Teens meet only teens, and adults only adults. Never pretend to be another age or another person.',
+      },
+      respect: {
+        title: 'Respect privacy',
+        text: 'Do not share or record someone’s messages, voice or personal details without asking. When someone says no, stop.',
+      },
+      report: {
+        title: 'Report and block',
+        text: 'You can report a profile, message, room or piece of writing, and block anyone. They are not told who reported them. Moderators can hide content and suspend an account for 7 days or for good.',
+      },
+    },
+  },
+  teenSafety: {
+    title: 'Staying safe as a teen',
+    text: 'You are matched only with people who say that they are 13 to 17, but nobody checks. Keep your full name, school, address and private photos to yourself. Do not move to another app or meet in person. If anything feels wrong, block, report and tell an adult you trust.',
+  },
 } as const;
 
 export const accountReasons = {
   sign_up_closed: 'This server does not accept new accounts with that address.',
+  server_address: 'Enter an address such as learn.example.org.',
+  server_not_https: 'The address must start with https://, so that your data is encrypted.',
+  server_unknown:
+    'No Social Language Exchange server answered at that address. Check it and your connection.',
 } as const;
