@@ -60,3 +60,16 @@ test('two devices on two nodes share one limit and one set of clientIds', async 
     clientIds.slice(0, 30),
   );
 });
+
+test('a message whose event is lost between nodes is found through the heartbeat', async () => {
+  const { one, other, id } = await pair();
+  const a = await chatOn(first, one, id);
+  const b = await chatOn(second, other, id);
+  await redis.halt();
+  const sent = await a.send('Into the void');
+  await redis.resume();
+  const { stamp } = await b.list();
+  await expect.poll(() => b.socket.received('chat:heartbeat'), { timeout: 30_000 }).toContainEqual({ stamp });
+  expect(b.socket.received('message:new')).toEqual([]);
+  expect((await b.changes({ since: 0 })).items).toEqual([sent.message]);
+});

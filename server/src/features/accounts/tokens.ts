@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@sle/core';
-import { and, eq, gt, inArray, lte, ne, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, ne, sql, type SQL } from 'drizzle-orm';
 import { Batcher } from '../../platform/batcher';
 import type { Authenticator, Caller } from '../../platform/caller';
 import type { Context } from '../../platform/context';
@@ -37,33 +37,42 @@ export function createAuthenticator({
   config,
 }: Services & Pick<Context, 'config'>): Authenticator {
   const moderators = new Set(config.MODERATOR_EMAILS);
-  const callersQuery = db
-    .select({
-      tokenHash: tokens.hash,
-      lastUsedAt: tokens.lastUsedAt,
-      userId: users.id,
-      email: sql<string>`${users.email}`,
-      inGoodStanding: inGoodStanding(users, sql.placeholder('now')),
-      suspendedUntil: users.suspendedUntil,
-      adultYear: users.adultYear,
-      profile: { timezone: profiles.timezone, lastActiveAt: profiles.lastActiveAt },
-    })
-    .from(tokens)
-    .innerJoin(users, eq(users.id, tokens.userId))
-    .leftJoin(profiles, eq(profiles.userId, users.id))
-    .where(
-      and(
-        sql`${tokens.hash} = any(${sql.placeholder('hashes')}::text[])`,
-        gt(tokens.lastUsedAt, sql`${sql.placeholder('lapsedAt')}::timestamptz`),
-        ne(users.status, 'deleting'),
-      ),
-    )
-    .prepare('callers');
+  const prepare = (name: string, which: SQL) =>
+    db
+      .select({
+        tokenHash: tokens.hash,
+        lastUsedAt: tokens.lastUsedAt,
+        userId: users.id,
+        email: sql<string>`${users.email}`,
+        inGoodStanding: inGoodStanding(users, sql.placeholder('now')),
+        suspendedUntil: users.suspendedUntil,
+        adultYear: users.adultYear,
+        profile: { timezone: profiles.timezone, lastActiveAt: profiles.lastActiveAt },
+      })
+      .from(tokens)
+      .innerJoin(users, eq(users.id, tokens.userId))
+      .leftJoin(profiles, eq(profiles.userId, users.id))
+      .where(
+        and(
+          which,
+          gt(tokens.lastUsedAt, sql`${sql.placeholder('lapsedAt')}::timestamptz`),
+          ne(users.status, 'deleting'),
+        ),
+      )
+      .prepare(name);
+  const manyQuery = prepare('callers', sql`${tokens.hash} = any(${sql.placeholder('hashes')}::text[])`);
+  // PostgreSQL would plan the query above anew for every list of one.
+  const oneQuery = prepare('caller', eq(tokens.hash, sql.placeholder('first')));
 
   async function byTokenHashes(hashes: string[]): Promise<Caller[]> {
     const now = clock.now();
     const lapsedAt = new Date(now.getTime() - LAPSES_AFTER_MS).toISOString();
-    const rows = await callersQuery.execute({ hashes, now: now.toISOString(), lapsedAt });
+    const rows = await (hashes.length === 1 ? oneQuery : manyQuery).execute({
+      hashes,
+      first: hashes[0],
+      now: now.toISOString(),
+      lapsedAt,
+    });
     const unnoted = rows.filter((row) => now.getTime() - row.lastUsedAt.getTime() > NOTE_USE_EVERY_MS);
     if (unnoted.length > 0) {
       // Rows that another query is noting or revoking are skipped, so that two lists cannot deadlock.

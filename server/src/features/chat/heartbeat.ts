@@ -8,7 +8,7 @@ import { memberRow } from './membership';
 import { conversationMembers as members, conversations } from './tables';
 
 export const HEARTBEAT_JOB = 'chat heartbeat';
-const USERS_AT_ONCE = 200;
+const USERS_AT_ONCE = 100;
 
 /** SQL, over a user's members joined to their conversations. Each term only rises, so any change shows. */
 export const stampOfChats = sql<string>`coalesce(sum(${conversations.rev}::bigint + ${members.changes}), 0)::text`;

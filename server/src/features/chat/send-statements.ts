@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { slot, statement } from '../../platform/db/statement';
 import { withinReach } from '../people/reach';
+import { storingWithActions } from '../practice/record';
 
 // Every node locks senders, then conversations, then practice days, each by rising id, so batches cannot deadlock.
 
@@ -72,21 +73,22 @@ export const lockConversations = statement<Standing>(
 );
 
 /** Stores messages that are already numbered, moves their conversations on, and counts them as unread. */
-export const insertMessages = statement(
+export const insertMessages = storingWithActions(
   'insert messages',
-  sql`with stored as (
+  sql`stored as (
       insert into messages (id, conversation_id, sender_id, client_id, seq, rev, text, search_text, created_at)
       select *, ${slot('now', 'timestamptz')} from unnest(
         ${slot('ids', 'uuid[]')}, ${slot('conversationIds', 'uuid[]')}, ${slot('senderIds', 'uuid[]')},
         ${slot('clientIds', 'text[]')}, ${slot('seqs', 'int[]')}, ${slot('revs', 'int[]')},
         ${slot('texts', 'text[]')}, ${slot('searchTexts', 'text[]')})
       returning conversation_id, sender_id, seq, rev
-    )
-    update conversations set last_seq = newest.seq, rev = newest.rev, active_at = ${slot('now', 'timestamptz')},
-      opener_unread = opener_unread + cardinality(array_remove(senders, opener_id)),
-      invitee_unread = invitee_unread + cardinality(array_positions(senders, opener_id))
-    from (
-      select conversation_id, max(seq) as seq, max(rev) as rev, array_agg(sender_id) as senders from stored group by 1
-    ) newest
-    where id = newest.conversation_id`,
+    ), moved as (
+      update conversations set last_seq = newest.seq, rev = newest.rev, active_at = ${slot('now', 'timestamptz')},
+        opener_unread = opener_unread + cardinality(array_remove(senders, opener_id)),
+        invitee_unread = invitee_unread + cardinality(array_positions(senders, opener_id))
+      from (
+        select conversation_id, max(seq) as seq, max(rev) as rev, array_agg(sender_id) as senders from stored group by 1
+      ) newest
+      where id = newest.conversation_id
+    )`,
 );

@@ -140,6 +140,20 @@ test('a message that the database rejects fails alone', async ({ onTestFinished 
   expect(b.socket.received('message:new')).toHaveLength(4);
 });
 
+test('a flood is shed with a hint to retry, and costs other senders nothing', async () => {
+  const [{ a }, { b: other }] = await Promise.all([startChatting(server), startChatting(server)]);
+  const { handler } = server.context.sockets.served.get('message:send');
+  const [device] = server.context.sockets.devicesOf(a.id);
+  const { id: conversationId } = await a.conversation();
+  const flood = Promise.allSettled(
+    upTo(205).map((n) => handler({ clientId: `${n}`, conversationId, text: 'Hi' }, device)),
+  );
+  expect(await other.send('Hi')).toMatchObject({ state: 'sent' });
+  const shed = (await flood).filter(({ reason }) => reason?.problem.code === 'unavailable');
+  expect(shed.map(({ reason }) => reason.problem.retryAfter)).toEqual([2, 2, 2, 2, 2]);
+  expect(await a.send('Later')).toMatchObject({ error: { code: 'rate_limited' } });
+});
+
 test('text that looks like array syntax is stored as typed', async () => {
   const { a } = await startChatting(server);
   const texts = ['NULL', '{"a",b}', 'back\\slash \\" end\\', "it's"];

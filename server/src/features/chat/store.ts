@@ -3,8 +3,9 @@ import { foldForSearch, type Message, type MessageInput, type Refusal } from '@s
 import type { Member } from '../../platform/caller';
 import type { Context } from '../../platform/context';
 import type { Database } from '../../platform/db';
+import { plainArray } from '../../platform/db/statement';
 import { notFound } from '../../platform/failures';
-import { recordActions, type PracticeAction } from '../practice/record';
+import type { PracticeAction } from '../practice/record';
 import { readMessages } from './history';
 import { limitReached, type Limit } from './limits';
 import { unreachable } from './membership';
@@ -91,19 +92,22 @@ async function recentTimes(
   return new Map(rows.map(({ userId, times }) => [userId, times]));
 }
 
-async function insert(tx: Database, messages: Message[], now: Date): Promise<void> {
-  if (messages.length === 0) return;
-  await insertMessages(tx, {
-    ids: messages.map(({ id }) => id),
-    conversationIds: messages.map(({ conversationId }) => conversationId),
-    senderIds: messages.map(({ senderId }) => senderId),
-    clientIds: messages.map(({ clientId }) => clientId),
-    seqs: messages.map(({ seq }) => seq),
-    revs: messages.map(({ rev }) => rev),
-    texts: messages.map(({ text }) => text),
-    searchTexts: messages.map(({ text }) => foldForSearch(text)),
+async function insert(tx: Database, { stored, actions }: Ledger, now: Date): Promise<void> {
+  if (stored.length === 0) return;
+  const column = <Key extends keyof Message>(key: Key): Message[Key][] =>
+    stored.map(({ message }) => message[key]);
+  const values = {
+    ids: plainArray(column('id')),
+    conversationIds: plainArray(column('conversationId')),
+    senderIds: plainArray(column('senderId')),
+    seqs: plainArray(column('seq')),
+    revs: plainArray(column('rev')),
+    clientIds: column('clientId'),
+    texts: column('text'),
+    searchTexts: column('text').map(foldForSearch),
     now: now.toISOString(),
-  });
+  };
+  await insertMessages(tx, values, actions, now);
 }
 
 /**
@@ -117,15 +121,15 @@ export function storeMessages(
 ): Promise<{ outcomes: (Message | Refusal)[]; stored: StoredMessage[] }> {
   const senderIds = sends.map(({ sender }) => sender.userId);
   return db.transaction(async (tx) => {
-    const [locked] = await lockSenders(tx, { senderIds, allowed: limit.allowed });
+    const [locked] = await lockSenders(tx, { senderIds: plainArray(senderIds), allowed: limit.allowed });
     const now = clock.now();
     const nearLimit = new Set(locked?.nearLimit);
     const toCount = senderIds.filter((id) => nearLimit.has(id));
     const recent = await recentTimes(tx, toCount, new Date(now.getTime() - limit.windowMs));
 
     const standings = await lockConversations(tx, {
-      senderIds,
-      conversationIds: sends.map(({ input }) => input.conversationId),
+      senderIds: plainArray(senderIds),
+      conversationIds: plainArray(sends.map(({ input }) => input.conversationId)),
       clientIds: sends.map(({ input }) => input.clientId),
       now: now.toISOString(),
     });
@@ -137,12 +141,7 @@ export function storeMessages(
 
     const ledger = new Ledger(limit, now, recent, new Map(repeated.map((message) => [message.id, message])));
     const outcomes = sends.map((send, index) => ledger.enter(send, standings[index]));
-    await insert(
-      tx,
-      ledger.stored.map(({ message }) => message),
-      now,
-    );
-    await recordActions(tx, ledger.actions, now);
+    await insert(tx, ledger, now);
     return { outcomes, stored: ledger.stored };
   });
 }

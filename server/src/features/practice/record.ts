@@ -1,7 +1,7 @@
 import { addDays, DAY_MS, localDateAt, streakFrom } from '@sle/core';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { arrayOf, type Database } from '../../platform/db';
-import { slot, statement } from '../../platform/db/statement';
+import { plainArray, slot, statement } from '../../platform/db/statement';
 import { streaks } from './tables';
 
 export interface PracticeAction {
@@ -20,14 +20,15 @@ interface UserDay {
 
 const userDays = sql`unnest(${slot('userIds', 'uuid[]')}, ${slot('days', 'text[]')}) as given (user_id, local_date)`;
 
-function columnsOf(rows: UserDay[]): Record<string, string[]> {
-  return { userIds: rows.map(({ userId }) => userId), days: rows.map(({ day }) => day) };
+function columnsOf(rows: UserDay[]): Record<string, string> {
+  return {
+    userIds: plainArray(rows.map(({ userId }) => userId)),
+    days: plainArray(rows.map(({ day }) => day)),
+  };
 }
 
-/** Adds one action for each row, and gives the days that reach their goal by it. */
-const addActions = statement<UserDay>(
-  'add practice actions',
-  sql`with days as (
+/** Follows `with`. Adds one action for each row, and gives the days that reach their goal by it. */
+const addActions = sql`days as (
       insert into practice_days (user_id, local_date, actions)
       select user_id, local_date, count(*) from ${userDays} group by 1, 2 order by 1, 2
       on conflict (user_id, local_date) do update set actions = practice_days.actions + excluded.actions
@@ -35,8 +36,7 @@ const addActions = statement<UserDay>(
     )
     select user_id as "userId", local_date as day from days
     where not goal_met and actions >= (select daily_goal from profiles where profiles.user_id = days.user_id)
-    order by 1`,
-);
+    order by 1`;
 
 const markGoalsMet = statement(
   'mark goals met',
@@ -65,6 +65,24 @@ export async function rebuildStreaks(tx: Database, userIds: string[]): Promise<v
     });
 }
 
+function daysOf(actions: readonly PracticeAction[], now: Date): UserDay[] {
+  return actions.flatMap(({ userId, at, utcOffsetMinutes }) => {
+    const day = localDateAt(at < now ? at : now, utcOffsetMinutes);
+    const isRecent = now.getTime() - at.getTime() < DAY_MS;
+    return isRecent || day >= addDays(localDateAt(now, utcOffsetMinutes), -LATE_DAYS_ALLOWED)
+      ? { userId, day }
+      : [];
+  });
+}
+
+async function meetGoals(tx: Database, reached: UserDay[]): Promise<void> {
+  if (reached.length === 0) return;
+  await markGoalsMet(tx, columnsOf(reached));
+  await rebuildStreaks(tx, [...new Set(reached.map(({ userId }) => userId))]);
+}
+
+const addActionsAlone = statement<UserDay>('add practice actions', sql`with ${addActions}`);
+
 /**
  * Counts practice actions of every kind. Call it in the transaction that first stores the work,
  * so that it adds no commit and a retry, which stores nothing, counts nothing.
@@ -74,17 +92,21 @@ export async function recordActions(
   actions: readonly PracticeAction[],
   now: Date,
 ): Promise<void> {
-  const counted = actions.flatMap(({ userId, at, utcOffsetMinutes }) => {
-    const day = localDateAt(at < now ? at : now, utcOffsetMinutes);
-    const isRecent = now.getTime() - at.getTime() < DAY_MS;
-    return isRecent || day >= addDays(localDateAt(now, utcOffsetMinutes), -LATE_DAYS_ALLOWED)
-      ? { userId, day }
-      : [];
-  });
-  if (counted.length === 0) return;
+  const days = daysOf(actions, now);
+  if (days.length > 0) await meetGoals(tx, await addActionsAlone(tx, columnsOf(days)));
+}
 
-  const reached = await addActions(tx, columnsOf(counted));
-  if (reached.length === 0) return;
-  await markGoalsMet(tx, columnsOf(reached));
-  await rebuildStreaks(tx, [...new Set(reached.map(({ userId }) => userId))]);
+/** `recordActions` for a hot path: one statement counts the actions and runs the `with` queries that store the work. */
+export function storingWithActions(
+  name: string,
+  withQueries: SQL,
+): (
+  tx: Database,
+  values: Record<string, unknown>,
+  actions: readonly PracticeAction[],
+  now: Date,
+) => Promise<void> {
+  const run = statement<UserDay>(name, sql`with ${withQueries}, ${addActions}`);
+  return async (tx, values, actions, now) =>
+    meetGoals(tx, await run(tx, { ...values, ...columnsOf(daysOf(actions, now)) }));
 }

@@ -9,6 +9,11 @@ export function slot(name: string, type: string): SQL {
   return sql`${sql.placeholder(name)}::${sql.raw(type)}`;
 }
 
+/** An array's text, for values that need no quoting, such as ids, dates and numbers. It spares the driver escaping each. */
+export function plainArray(values: readonly (string | number)[]): string {
+  return `{${values.join()}}`;
+}
+
 /** SQL for a hot path. It is built once, PostgreSQL parses it once per connection, and it runs in any transaction. */
 export function statement<Row = never>(
   name: string,

@@ -1,0 +1,51 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { Refusal } from '@sle/core';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { Batcher } from './batcher';
+
+const limits = { batchesAtOnce: 3, largestBatch: 4, capacity: 100 };
+
+test('items that share a key run in order, and never in two batches at once', async () => {
+  const keys = fc.array(fc.constantFrom(...'abcdef'), { maxLength: 2 });
+  await fc.assert(
+    fc.asyncProperty(fc.array(fc.record({ keys, turns: fc.nat(3) }), { maxLength: 30 }), async (given) => {
+      const items = given.map((item, index) => ({ ...item, index }));
+      const busy = new Set();
+      const started = [];
+      const batcher = new Batcher({
+        ...limits,
+        keysOf: (item) => item.keys,
+        async run(batch) {
+          const held = batch.flatMap((item) => item.keys);
+          expect(held.filter((key) => busy.has(key))).toEqual([]);
+          held.forEach((key) => busy.add(key));
+          started.push(...batch);
+          for (let turn = 0; turn < batch[0].turns; turn++) await nextTurn();
+          held.forEach((key) => busy.delete(key));
+          return batch.map(({ index }) => index);
+        },
+      });
+      expect(await Promise.all(items.map((item) => batcher.add(item)))).toEqual(
+        items.map(({ index }) => index),
+      );
+      for (const key of 'abcdef') {
+        const having = (list) => list.filter((item) => item.keys.includes(key));
+        expect(having(started)).toEqual(having(items));
+      }
+    }),
+  );
+});
+
+test('a full queue refuses at once, a refusal fails only its item, and settling waits for all', async () => {
+  const run = async (batch) => batch.map((n) => (n === 2 ? new Refusal('invalid', 'No') : n));
+  const batcher = new Batcher({ ...limits, capacity: 3, run });
+  const outcomes = [];
+  for (const n of [1, 2, 3, 4])
+    batcher.add(n).then(
+      (result) => outcomes.push(result),
+      ({ problem }) => outcomes.push(problem.code),
+    );
+  await batcher.settled();
+  expect(outcomes).toEqual(['unavailable', 1, 'invalid', 3]);
+});
