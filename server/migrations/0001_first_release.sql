@@ -129,6 +129,37 @@ CREATE TABLE "reports" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "writing_corrections" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"entry_id" uuid NOT NULL,
+	"author_id" text NOT NULL,
+	"partner_id" uuid,
+	"client_id" text NOT NULL,
+	"original" text NOT NULL,
+	"corrected" text NOT NULL,
+	"note" text,
+	"diff" jsonb NOT NULL,
+	"checked" text,
+	"unread" boolean NOT NULL,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "writing_entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"client_id" text,
+	"lang_code" text NOT NULL,
+	"language" text NOT NULL,
+	"prompt_id" text NOT NULL,
+	"prompt" text NOT NULL,
+	"text" text NOT NULL,
+	"visibility" text NOT NULL,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"local_date" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "conversation_members" ADD COLUMN "muted" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "conversation_members" ADD COLUMN "changes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "conversations" ADD COLUMN "opener_unread" integer;--> statement-breakpoint
@@ -161,6 +192,9 @@ ALTER TABLE "moderation_log" ADD CONSTRAINT "moderation_log_user_id_users_id_fk"
 ALTER TABLE "moderation_log" ADD CONSTRAINT "moderation_log_report_id_reports_id_fk" FOREIGN KEY ("report_id") REFERENCES "public"."reports"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reported_user_id_users_id_fk" FOREIGN KEY ("reported_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "writing_corrections" ADD CONSTRAINT "writing_corrections_entry_id_writing_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."writing_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "writing_corrections" ADD CONSTRAINT "writing_corrections_partner_id_users_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "writing_entries" ADD CONSTRAINT "writing_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "deletions_email_hash_index" ON "deletions" USING btree ("email_hash");--> statement-breakpoint
 CREATE INDEX "suggestion_uses_user_id_created_at_index" ON "suggestion_uses" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "translation_cache_created_at_index" ON "translation_cache" USING btree ("created_at");--> statement-breakpoint
@@ -176,6 +210,12 @@ CREATE INDEX "reports_reporter_id_created_at_index" ON "reports" USING btree ("r
 CREATE INDEX "reports_reported_user_id_index" ON "reports" USING btree ("reported_user_id");--> statement-breakpoint
 CREATE INDEX "reports_snapshot_expires_at_index" ON "reports" USING btree ("snapshot_expires_at");--> statement-breakpoint
 CREATE INDEX "reports_unannounced_index" ON "reports" USING btree ("position") WHERE not "reports"."announced";--> statement-breakpoint
+CREATE UNIQUE INDEX "writing_corrections_author_id_client_id_index" ON "writing_corrections" USING btree ("author_id","client_id");--> statement-breakpoint
+CREATE INDEX "writing_corrections_entry_id_index" ON "writing_corrections" USING btree ("entry_id");--> statement-breakpoint
+CREATE INDEX "writing_corrections_partner_id_created_at_index" ON "writing_corrections" USING btree ("partner_id","created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "writing_entries_user_id_local_date_language_index" ON "writing_entries" USING btree ("user_id","local_date","language");--> statement-breakpoint
+CREATE UNIQUE INDEX "writing_entries_user_id_client_id_index" ON "writing_entries" USING btree ("user_id","client_id");--> statement-breakpoint
+CREATE INDEX "writing_entries_user_id_created_at_index" ON "writing_entries" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "users_suspended_index" ON "users" USING btree ("id") WHERE "users"."status" = 'suspended';--> statement-breakpoint
 CREATE INDEX "messages_unfolded_index" ON "messages" USING btree ("conversation_id") WHERE "messages"."search_text" is null;--> statement-breakpoint
 CREATE INDEX "expressions_learned" ON "expressions" USING btree ("user_id","due_at","position") WHERE interval_days > 0 and deleted_at is null;--> statement-breakpoint
