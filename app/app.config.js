@@ -38,6 +38,7 @@ module.exports = {
       'expo-image-picker',
       { photosPermission: PHOTOS_USE, cameraPermission: false, microphonePermission: MICROPHONE_USE },
     ],
+    ['expo-notifications', { icon: './assets/mark.png', color: BRAND, defaultChannel: 'messages' }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BRAND }],
   ],
 };

@@ -6,8 +6,6 @@ import { languageField } from '../catalog/languages';
 export const deckThemes = ['vocabulary', 'pronunciation', 'sentence', 'culture'] as const;
 export type DeckTheme = (typeof deckThemes)[number];
 
-export const TYPED_ANSWER_CHARACTERS = 500;
-
 export const practiceCardSchema = z.object({
   id: z.string(),
   task: z

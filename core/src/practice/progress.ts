@@ -20,20 +20,30 @@ function dayIn(summary: PracticeSummary | undefined, localDate: string): Practic
   );
 }
 
-function runEndingOn(last: string, metDates: string[], { latestRun }: PracticeSummary): number {
-  const knownStart = latestRun && addDays(latestRun.endsOn, 1 - latestRun.length);
-  for (let day = last; ; day = addDays(day, -1)) {
-    if (knownStart && day >= knownStart && day <= latestRun.endsOn) day = knownStart;
-    else if (!metDates.includes(day)) return (Date.parse(last) - Date.parse(day)) / DAY_MS;
-  }
+interface Span {
+  first: string;
+  last: string;
 }
+
+/** Joins the spans of met days that touch or overlap into runs, oldest first. */
+function runsFrom(spans: Span[]): Span[] {
+  const runs: Span[] = [];
+  for (const span of spans.sort((a, b) => (a.first < b.first ? -1 : 1))) {
+    const run = runs.at(-1);
+    if (!run || span.first > addDays(run.last, 1)) runs.push({ ...span });
+    else if (span.last > run.last) run.last = span.last;
+  }
+  return runs;
+}
+
+const lengthOf = ({ first, last }: Span): number => (Date.parse(last) - Date.parse(first)) / DAY_MS + 1;
 
 /**
  * The progress to show today. The server's newest count and the settled count plus the device's own
  * are each at most the truth, so the greater of them misses no local work and counts nothing twice.
  */
 export function progressOn(today: string, { newest, settled, since }: PracticeKnowledge): Progress {
-  const { dailyGoal, latestRun } = newest;
+  const { dailyGoal } = newest;
   function dayOn(localDate: string): PracticeDay {
     const known = dayIn(newest, localDate);
     const done = since[localDate];
@@ -43,14 +53,17 @@ export function progressOn(today: string, { newest, settled, since }: PracticeKn
   }
 
   const week = weekEnding(today).map(dayOn);
-  const metDates = [...newest.week, ...week, dayOn(addDays(today, -7))]
-    .flatMap(({ localDate, goalMet }) => (goalMet ? localDate : []))
-    .concat(latestRun?.endsOn ?? [])
-    .sort();
-  const runs = metDates.map((date) => runEndingOn(date, metDates, newest));
+  const metDays = [...newest.week, dayOn(addDays(today, -7)), ...week].filter(({ goalMet }) => goalMet);
+  const runs = runsFrom([
+    ...metDays.map(({ localDate }) => ({ first: localDate, last: localDate })),
+    ...[newest.latestRun, settled?.latestRun].flatMap((run) =>
+      run ? { first: addDays(run.endsOn, 1 - run.length), last: run.endsOn } : [],
+    ),
+  ]);
+  const latest = runs.at(-1);
   const streak = {
-    current: shownStreak({ current: runs.at(-1) ?? 0, lastGoalDate: metDates.at(-1) ?? null }, today),
-    longest: Math.max(newest.streak.longest, ...runs),
+    current: latest ? shownStreak({ current: lengthOf(latest), lastGoalDate: latest.last }, today) : 0,
+    longest: Math.max(newest.streak.longest, ...runs.map(lengthOf)),
   };
   return { ...dayOn(today), dailyGoal, streak, week };
 }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { addDays, localDateAt } from './days';
+import { addDays, localDateAt, weekEnding } from './days';
+import { progressOn } from './progress';
 import { shownStreak, streakFrom } from './streak';
 
 const day = (number: number) => addDays('2028-02-20', number);
@@ -38,5 +39,61 @@ test('current is the last run of met days and longest the greatest, in any order
         lastGoalDate: day(last),
       });
     }),
+  );
+});
+
+test("the streak is what the specification's rule gives, step by step, for any days in order", () => {
+  fc.assert(
+    fc.property(fc.array(fc.nat(3), { maxLength: 40 }), (gaps) => {
+      const met: string[] = [];
+      let [today, current, longest, last] = [0, 0, 0, undefined as number | undefined];
+      for (const gap of gaps) {
+        today += gap;
+        if (last === today - 1) current += 1;
+        else if (last !== today) current = 1;
+        [longest, last] = [Math.max(longest, current), today];
+        met.push(day(today));
+        expect(streakFrom(met)).toEqual({ current, longest, lastGoalDate: day(today) });
+      }
+    }),
+  );
+});
+
+/** What the server answers on `today` once it has an action for each of these days. */
+function summaryOf(actionDays: number[], dailyGoal: number, today: number) {
+  const dayOn = (localDate: string) => {
+    const actions = actionDays.filter((number) => day(number) === localDate).length;
+    return { localDate, actions, goalMet: actions >= dailyGoal };
+  };
+  const streak = streakFrom(actionDays.map(day).filter((date) => dayOn(date).goalMet));
+  return {
+    ...dayOn(day(today)),
+    dailyGoal,
+    dueCount: 0,
+    week: weekEnding(day(today)).map(dayOn),
+    streak: { current: shownStreak(streak, day(today)), longest: streak.longest },
+    latestRun: streak.lastGoalDate ? { length: streak.current, endsOn: streak.lastGoalDate } : null,
+  };
+}
+
+test('a device shows what the server will, however much of its work has synced', () => {
+  const history = fc.array(fc.nat(20), { maxLength: 60, size: 'max' });
+  const offline = fc.array(fc.integer({ min: 20, max: 24 }), { maxLength: 12, size: 'max' });
+  fc.assert(
+    fc.property(
+      history,
+      offline,
+      fc.nat(12),
+      fc.integer({ min: 1, max: 3 }),
+      (before, done, synced, goal) => {
+        const since = {};
+        for (const number of done) since[day(number)] = (since[day(number)] ?? 0) + 1;
+        const settled = summaryOf(before, goal, 20);
+        const newest = synced === 0 ? settled : summaryOf([...before, ...done.slice(0, synced)], goal, 24);
+        const { dueCount, latestRun, ...truth } = summaryOf([...before, ...done], goal, 24);
+        expect(progressOn(day(24), { newest, settled, since })).toEqual(truth);
+      },
+    ),
+    { numRuns: 300 },
   );
 });

@@ -1,15 +1,16 @@
-import type { PracticeSummary } from '@sle/core';
+import type { Progress } from '@sle/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
 import { useTheme } from '../../lib/theme';
 import { AppText, Card, Column, Row } from '../ui';
+import { WeekRow } from './WeekRow';
 
 export function GoalCard({
-  today: { actions, dailyGoal, goalMet },
+  today: { actions, dailyGoal, goalMet, week },
 }: {
-  today: PracticeSummary;
+  today: Progress;
 }): ReactElement {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
@@ -44,6 +45,7 @@ export function GoalCard({
           </AppText>
         </Column>
       </Row>
+      <WeekRow week={week} />
     </Card>
   );
 }

@@ -37,11 +37,11 @@ export function UpNextCard({ dueCount, nextDueText }: UpNextCardProps): ReactEle
         )}
       </Column>
       <ListRow
-        icon="bookmarks-outline"
-        aria-label={t('expressions.title')}
-        label={t('expressions.title')}
-        detail={t('practice.expressionsHint')}
-        onPress={() => navigate('Expressions')}
+        icon="albums-outline"
+        aria-label={t('decks.title')}
+        label={t('decks.title')}
+        detail={t('practice.decksHint')}
+        onPress={() => navigate('Decks')}
       />
     </Card>
   );

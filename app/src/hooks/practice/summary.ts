@@ -1,15 +1,16 @@
-import { routes, type PracticeSummary } from '@sle/core';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { expressionKeys } from '../../lib/expressions/keys';
+import { useQuery } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { practiceTallyOf, type Standing } from '../../lib/practice/tally';
 import { useSession } from '../account';
-import { useRefetchOnReturn } from './refetch-on-return';
+import { useMinute } from '../discover/minute';
+import type { Synced } from '../expressions/collection';
 
-export function usePracticeSummary(): UseQueryResult<PracticeSummary> {
-  const session = useSession();
-  useRefetchOnReturn(expressionKeys.practice);
-  return useQuery<PracticeSummary>({
-    queryKey: expressionKeys.practice,
-    queryFn: ({ signal }) => session.api(routes.practice.summary, { signal }),
-    persister: session.persister.persisterFn,
-  });
+/** Today's progress, the week and the streak, counting work that has not synced yet. */
+export function usePracticeSummary(): Synced<Standing> {
+  const tally = practiceTallyOf(useSession());
+  // Rendering again is what turns the day at midnight.
+  useMinute();
+  const data = useSyncExternalStore(tally.subscribe, tally.standing);
+  const { error, isFetching, refetch } = useQuery(tally.query);
+  return { data, error, isFetching, refetch };
 }

@@ -5,6 +5,7 @@ import { DailyGoalCard } from '../../components/account/DailyGoalCard';
 import { DataCard } from '../../components/account/DataCard';
 import { PrivacyCard } from '../../components/account/PrivacyCard';
 import { ProfileCard } from '../../components/account/ProfileCard';
+import { NotificationsCard } from '../../components/notifications/NotificationsCard';
 import { ModerationCard } from '../../components/safety/ModerationCard';
 import { TestingNote } from '../../components/safety/TestingNote';
 import { Page } from '../../components/ui';
@@ -16,6 +17,7 @@ export function SettingsScreen(): ReactElement {
       <ModerationCard />
       <ProfileCard />
       <DailyGoalCard />
+      <NotificationsCard />
       <PrivacyCard />
       <AboutCard />
       <AccountCard />

@@ -1,4 +1,8 @@
+import { PracticeBackground } from '../../components/practice/PracticeBackground';
 import type { Feature } from '../../navigation/feature';
 import { PracticeScreen } from './PracticeScreen';
 
-export const practiceFeature: Feature = { tabs: { Practice: PracticeScreen } };
+export const practiceFeature: Feature = {
+  tabs: { Practice: PracticeScreen },
+  Background: PracticeBackground,
+};

@@ -1,5 +1,8 @@
-import { DAY_MS } from '@sle/core';
+import { randomUUID } from 'node:crypto';
+import { DAY_MS, streakFrom, addDays } from '@sle/core';
+import fc from 'fast-check';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { everyItem } from '../../testing/chat';
 import { profileInput } from '../../testing/clients';
 import { gradeCard, saveExpression } from '../../testing/expressions';
 import { startTestServer } from '../../testing/server';
@@ -22,7 +25,7 @@ async function practise(user, fields = {}) {
 test('saving makes a card due but is no action', async () => {
   const user = await server.signUp({ timezone: 'Pacific/Kiritimati', dailyGoal: 5 });
   await saveExpression(user);
-  expect(await summary(user)).toEqual({
+  expect(await summary(user)).toMatchObject({
     localDate: '2027-03-21',
     actions: 0,
     dailyGoal: 5,
@@ -106,4 +109,69 @@ test('lowering the goal to what is done meets today, but no earlier day', async 
   await practise(user);
   await user.put('/me/profile', profileInput({ dailyGoal: 1 }));
   expect(await summary(user)).toMatchObject({ goalMet: true, streak: { current: 1, longest: 1 } });
+});
+
+test('the week has the last seven days, and the latest run outlasts the streak', async () => {
+  const user = await server.signUp({ dailyGoal: 2 });
+  for (const days of [7, 6, 3, 3, 2, 2, 0]) await practise(user, daysAgo(days));
+  const { week, latestRun, streak } = await summary(user);
+  expect(week.map(({ actions }) => actions)).toEqual([1, 0, 0, 2, 2, 0, 1]);
+  expect(week[3]).toEqual({ localDate: '2027-03-17', actions: 2, goalMet: true });
+  expect([latestRun, streak.current]).toEqual([{ length: 2, endsOn: '2027-03-18' }, 0]);
+});
+
+test('the streak does not depend on the order in which actions sync, or on repeats', async () => {
+  const actions = fc.array(fc.nat(6), { minLength: 1, maxLength: 14, size: 'max' });
+  await fc.assert(
+    fc.asyncProperty(
+      actions,
+      fc.integer({ min: 1, max: 2 }),
+      fc.boolean(),
+      async (ages, dailyGoal, atOnce) => {
+        const user = await server.signUp({ dailyGoal });
+        const answers = ages.map((age) => ({
+          clientId: randomUUID(),
+          cardId: 'es-culture-1',
+          queuedAt: daysAgo(age).reviewedAt,
+        }));
+        const sends = [...answers, answers[0]].map((answer) => () => user.post('/decks/answers', answer));
+        if (atOnce) await Promise.all(sends.map((send) => send()));
+        else for (const send of sends) await send();
+
+        const met = ages.filter((age) => ages.filter((other) => other === age).length >= dailyGoal);
+        const { current, longest, lastGoalDate } = streakFrom(met.map((age) => addDays('2027-03-20', -age)));
+        expect(await summary(user)).toMatchObject({
+          streak: { longest },
+          latestRun: lastGoalDate && { length: current, endsOn: lastGoalDate },
+        });
+      },
+    ),
+    { numRuns: 12 },
+  );
+});
+
+test('an answered practice card counts once, and is marked for that user alone', async () => {
+  const [user, other] = await Promise.all([server.signUp({ dailyGoal: 5 }), server.signUp()]);
+  const answer = { clientId: 'one', cardId: 'es-vocabulary-2' };
+  const answeredBy = async (who) =>
+    (await who.get('/decks')).body.items.flatMap(({ cards }) =>
+      cards.filter((card) => card.answered).map(({ id }) => id),
+    );
+  const repeats = await Promise.all([1, 2, 3, 4].map(() => user.post('/decks/answers', answer)));
+  expect(repeats.map(({ status }) => status)).toEqual([204, 204, 204, 204]);
+  expect((await user.post('/decks/answers', { clientId: 'two', cardId: 'none' })).status).toBe(404);
+  expect((await summary(user)).actions).toBe(1);
+  expect([await answeredBy(user), await answeredBy(other)]).toEqual([['es-vocabulary-2'], []]);
+});
+
+test('decks are listed by primary language, a page at a time, and not at all for a language without any', async () => {
+  const user = await server.signUp();
+  const decks = await everyItem(user, '/decks?lang=PT-br&limit=3');
+  expect(decks.map(({ id }) => id)).toEqual([
+    'pt-vocabulary',
+    'pt-pronunciation',
+    'pt-sentence',
+    'pt-culture',
+  ]);
+  expect((await user.get('/decks?lang=fi')).body).toMatchObject({ items: [], nextCursor: null });
 });

@@ -1,0 +1,68 @@
+import type { PracticeCard } from '@sle/core';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '../../hooks/account';
+import { useRecorder } from '../../hooks/decks/recorder';
+import { queueAnswer } from '../../lib/decks/answers';
+import { AppText, Banner, Button, Card, Input, UserText } from '../ui';
+import { ModelAnswer } from './ModelAnswer';
+import { RecordControls } from './RecordControls';
+
+interface CardStepProps {
+  card: PracticeCard;
+  langCode: string;
+  isLast: boolean;
+  onDone: (answered: boolean) => void;
+}
+
+/** One card: the prompt, a typed or spoken answer, and then the model answer. */
+export function CardStep({ card, langCode, isLast, onDone }: CardStepProps): ReactElement {
+  const { t } = useTranslation();
+  const session = useSession();
+  const recorder = useRecorder();
+  const [typed, setTyped] = useState('');
+  const answer = useMutation({ mutationFn: () => queueAnswer(session, card.id) });
+  const hasAnswer = typed.trim() !== '' || recorder.uri !== undefined;
+  const isReady = hasAnswer && recorder.phase === 'idle';
+  const reveal = (): void => {
+    if (isReady && !answer.isPending) answer.mutate();
+  };
+  return (
+    <>
+      <Card>
+        <AppText bold variant="small" tone="brand">
+          {t(`decks.tasks.${card.task}`)}
+        </AppText>
+        <UserText variant="title">{card.prompt}</UserText>
+        {card.hint !== undefined && <UserText tone="soft">{card.hint}</UserText>}
+      </Card>
+      {answer.isSuccess ? (
+        <>
+          <ModelAnswer card={card} langCode={langCode} typed={typed.trim()}>
+            <RecordControls recorder={recorder} />
+          </ModelAnswer>
+          <Button label={t(isLast ? 'decks.finish' : 'decks.next')} onPress={() => onDone(true)} />
+        </>
+      ) : (
+        <>
+          <Card>
+            <Input
+              label={t('decks.yourAnswer')}
+              hint={t('decks.staysHere')}
+              value={typed}
+              autoCorrect={false}
+              returnKeyType="done"
+              onChangeText={setTyped}
+              onSubmitEditing={reveal}
+            />
+            <RecordControls recorder={recorder} />
+          </Card>
+          {answer.isError && <Banner tone="red" icon="alert-circle" message={t('common.notStored')} />}
+          <Button label={t('decks.reveal')} disabled={!isReady} busy={answer.isPending} onPress={reveal} />
+          <Button variant="ghost" label={t('decks.skip')} onPress={() => onDone(false)} />
+        </>
+      )}
+    </>
+  );
+}

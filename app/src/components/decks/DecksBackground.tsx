@@ -1,0 +1,6 @@
+import { useDeckUpkeep } from '../../hooks/decks/decks';
+
+export function DecksBackground(): null {
+  useDeckUpkeep();
+  return null;
+}

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { AppState, Platform } from 'react-native';
+import { useSession } from '../../hooks/account';
+import { usePushToken } from '../../hooks/notifications/push-token';
+import { useReminders } from '../../hooks/notifications/reminders';
+import { useNotificationSettings } from '../../hooks/notifications/settings';
+import { raiseChatAlerts } from '../../lib/notifications/chat-alerts';
+import { mayAsk } from '../../lib/notifications/settings';
+import { notifier } from '../../services/notifications';
+
+export function NotificationsBackground(): null {
+  const session = useSession();
+  const navigation = useNavigation();
+  const [state, settings] = useNotificationSettings();
+  const wantsMessages = state && state.access === 'granted' && state.messages;
+  usePushToken(wantsMessages);
+  useReminders(state && state.access === 'granted' && state.reminder);
+
+  useEffect(() => {
+    void settings.read();
+    const returns = AppState.addEventListener('change', (next) => next === 'active' && void settings.read());
+    return () => returns.remove();
+  }, [settings]);
+
+  // Not on unmounting, which on Android also happens when the app is closed.
+  useEffect(() => void session.onEnd(() => void notifier.clear().catch(() => undefined)), [session]);
+
+  useEffect(() => (wantsMessages ? raiseChatAlerts(session, notifier) : undefined), [session, wantsMessages]);
+
+  // Having just sent a message, people want to hear of the answer. A browser asks only from a button.
+  const asksAfterSending = mayAsk(state) && Platform.OS !== 'web';
+  useEffect(() => {
+    if (!asksAfterSending) return;
+    return session.link.on('message:new', ({ senderId }) => {
+      if (senderId === session.userId && session.link.inForeground) void settings.ask();
+    });
+  }, [session, settings, asksAfterSending]);
+
+  useEffect(
+    () =>
+      notifier.onOpened((conversationId) => {
+        if (conversationId === undefined) navigation.navigate('Tabs', { screen: 'Practice' }, { pop: true });
+        else {
+          navigation.navigate('Tabs', { screen: 'Chats' }, { pop: true });
+          navigation.navigate('Chat', { conversationId });
+        }
+      }),
+    [navigation],
+  );
+  return null;
+}

@@ -1,0 +1,27 @@
+import { MINUTE_MS } from '@sle/core';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useSession } from '../../hooks/account';
+import { practiceTallyOf } from '../../lib/practice/tally';
+
+const REFRESH_EVERY_MS = 5 * MINUTE_MS;
+
+/** Brings in practice that passes no outbox: speaking in a room, writing, and other devices' work. */
+export function PracticeBackground(): null {
+  const session = useSession();
+  useEffect(() => {
+    const { query } = practiceTallyOf(session);
+    const refresh = (): void => void session.queries.prefetchQuery(query);
+    refresh();
+    const timer = setInterval(refresh, REFRESH_EVERY_MS);
+    // Leaving the app is the last chance to learn that tonight's reminder is not needed.
+    const leaving = AppState.addEventListener('change', (state) => state === 'background' && refresh());
+    const stopFollowing = session.link.onConnection((connected) => connected && refresh());
+    return () => {
+      clearInterval(timer);
+      leaving.remove();
+      stopFollowing();
+    };
+  }, [session]);
+  return null;
+}

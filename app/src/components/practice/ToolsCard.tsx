@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, ListRow } from '../ui';
+
+const TOOLS = [
+  {
+    screen: 'Expressions',
+    icon: 'bookmarks-outline',
+    label: 'expressions.title',
+    detail: 'practice.expressionsHint',
+  },
+  { screen: 'Review', icon: 'repeat-outline', label: 'practice.review', detail: 'practice.reviewRowHint' },
+  {
+    screen: 'MyCorrections',
+    icon: 'checkmark-done-outline',
+    label: 'corrections.mine.title',
+    detail: 'practice.correctionsHint',
+  },
+  {
+    screen: 'Translate',
+    icon: 'language-outline',
+    label: 'assist.screen.title',
+    detail: 'practice.translateHint',
+  },
+] as const;
+
+export function ToolsCard(): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  return (
+    <Card icon="grid" title={t('practice.tools')}>
+      {TOOLS.map(({ screen, icon, label, detail }) => (
+        <ListRow
+          key={screen}
+          icon={icon}
+          aria-label={t(label)}
+          label={t(label)}
+          detail={t(detail)}
+          onPress={() => navigate(screen)}
+        />
+      ))}
+    </Card>
+  );
+}

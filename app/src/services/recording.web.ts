@@ -1,0 +1,3 @@
+export function discardRecording(uri: string): void {
+  URL.revokeObjectURL(uri);
+}

@@ -1,0 +1,203 @@
+import { randomUUID } from 'node:crypto';
+import { DAY_MS, HOUR_MS } from '@sle/core';
+import { afterAll, afterEach, beforeAll, beforeEach, expect, test } from 'vitest';
+import { startChatting } from '../../server/src/testing/chat';
+import { startTestServer } from '../../server/src/testing/server';
+import { button, screenshot, shown, startBrowser } from '../support/browser';
+import { startCable } from '../support/cable';
+
+let server, browser;
+beforeAll(async () => {
+  const args = ['--use-fake-device-for-media-stream', '--deny-permission-prompts'];
+  [server, browser] = await Promise.all([startTestServer(), startBrowser(args)]);
+});
+beforeEach(() => server.clock.set('2027-03-20T12:00:00Z'));
+afterEach(() => browser.closePages());
+afterAll(async () => {
+  await server.stop();
+  await browser.stop();
+});
+
+const streakTile = (page, days) => page.getByRole('group', { name: `Day streak: ${days}` });
+const ring = (page, actions, goal) =>
+  page.getByRole('img', {
+    name: new RegExp(`^\\W?${actions}\\W? of \\W?${goal}\\W? practice actions today`),
+  });
+const back = (page) =>
+  page
+    .getByRole('link', { name: /back/i })
+    .or(page.getByRole('button', { name: /back/i }))
+    .filter({ visible: true })
+    .click();
+const practiceOf = async (user) => (await user.get('/practice')).body;
+
+/** Opens a page whose clock agrees with the server's. */
+async function openAt(target, user, path, { before = undefined, ...options } = {}) {
+  const page = await browser.open(target, { user, path: '../health', serviceWorkers: 'block', ...options });
+  await page.clock.install({ time: server.clock.now() });
+  if (before) await page.addInitScript(before);
+  await page.goto(`${target.url}/app/${path}`);
+  return page;
+}
+
+async function metGoal(user, ...daysAgo: number[]) {
+  for (const days of daysAgo) {
+    const queuedAt = new Date(server.clock.now().getTime() - days * DAY_MS);
+    await user.post('/decks/answers', { clientId: randomUUID(), cardId: 'es-culture-1', queuedAt });
+  }
+}
+
+async function answerFromHub(page, text: string) {
+  await button(page, 'Practice cards').click();
+  await button(page, /^Vocabulary/).click();
+  await page.getByLabel('Your answer').fill(text);
+  await button(page, 'Show model answer').click();
+  await shown(page, 'Your answer matches.').waitFor();
+  await screenshot(page, 'deck-model-answer');
+  await back(page);
+  await page.waitForURL('**/app/decks');
+  await screenshot(page, 'decks');
+  await back(page);
+  await page.waitForURL('**/app/practice');
+}
+
+test('acceptance check 7: a streak of 3 becomes 4, and restarts at 1 after a skipped day', async () => {
+  const user = await server.signUp({ displayName: 'Maya' });
+  await metGoal(user, 1, 2, 3);
+  const page = await openAt(server, user, 'practice');
+  await streakTile(page, 3).waitFor();
+  await screenshot(page, 'hub');
+  await answerFromHub(page, 'llave');
+  await streakTile(page, 4).waitFor();
+  expect(await page.getByRole('img', { name: /goal met$/ }).count()).toBe(4);
+  await expect.poll(() => practiceOf(user)).toMatchObject({ streak: { current: 4 } });
+
+  server.clock.advance(2 * DAY_MS);
+  await page.clock.setSystemTime(server.clock.now());
+  await page.reload();
+  await streakTile(page, 0).waitFor();
+  await answerFromHub(page, 'paraguas');
+  await streakTile(page, 1).waitFor();
+  await expect.poll(() => practiceOf(user)).toMatchObject({ streak: { current: 1, longest: 4 } });
+});
+
+test('the hub and the decks open offline, and an answer fills the ring once', async () => {
+  const user = await server.signUp({ dailyGoal: 3 });
+  const cable = await startCable(server);
+  const page = await openAt(cable, user, '', { colorScheme: 'dark' });
+  const stored = () => page.evaluate(() => Object.keys(localStorage).join());
+  await expect.poll(stored).toMatch(/(?=.*cache\/practice)(?=.*decks)/);
+  await page.route('**/app/**', async (route) =>
+    route.fulfill({
+      response: await route.fetch({ url: route.request().url().replace(cable.url, server.url) }),
+    }),
+  );
+  cable.cut();
+  await page.goto(`${cable.url}/app/practice`);
+  await ring(page, 0, 3).waitFor();
+  await answerFromHub(page, 'llave');
+  await page.reload();
+  await ring(page, 1, 3).waitFor();
+  await screenshot(page, 'hub-offline');
+  expect((await practiceOf(user)).actions).toBe(0);
+
+  cable.mend();
+  await expect.poll(() => practiceOf(user)).toMatchObject({ actions: 1 });
+  await expect.poll(stored).not.toContain('outbox');
+  await ring(page, 1, 3).waitFor();
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+});
+
+test('a recorded answer plays beside the spoken model, and never leaves the device', async () => {
+  const user = await server.signUp({ learning: ['zh'] });
+  const before = () => {
+    window.heard = [];
+    speechSynthesis.getVoices = () => [{ lang: 'zh-CN', name: 'Chinese', voiceURI: 'zh' }];
+    speechSynthesis.speak = ({ text }) => window.heard.push(text);
+    const { play } = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = function () {
+      return play.call(this).then(() => window.heard.push(this.src.slice(0, 5)));
+    };
+  };
+  const page = await openAt(server, user, 'decks/zh/pronunciation', { permissions: ['microphone'], before });
+  const sent = [];
+  page.on(
+    'request',
+    (request) => request.postData() && sent.push(Object.keys(request.postDataJSON()).sort()),
+  );
+  expect(await button(page, 'Show model answer').isDisabled()).toBe(true);
+  await button(page, 'Record your answer').click();
+  await button(page, 'Stop recording').waitFor();
+  // A recording needs some length to be playable.
+  await page.waitForTimeout(1000);
+  await screenshot(page, 'deck-recording');
+  await button(page, 'Stop recording').click();
+  await button(page, 'Show model answer').click();
+  await button(page, 'Play the model answer').click();
+  await button(page, 'Play my recording').click();
+  await expect
+    .poll(() => page.evaluate(() => window.heard.toSorted()))
+    .toEqual(['blob:', '妈妈骑马，马很慢。']);
+  await screenshot(page, 'deck-recorded');
+  await expect.poll(() => practiceOf(user)).toMatchObject({ actions: 1 });
+  expect(sent).toEqual([['cardId', 'clientId', 'queuedAt', 'utcOffsetMinutes']]);
+
+  await button(page, 'Next card').click();
+  for (let card = 2; card <= 10; card++) await button(page, 'Skip').click();
+  await shown(page, /^You answered \W?1\W? card\.$/).waitFor();
+});
+
+test('a language without decks says so, and a denied microphone leaves typing', async () => {
+  const user = await server.signUp({ learning: ['fi'] });
+  const page = await openAt(server, user, 'decks', { viewport: { width: 320, height: 640 } });
+  await shown(page, /^No cards in \W?Finnish\W? yet$/).waitFor();
+  await screenshot(page, 'decks-none');
+  await page.getByRole('radio', { name: 'Arabic' }).click();
+  await button(page, /^Culture/).click();
+  await button(page, 'Record your answer').click();
+  await shown(page, /^To record, allow the microphone/).waitFor();
+  await screenshot(page, 'deck-denied');
+  await page.getByLabel('Your answer').fill('وعليكم السلام');
+  await page.keyboard.press('Enter');
+  await shown(page, 'Model answer').waitFor();
+  await expect.poll(() => practiceOf(user)).toMatchObject({ actions: 1 });
+});
+
+test('once allowed, a message in the background raises an alert that opens the chat, and 20:00 a reminder', async () => {
+  const { id, a, b } = await startChatting(server, {}, { displayName: 'Ana' });
+  await metGoal(a, 1);
+  const before = () => {
+    window.raised = [];
+    window.Notification = class extends EventTarget {
+      static permission = 'default';
+      static requestPermission = async () => (this.permission = 'granted');
+      constructor(title, { body }) {
+        super();
+        window.raised.push(Object.assign(this, { title, body, close() {} }));
+      }
+    };
+  };
+  const page = await openAt(server, a, 'practice', { before });
+  const raised = () => page.evaluate(() => window.raised.map(({ title, body }) => `${title}: ${body}`));
+  const setVisibility = (value) =>
+    page.evaluate((state) => {
+      Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, value);
+  await button(page, 'Turn on notifications').scrollIntoViewIfNeeded();
+  await screenshot(page, 'hub-offer');
+  await button(page, 'Turn on notifications').click();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('switch', { name: /^Streak reminder/, checked: true }).scrollIntoViewIfNeeded();
+  await screenshot(page, 'settings-notifications');
+
+  await setVisibility('hidden');
+  await b.send('¿Qué tal?');
+  await expect.poll(raised).toEqual(['Ana: ¿Qué tal?']);
+  await setVisibility('visible');
+  await page.evaluate(() => window.raised[0].dispatchEvent(new Event('click')));
+  await page.waitForURL(`**/chats/${id}`);
+
+  await page.clock.fastForward(8 * HOUR_MS);
+  await expect.poll(async () => (await raised())[1]).toMatch(/^Time to practise: .*streak of \W?1\W? day/);
+});
