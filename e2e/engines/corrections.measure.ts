@@ -1,5 +1,6 @@
 // Compares an engine's edits with human ones, on FOLDER/corrections-<lang>.jsonl of {original, corrected} essays.
-// The engine is LLM_URL's if that is set, a transformers.js candidate with --model, and otherwise the rules.
+// The engine is LLM_URL's if that is set, a transformers.js candidate with --model, and otherwise the
+// server's own: the rules, and CORRECTION_MODEL if it is in MODELS_DIR.
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -7,9 +8,12 @@ import { findLanguage, splitSentences, withSpacingOf } from '@sle/core';
 import { median, report } from '../../bench/support/measure';
 import { applyEdits, editsBetween } from '../../server/src/features/assist/edits';
 import { createLlm } from '../../server/src/features/assist/llm';
+import { withCorrectionModel } from '../../server/src/features/assist/local-engines';
+import { LocalModel } from '../../server/src/features/assist/model/local-model';
 import { createRuleCorrector } from '../../server/src/features/assist/rules';
 import { readAssistSettings } from '../../server/src/features/assist/settings';
-import { options, positionals } from './support';
+import { systemClock } from '../../server/src/platform/clock';
+import { childrenOf, options, positionals } from './support';
 
 const [folder] = positionals;
 assert(folder, 'Usage: npm run measure:corrections -- FOLDER [--lang es] [--essays N] [--model OWNER/NAME]');
@@ -37,7 +41,7 @@ const engine = options.model
   ? await candidate(options.model)
   : settings.LLM_URL
     ? createLlm(settings.LLM_URL, settings)
-    : createRuleCorrector(settings);
+    : withCorrectionModel(createRuleCorrector(settings), new LocalModel({ env: process.env, clock: systemClock, log: console }, settings, 'correction', settings.CORRECTION_MODEL));
 const essays = readFileSync(join(folder, `corrections-${options.lang}.jsonl`), 'utf8')
   .trim()
   .split('\n')
@@ -70,11 +74,15 @@ for (const { original, corrected } of essays) {
   }
 }
 
-console.log(`${engine.id}: ${essays.length} essays, ${times.length} sentences, ${count.human} human edits`);
+const name = [engine.id, engine.variant?.('', options.lang)].filter(Boolean).join(' with ');
+console.log(`${name}: ${essays.length} texts, ${times.length} sentences, ${count.human} human edits`);
 report('Found: the same change in the same place', count.found, 'edits');
 report('Another change where the human made one', count.otherwise, 'edits');
 report('Needless: a change where the human made none', count.needless, 'edits');
+const made = count.found + count.otherwise + count.needless;
+report('F0.5 of the exact edits', (1.25 * count.found) / (0.25 * count.human + made), '');
 report('Sentences without a valid answer', count.failed, '');
 report('Time for a sentence, median', median(times), 'ms');
 report('Memory of this process', process.memoryUsage.rss() / 2 ** 20, 'MB');
+report('Memory of its largest child', Math.max(...childrenOf(process.pid).map(({ megabytes }) => megabytes)), 'MB');
 await engine.close();

@@ -12,7 +12,9 @@ import { testClock } from '../../testing/server';
 import { detectLanguage } from './detect';
 import { applyEdits, editsBetween } from './edits';
 import { createLlm } from './llm';
-import { modelFiles, ModelTranslator } from './model';
+import { withCorrectionModel } from './local-engines';
+import { correctWith } from './model/correct';
+import { LocalModel, modelFiles } from './model/local-model';
 import { translateWith } from './model/translate';
 import { EngineQueue, MAX_WAITING } from './queue';
 import { readAssistSettings } from './settings';
@@ -88,18 +90,39 @@ test('M2M100 gets one sentence at a time with its own codes, and never a link or
   });
 });
 
+test.each([
+  ['She has two cat', 'She has two cats.', 'She has two cats'],
+  ['What is you name?', 'My name is SmolLM, and I am here to help.', 'What is you name?'],
+  ['I meet Yuki yesterday at the park 😀', 'I met Yuri yesterday at the park', 'I met Yuki yesterday at the park 😀'],
+])('for "%s", the correction model\'s "%s" gives "%s"', async (text, content, corrected) => {
+  const pipeline = Object.assign(async () => [{ generated_text: [{ content }] }], { tokenizer: { encode: () => [] } });
+  expect(await correctWith(pipeline, text)).toBe(corrected);
+});
+
+test('the correction model follows the rules in short English texts, once it is downloaded', async () => {
+  let state = 'downloading';
+  const model = { name: 'a/b', status: () => ({ state }), run: async ({ text }) => `${text} model` };
+  const engine = withCorrectionModel({ correct: async () => 'rules' }, model);
+  const answer = async (text, lang) => [await engine.correct(text, lang), engine.variant(text, lang)];
+  expect(await answer('I has', 'en')).toEqual(['rules', undefined]);
+  state = 'ready';
+  expect(await answer('I has', 'en-GB')).toEqual(['rules model', 'model 1 a/b']);
+  expect(await answer('Yo es', 'es')).toEqual(['rules', undefined]);
+  expect(await answer('I has. '.repeat(5), 'en')).toEqual(['rules', undefined]);
+});
+
 describe("the model's process", () => {
   function translatorWith(env, { file = undefined, onDisk = true } = {}) {
     const settings = readAssistSettings({ MODELS_DIR: temporaryFolder(), MODEL_DOWNLOAD: 'off', ...env });
-    for (const name of onDisk ? modelFiles : []) {
+    for (const name of onDisk ? modelFiles.translation : []) {
       const path = join(settings.MODELS_DIR, settings.TRANSLATION_MODEL, name);
       mkdirSync(dirname(path), { recursive: true });
       writeFileSync(path, '');
     }
     const log = { info: vi.fn(), warn: vi.fn() };
-    const translator = new ModelTranslator({ env: {}, clock: testClock(), log }, settings, file);
+    const translator = new LocalModel({ env: {}, clock: testClock(), log }, settings, 'translation', settings.TRANSLATION_MODEL, file);
     onTestFinished(() => translator.close());
-    return { translator, log, ask: (text) => translator.translate({ text, source: 'es', target: 'en' }) };
+    return { translator, log, ask: (text) => translator.run({ text, source: 'es', target: 'en' }) };
   }
 
   test.each([

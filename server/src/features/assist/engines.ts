@@ -40,6 +40,8 @@ export interface Translator extends Engine {
 }
 
 export interface Corrector extends Engine {
+  /** Sets apart, in the cache, answers that took more than `id` names. */
+  variant?(text: string, lang: string): string | undefined;
   checks(lang: string): Suggestion['checked'];
   correct(text: string, lang: string): Promise<string>;
 }

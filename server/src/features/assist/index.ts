@@ -5,7 +5,9 @@ import { Assistant } from './assistant';
 import { sweepCache } from './cache';
 import type { Corrector, Translator } from './engines';
 import { createLlm } from './llm';
-import { ModelTranslator } from './model';
+import { modelTranslator, withCorrectionModel } from './local-engines';
+import { LocalModel } from './model/local-model';
+import type { Purpose } from './model/messages';
 import { createRuleCorrector } from './rules';
 import { readAssistSettings, type AssistSettings } from './settings';
 
@@ -16,9 +18,17 @@ function startEngines(context: Context, settings: AssistSettings): [Translator, 
     const llm = createLlm(settings.LLM_URL, settings);
     return [llm, llm];
   }
-  const model = new ModelTranslator(context, settings);
-  context.jobs.onEveryNode('download translation model', 30 * MINUTE_MS, () => model.downloadIfMissing());
-  return [model, createRuleCorrector(settings)];
+  function localModel<P extends Purpose>(purpose: P, name: string): LocalModel<P> {
+    const model = new LocalModel(context, settings, purpose, name);
+    context.jobs.onEveryNode(`download ${purpose} model`, 30 * MINUTE_MS, () => model.downloadIfMissing());
+    return model;
+  }
+  const { TRANSLATION_MODEL, CORRECTION_MODEL } = settings;
+  const rules = createRuleCorrector(settings);
+  return [
+    modelTranslator(localModel('translation', TRANSLATION_MODEL)),
+    CORRECTION_MODEL === 'off' ? rules : withCorrectionModel(rules, localModel('correction', CORRECTION_MODEL)),
+  ];
 }
 
 export function startAssist(context: Context): void {

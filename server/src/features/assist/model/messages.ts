@@ -1,8 +1,17 @@
-import type { FailureReason } from '../engines';
+import type { FailureReason, TranslationJob } from '../engines';
 
-/** The model process's one argument, as JSON. After `ready` it is sent one `TranslationJob` at a time. */
+/** What a model's process is sent once it is `ready`, one at a time. */
+export interface Jobs {
+  translation: TranslationJob;
+  correction: { text: string };
+}
+
+export type Purpose = keyof Jobs;
+
+/** The process's one argument, as JSON. */
 export interface ModelOptions {
-  model: string;
+  purpose: Purpose;
+  name: string;
   folder: string;
   /** The hub to fetch missing files from. Without one, the process uses no network. */
   hub?: string;

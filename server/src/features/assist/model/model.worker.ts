@@ -4,8 +4,11 @@ import { readdir, rm } from 'node:fs/promises';
 import { constants, setPriority } from 'node:os';
 import { join } from 'node:path';
 import { EngineError, type TranslationJob } from '../engines';
+import { correctWith, type ChatPipeline } from './correct';
 import type { ModelMessage, ModelOptions } from './messages';
 import { translateWith, type Pipeline } from './translate';
+
+type Work = (job: TranslationJob) => Promise<string>;
 
 const send = (message: ModelMessage): void => void process.send?.(message);
 
@@ -15,15 +18,15 @@ async function removeUnfinishedFiles(folder: string): Promise<void> {
   for (const file of files.filter((name) => /\.tmp\.\d+\.\w+$/.test(name))) await rm(join(folder, file));
 }
 
-async function load({ model, folder, hub, threads }: ModelOptions): Promise<Pipeline> {
+async function load({ purpose, name, folder, hub, threads }: ModelOptions): Promise<Work> {
   const { env, pipeline } = await import('@huggingface/transformers');
   Object.assign(env, { cacheDir: folder, localModelPath: folder, allowRemoteModels: hub !== undefined });
   if (hub) {
     env.remoteHost = hub;
-    await removeUnfinishedFiles(join(folder, model));
+    await removeUnfinishedFiles(join(folder, name));
   }
   let reportedMb = -1;
-  const loaded = await pipeline('translation', model, {
+  const loaded: unknown = await pipeline(purpose === 'translation' ? purpose : 'text-generation', name, {
     dtype: 'q8',
     device: 'cpu',
     // The arena would keep the memory of the longest text for ever.
@@ -34,14 +37,16 @@ async function load({ model, folder, hub, threads }: ModelOptions): Promise<Pipe
       send({ type: 'progress', receivedBytes: event.loaded, totalBytes: event.total });
     },
   });
-  return loaded as unknown as Pipeline;
+  return purpose === 'translation'
+ ? (job) => translateWith(loaded as Pipeline, job)
+ : ({ text }) => correctWith(loaded as ChatPipeline, text);
 }
 
-async function answer(pipeline: Pipeline, job: TranslationJob): Promise<ModelMessage> {
+async function answer(work: Work, job: TranslationJob): Promise<ModelMessage> {
   try {
     return {
       type: 'result',
-      text: await translateWith(pipeline, job),
+      text: await work(job),
       memoryBytes: process.memoryUsage.rss(),
     };
   } catch (error) {
@@ -55,8 +60,8 @@ process.on('disconnect', () => process.exit());
 // Before the model's threads start, since they inherit it: chat comes first.
 setPriority(constants.priority.PRIORITY_LOW);
 try {
-  const pipeline = await load(JSON.parse(process.argv[2] ?? ''));
-  process.on('message', (job: TranslationJob) => void answer(pipeline, job).then(send));
+  const work = await load(JSON.parse(process.argv[2] ?? ''));
+  process.on('message', (job: TranslationJob) => void answer(work, job).then(send));
   send({ type: 'ready' });
 } catch (error) {
   send({ type: 'failure', reason: 'engine_missing', message: String(error) });

@@ -1,13 +1,14 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { MINUTE_MS } from '@sle/core';
-import { EngineError, type TranslationJob } from '../engines';
+import { EngineError } from '../engines';
 import { IDLE_MS } from '../workers';
-import type { ModelMessage, ModelOptions } from './messages';
+import type { Jobs, ModelMessage, ModelOptions, Purpose } from './messages';
 
 /** A download or a load that shows no progress for this long has hung. */
 const STALL_MS = 5 * MINUTE_MS;
 
-export interface ProcessOptions extends ModelOptions {
+export interface ProcessOptions {
+  model: ModelOptions;
   file: string;
   env: Record<string, string | undefined>;
   timeoutMs: number;
@@ -24,8 +25,8 @@ export class ModelProcess {
   private timer: NodeJS.Timeout | undefined;
 
   constructor(private readonly options: ProcessOptions) {
-    const { file, env, model, folder, hub, threads } = options;
-    this.child = fork(file, [JSON.stringify({ model, folder, hub, threads })], {
+    const { file, env, model } = options;
+    this.child = fork(file, [JSON.stringify(model)], {
       env: { ...env, ORT_DISABLE_TELEMETRY: '1' },
       execArgv: [],
       stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
@@ -40,7 +41,7 @@ export class ModelProcess {
   }
 
   /** One at a time, and only once it is ready. */
-  translate(job: TranslationJob): Promise<string> {
+  run(job: Jobs[Purpose]): Promise<string> {
     const answer = this.nextAnswer(this.options.timeoutMs);
     this.child.send(job);
     return answer;
