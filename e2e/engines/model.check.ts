@@ -1,4 +1,4 @@
-// The built server translates with a real model: TRANSLATION_MODEL from MODELS_DIR, downloaded if it is missing.
+// The built server translates and corrects with real models: those in MODELS_DIR, downloaded if they are missing.
 import assert from 'node:assert/strict';
 import { setTimeout } from 'node:timers/promises';
 import { median, millisecondsFor, report } from '../../bench/support/measure';
@@ -46,16 +46,34 @@ try {
     times.push(await millisecondsFor(check));
   }
   report('Time for a sentence, median', median(times), 'ms');
-  const [engine] = childrenOf(server.child().pid);
+  const engine = childrenOf(server.child().pid).find(({ command }) => command.includes('"translation"'));
   report("Memory of the model's process", engine.megabytes, 'MB');
 
   const unsupported = await user.post('/translate', { text: 'Good morning', target: 'chr' });
   assert.equal(unsupported.body.error.reason, 'unsupported_language');
 
   process.kill(engine.pid, 'SIGKILL');
-  while (childrenOf(server.child().pid).length > 0) await setTimeout(50);
+  while (childrenOf(server.child().pid).some(({ pid }) => pid === engine.pid)) await setTimeout(50);
   assert.match((await translate('The water is cold.', 'de')).result, /Wasser/);
   console.log('The model translates, and comes back after being killed.');
+
+  if (engineSettings.CORRECTION_MODEL !== 'off') {
+    const isFetching = () =>
+      /Fetching the correction/.test(server.output()) && !/The correction model/.test(server.output());
+    while (isFetching()) await setTimeout(1000);
+    // The rules find only the second of these.
+    for (const [text, expected] of [
+      ['What is you name?', 'What is your name?'],
+      ['I goed home', 'I went home'],
+    ]) {
+      assert.equal(
+        (await accepted(user.post('/ai/correct', { text, lang: 'en' }))).corrected,
+        expected,
+        server.output(),
+      );
+    }
+    console.log('The correction model finds what the rules miss.');
+  }
 } finally {
   await server.stop();
 }

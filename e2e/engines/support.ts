@@ -9,17 +9,25 @@ export const { values: options, positionals } = parseArgs({
 /** The engine settings of the shell that runs the check. */
 export const engineSettings = Object.fromEntries(
   Object.entries(process.env).filter(([name]) =>
-    /^(MODEL|TRANSLATION_MODEL|CORRECTION_MODEL|LLM_|HF_ENDPOINT|ENGINE_|HOME$|XDG_CACHE_HOME|NODE_EXTRA_CA_CERTS)/.test(name),
+    /^(MODEL|TRANSLATION_MODEL|CORRECTION_MODEL|LLM_|HF_ENDPOINT|ENGINE_|HOME$|XDG_CACHE_HOME|NODE_EXTRA_CA_CERTS)/.test(
+      name,
+    ),
   ),
 );
 
 /** The child processes of a process, with their resident memory. */
 export function childrenOf(pid: number) {
-  const rows = execFileSync('ps', ['-A', '-o', 'ppid=,pid=,rss='], { encoding: 'utf8' }).trim().split('\n');
+  const rows = execFileSync('ps', ['-A', '-ww', '-o', 'ppid=,pid=,rss=,args='], { encoding: 'utf8' })
+    .trim()
+    .split('\n');
   return rows
-    .map((row) => row.trim().split(/\s+/).map(Number))
-    .filter(([parent]) => parent === pid)
-    .map(([, child, kilobytes]) => ({ pid: child, megabytes: kilobytes / 1024 }));
+    .map((row) => row.trim().split(/\s+/))
+    .filter(([parent]) => Number(parent) === pid)
+    .map(([, child, kilobytes, ...words]) => ({
+      pid: Number(child),
+      megabytes: Number(kilobytes) / 1024,
+      command: words.join(' '),
+    }));
 }
 
 export async function accepted(request) {

@@ -34,6 +34,9 @@ export class CachedAnswers {
     const { db, clock } = this.context;
     const hash = this.context.hash('engine answer', JSON.stringify([this.engine.id, ...key, row.text]));
     const askAndStore = async (): Promise<string> => {
+      // A run that its caller gave up on may have finished while this one waited.
+      const late = await this.stored(hash);
+      if (late !== undefined) return late;
       const set = { result: await ask(), createdAt: clock.now() };
       await db
         .insert(translationCache)

@@ -92,10 +92,17 @@ test('M2M100 gets one sentence at a time with its own codes, and never a link or
 
 test.each([
   ['She has two cat', 'She has two cats.', 'She has two cats'],
+  ['Today it is a great day for us', 'Today, it is a wonderful day for us', 'Today it is a great day for us'],
   ['What is you name?', 'My name is SmolLM, and I am here to help.', 'What is you name?'],
-  ['I meet Yuki yesterday at the park 😀', 'I met Yuri yesterday at the park', 'I met Yuki yesterday at the park 😀'],
+  [
+    'I meet Yuki yesterday at the park 😀',
+    'I met Yuri yesterday at the park',
+    'I met Yuki yesterday at the park 😀',
+  ],
 ])('for "%s", the correction model\'s "%s" gives "%s"', async (text, content, corrected) => {
-  const pipeline = Object.assign(async () => [{ generated_text: [{ content }] }], { tokenizer: { encode: () => [] } });
+  const pipeline = Object.assign(async () => [{ generated_text: [{ content }] }], {
+    tokenizer: { encode: () => [] },
+  });
   expect(await correctWith(pipeline, text)).toBe(corrected);
 });
 
@@ -120,7 +127,13 @@ describe("the model's process", () => {
       writeFileSync(path, '');
     }
     const log = { info: vi.fn(), warn: vi.fn() };
-    const translator = new LocalModel({ env: {}, clock: testClock(), log }, settings, 'translation', settings.TRANSLATION_MODEL, file);
+    const translator = new LocalModel(
+      { env: {}, clock: testClock(), log },
+      settings,
+      'translation',
+      settings.TRANSLATION_MODEL,
+      file,
+    );
     onTestFinished(() => translator.close());
     return { translator, log, ask: (text) => translator.run({ text, source: 'es', target: 'en' }) };
   }

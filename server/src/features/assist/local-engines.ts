@@ -3,7 +3,7 @@ import type { Corrector, Translator } from './engines';
 import type { LocalModel } from './model/local-model';
 
 // The model takes seconds for a sentence, so it reads chat messages and leaves essays to the rules.
-const MODEL_READS = { characters: 400, sentences: 4 };
+const MODEL_READS = { characters: 300, sentences: 3 };
 
 export function modelTranslator(model: LocalModel<'translation'>): Translator {
   return {

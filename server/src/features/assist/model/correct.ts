@@ -24,18 +24,34 @@ const EXAMPLES: Turn[] = [
   { role: 'assistant', content: 'Thanks, that sounds fun' },
 ];
 
-const wordsIn = (text: string): number => text.match(WORD)?.length ?? 0;
+const wordsIn = (text: string): string[] => text.match(WORD) ?? [];
+
+/** Grammar changes short words, and the forms of long ones. Swapping a long word or a comma is style. */
+function isGrammar(removed: string[], added: string[]): boolean {
+  const stayIn = (words: string[], others: string[]): boolean =>
+    words.every(
+      (word) => word.length < 5 || others.some((other) => other[0]?.toLowerCase() === word[0]?.toLowerCase()),
+    );
+  return removed.join() !== added.join() && stayIn(removed, added) && stayIn(added, removed);
+}
 
 /** A reply that changes much of the sentence is an answer or a paraphrase, and is dropped. */
 function accept(sentence: string, reply: string): string {
-  const edits = editsBetween(sentence, reply).filter(
-    ({ start, text }) => !(start === sentence.length && /^[.!]$/.test(text)),
+  // A chat message without a full stop has no mistake in that.
+  const edits = editsBetween(sentence, /[.!]$/.test(sentence) ? reply : reply.replace(/[.!]+$/, '')).map(
+    (edit) => ({
+      ...edit,
+      removed: wordsIn(sentence.slice(edit.start, edit.end)),
+      added: wordsIn(edit.text),
+    }),
   );
-  const changed = edits.reduce(
-    (sum, { start, end, text }) => sum + Math.max(wordsIn(sentence.slice(start, end)), wordsIn(text)),
-    0,
+  const changed = edits.reduce((sum, { removed, added }) => sum + Math.max(removed.length, added.length), 0);
+  if (changed > 1 + wordsIn(sentence).length / 4) return sentence;
+  return applyEdits(
+    sentence,
+    edits.filter(({ removed, added }) => isGrammar(removed, added)),
+    'en',
   );
-  return changed <= 1 + wordsIn(sentence) / 4 ? applyEdits(sentence, edits, 'en') : sentence;
 }
 
 /** Corrects English, sentence by sentence. */
@@ -43,13 +59,16 @@ export async function correctWith(pipeline: ChatPipeline, text: string): Promise
   let result = '';
   for (const spaced of splitSentences(text)) {
     const sentence = spaced.trim();
-    if (!hasWords(sentence) || wordsIn(sentence) < 3) {
+    if (!hasWords(sentence) || wordsIn(sentence).length < 3) {
       result += spaced;
       continue;
     }
     const max_new_tokens = pipeline.tokenizer.encode(sentence).length + 12;
     const [output] = await pipeline([...EXAMPLES, asking(sentence)], { max_new_tokens, do_sample: false });
-    result += withSpacingOf(spaced, accept(sentence, output?.generated_text.at(-1)?.content.trim() || sentence));
+    result += withSpacingOf(
+      spaced,
+      accept(sentence, output?.generated_text.at(-1)?.content.trim() || sentence),
+    );
   }
   return result;
 }

@@ -12,7 +12,11 @@ const DESCRIPTIONS = ['config.json', 'tokenizer.json', 'tokenizer_config.json'];
 
 /** What transformers.js reads for each kind of model, with 8-bit weights. */
 export const modelFiles: Record<Purpose, string[]> = {
-  translation: [...DESCRIPTIONS, 'onnx/encoder_model_quantized.onnx', 'onnx/decoder_model_merged_quantized.onnx'],
+  translation: [
+    ...DESCRIPTIONS,
+    'onnx/encoder_model_quantized.onnx',
+    'onnx/decoder_model_merged_quantized.onnx',
+  ],
   correction: [...DESCRIPTIONS, 'onnx/model_quantized.onnx'],
 };
 
@@ -49,7 +53,8 @@ export class LocalModel<P extends Purpose> {
   /** One job at a time. */
   async run(job: Jobs[P]): Promise<string> {
     const { state } = this.status();
-    if (state !== 'ready') throw new EngineError(state === 'missing' ? 'engine_missing' : 'model_downloading');
+    if (state !== 'ready')
+      throw new EngineError(state === 'missing' ? 'engine_missing' : 'model_downloading');
     const running = this.running?.ended === false ? this.running : this.start();
     await running.ready;
     return running.run(job);
@@ -63,12 +68,17 @@ export class LocalModel<P extends Purpose> {
     log.info(`Fetching the ${this.purpose} model ${this.name} into ${MODELS_DIR}`);
     this.running?.end();
     this.download = { receivedBytes: 0, totalBytes: 0 };
-    void this.start(HF_ENDPOINT)
-      .ready.then(
+    const fetching = this.start(HF_ENDPOINT);
+    void fetching.ready
+      .then(
         () => log.info(`The ${this.purpose} model is ready`),
+        // `start` has logged why.
         () => undefined,
       )
-      .finally(() => (this.download = undefined));
+      .finally(() => {
+        fetching.end();
+        this.download = undefined;
+      });
   }
 
   close(): void {
@@ -77,7 +87,9 @@ export class LocalModel<P extends Purpose> {
   }
 
   private isOnDisk(): boolean {
-    return modelFiles[this.purpose].every((file) => existsSync(join(this.settings.MODELS_DIR, this.name, file)));
+    return modelFiles[this.purpose].every((file) =>
+      existsSync(join(this.settings.MODELS_DIR, this.name, file)),
+    );
   }
 
   private start(hub?: string): ModelProcess {

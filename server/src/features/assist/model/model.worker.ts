@@ -38,8 +38,8 @@ async function load({ purpose, name, folder, hub, threads }: ModelOptions): Prom
     },
   });
   return purpose === 'translation'
- ? (job) => translateWith(loaded as Pipeline, job)
- : ({ text }) => correctWith(loaded as ChatPipeline, text);
+    ? (job) => translateWith(loaded as Pipeline, job)
+    : ({ text }) => correctWith(loaded as ChatPipeline, text);
 }
 
 async function answer(work: Work, job: TranslationJob): Promise<ModelMessage> {
@@ -58,7 +58,7 @@ async function answer(work: Work, job: TranslationJob): Promise<ModelMessage> {
 
 process.on('disconnect', () => process.exit());
 // Before the model's threads start, since they inherit it: chat comes first.
-setPriority(constants.priority.PRIORITY_LOW);
+setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
 try {
   const work = await load(JSON.parse(process.argv[2] ?? ''));
   process.on('message', (job: TranslationJob) => void answer(work, job).then(send));
