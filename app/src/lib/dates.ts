@@ -1,6 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { i18n } from './i18n';
+import { formatLocale, i18n } from './i18n';
 
 type Time = Date | string | number;
 
@@ -11,7 +11,7 @@ export function formatDateTime(time: Time, options: Intl.DateTimeFormatOptions):
   const date = new Date(time);
   // A formatter is slow to make, and keeps the zone that it was made in.
   const key = JSON.stringify([i18n.language, date.getTimezoneOffset(), options]);
-  const formatter = formatters.get(key) ?? new Intl.DateTimeFormat(i18n.language, options);
+  const formatter = formatters.get(key) ?? new Intl.DateTimeFormat(formatLocale(), options);
   formatters.set(key, formatter);
   return formatter.format(date);
 }

@@ -2,8 +2,10 @@ import { isolate, ruleBehind, type Problem } from '@sle/core';
 import { createInstance, type ParseKeys } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { z } from 'zod';
+import { translations } from '../constants/strings';
 import { en } from '../constants/strings/en';
-import { problemOf } from './problems';
+import { asInterfaceLanguage, interfaceLanguages, type InterfaceLanguage } from './interface-languages';
+import { noConnection, problemOf } from './problems';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -13,14 +15,41 @@ declare module 'i18next' {
 
 export const i18n = createInstance();
 
+export function currentLanguage(): InterfaceLanguage {
+  return asInterfaceLanguage(i18n.language) ?? 'en';
+}
+
 void i18n.use(initReactI18next).init({
   lng: 'en',
   fallbackLng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,
   // Values are often users' text, which must not reorder the sentence around it.
-  interpolation: { escapeValue: true, escape: (value) => isolate(value, i18n.dir()) },
+  interpolation: {
+    escapeValue: true,
+    escape: (value) => isolate(value, interfaceLanguages[currentLanguage()].direction),
+  },
 });
+
+/** The locale for `Intl` to write dates and numbers in. */
+export function formatLocale(): string {
+  return interfaceLanguages[currentLanguage()].tag;
+}
+
+export function formatNumber(value: number): string {
+  return value.toLocaleString(formatLocale());
+}
+
+i18n.services.formatter?.add('number', formatNumber);
+
+export async function loadLanguage(language: InterfaceLanguage): Promise<void> {
+  if (language === 'en' || i18n.hasResourceBundle(language, 'translation')) return;
+  const { strings, languageNames } = await translations[language]().catch(() =>
+    Promise.reject(noConnection()),
+  );
+  i18n.addResourceBundle(language, 'translation', strings);
+  i18n.addResourceBundle(language, 'languages', languageNames);
+}
 
 z.config({
   // Compiling schemas needs `new Function`, which a content security policy forbids.

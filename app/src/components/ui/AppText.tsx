@@ -1,7 +1,9 @@
 import { directionOf } from '@sle/core';
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { fontSize, useTheme, type Tone } from '../../lib/theme';
+import { startSide } from '../../services/direction';
+import { InterfaceDirection } from './direction';
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof variants;
@@ -19,21 +21,35 @@ export function AppText({
   ...rest
 }: AppTextProps): ReactElement {
   const { colors, tones } = useTheme();
+  const direction = use(InterfaceDirection);
   const plain = { soft: colors.softText, onFill: colors.onFill };
   const color =
     tone === undefined ? colors.text : tone === 'soft' || tone === 'onFill' ? plain[tone] : tones[tone].text;
   return (
     <Text
-      style={[variants[variant], { color }, bold && styles.bold, center && styles.center, style]}
+      style={[
+        variants[variant],
+        directions[direction],
+        { color },
+        bold && styles.bold,
+        center && styles.center,
+        style,
+      ]}
       {...rest}
     />
   );
 }
 
+const RUNNING: AppTextProps['variant'][] = [undefined, 'body', 'small'];
+
 /** Text that a user wrote, in its own direction. Use it as a block; inside a sentence, interpolate with `t`. */
 export function UserText({ children, style, ...rest }: AppTextProps & { children: string }): ReactElement {
+  const writingDirection = directionOf(children) ?? use(InterfaceDirection);
+  // A name, title or preview lines up with the interface around it, and running text with its own script.
+  const running =
+    rest.numberOfLines === undefined && !rest.bold && !rest.center && RUNNING.includes(rest.variant);
   return (
-    <AppText style={[{ writingDirection: directionOf(children) }, style]} {...rest}>
+    <AppText style={[{ writingDirection }, running && styles.ownSide, style]} {...rest}>
       {children}
     </AppText>
   );
@@ -49,4 +65,14 @@ const variants = StyleSheet.create({
   caption: { fontSize: fontSize.xs, lineHeight: 16 },
 });
 
-const styles = StyleSheet.create({ bold: { fontWeight: '600' }, center: { textAlign: 'center' } });
+// Stated, because a sentence that opens with a name in another script would otherwise follow the name.
+const directions = StyleSheet.create({
+  ltr: { writingDirection: 'ltr', textAlign: startSide('ltr') },
+  rtl: { writingDirection: 'rtl', textAlign: startSide('rtl') },
+});
+
+const styles = StyleSheet.create({
+  ownSide: { textAlign: 'auto' },
+  bold: { fontWeight: '600' },
+  center: { textAlign: 'center' },
+});

@@ -52,6 +52,11 @@ export const languages = {
   searchLabel: 'Search languages',
   noneFound: 'No language has that name',
   other: 'Other…',
+  interface: {
+    title: 'Interface language',
+    device: 'Same as device',
+    restart: 'Changing to or from Arabic restarts the app.',
+  },
   withLevel: '{{language}} · {{level}}',
   levels: { native: 'Native', fluent: 'Fluent', A1: 'A1', A2: 'A2', B1: 'B1', B2: 'B2', C1: 'C1', C2: 'C2' },
 } as const;

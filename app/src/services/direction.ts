@@ -1,0 +1,28 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Direction } from '@sle/core';
+import { reloadAppAsync } from 'expo';
+import { I18nManager, type TextStyle, type ViewProps } from 'react-native';
+
+const RESTARTED_FOR = 'restarted-for-direction';
+
+/** A phone reads the direction when the app starts, so a change of it restarts the app. */
+export async function applyLanguage(_tag: string, direction: Direction): Promise<void> {
+  const rightToLeft = direction === 'rtl';
+  I18nManager.allowRTL(rightToLeft);
+  I18nManager.forceRTL(rightToLeft);
+  if (I18nManager.isRTL === rightToLeft) return AsyncStorage.removeItem(RESTARTED_FOR);
+  // Where a restart does not change it, as in Expo Go, the app must not restart for ever.
+  if ((await AsyncStorage.getItem(RESTARTED_FOR)) === direction) return;
+  await AsyncStorage.setItem(RESTARTED_FOR, direction);
+  await reloadAppAsync('The layout direction changed');
+}
+
+/** For the view around the app. On a phone the system lays it out. */
+export function directionProps(_direction: Direction): ViewProps {
+  return {};
+}
+
+/** The side on which the interface's lines start. A phone swaps left and right by itself. */
+export function startSide(_direction: Direction): TextStyle['textAlign'] {
+  return 'left';
+}

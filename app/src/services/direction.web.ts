@@ -1,0 +1,16 @@
+import type { Direction } from '@sle/core';
+import type { TextStyle, ViewProps } from 'react-native';
+
+export async function applyLanguage(tag: string, direction: Direction): Promise<void> {
+  document.documentElement.lang = tag;
+  document.documentElement.dir = direction;
+}
+
+/** react-native-web resolves `start` and `end` styles by the nearest view's `dir`, not by the page's. */
+export function directionProps(direction: Direction): ViewProps & { dir: Direction } {
+  return { dir: direction };
+}
+
+export function startSide(direction: Direction): TextStyle['textAlign'] {
+  return direction === 'rtl' ? 'right' : 'left';
+}
