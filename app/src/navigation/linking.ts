@@ -1,4 +1,4 @@
-import { getPathFromState, type LinkingOptions } from '@react-navigation/native';
+import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { Platform } from 'react-native';
 import { screens } from './features';
@@ -8,6 +8,8 @@ const tabPaths = { Discover: '', Chats: 'chats', Rooms: 'rooms', Practice: 'prac
 
 export const linking: LinkingOptions<StackParams> = {
   prefixes: [createURL('/')],
+  // The sign-in flow reads the OAuth return address, which Android also delivers as a link.
+  filter: (url) => !url.startsWith(createURL('oauth')),
   config: {
     path: Platform.OS === 'web' ? 'app' : undefined,
     initialRouteName: 'Tabs',
@@ -16,6 +18,8 @@ export const linking: LinkingOptions<StackParams> = {
       ...Object.fromEntries(screens.map(([name, { path }]) => [name, path])),
     },
   },
+  // Only what a path names reaches a screen, so a link cannot hand it parameters of the wrong shape.
+  getStateFromPath: (path, config) => getStateFromPath(path.replace(/[?#].*/, ''), config),
   getPathFromState: (state, config) =>
     getPathFromState(state, config)
       .replace(/\?.*/, '')

@@ -1,9 +1,22 @@
 import * as SecureStore from 'expo-secure-store';
+import { standardServerUrl } from './server-address';
 
 const KEY = 'token';
 // Readable while the phone is locked, and never restored onto another device.
 const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-export const readToken = (): Promise<string | null> => SecureStore.getItemAsync(KEY, options);
-export const saveToken = (token: string): Promise<void> => SecureStore.setItemAsync(KEY, token, options);
+/**
+ * The token is stored with the server that issued it, because an iPhone's keychain outlives an
+ * uninstall and the choice of server does not. One stored alone is the standard server's.
+ */
+export async function readToken(serverUrl: string): Promise<string | null> {
+  const [token, issuer = standardServerUrl] =
+    (await SecureStore.getItemAsync(KEY, options))?.split(' ') ?? [];
+  return token && serverUrl && issuer === serverUrl ? token : null;
+}
+
+export function saveToken(serverUrl: string, token: string): Promise<void> {
+  return SecureStore.setItemAsync(KEY, `${token} ${serverUrl}`, options);
+}
+
 export const forgetToken = (): Promise<void> => SecureStore.deleteItemAsync(KEY, options);

@@ -29,7 +29,24 @@ export type Me = z.infer<typeof meSchema>;
 
 export const signedInSchema = z.object({ token: z.string(), onboarded: z.boolean() });
 
+export const policyNames = ['privacy', 'rules'] as const;
+
+const sectionSchema = z.object({ title: z.string().nullable(), text: z.string() });
+const policySchema = z.array(sectionSchema).nullable().describe("Null where the app's own text applies");
+const policiesSchema = z.object({ privacy: policySchema, rules: policySchema });
+
+export type PolicyName = (typeof policyNames)[number];
+export type PolicySection = z.infer<typeof sectionSchema>;
+export type Policies = z.infer<typeof policiesSchema>;
+
 export const accountRoutes = {
+  policies: {
+    method: 'GET',
+    path: '/policies',
+    summary: "The operator's privacy notice and community rules",
+    access: 'public',
+    response: policiesSchema,
+  },
   signInOptions: {
     method: 'GET',
     path: '/auth/options',

@@ -10,6 +10,8 @@ export function AboutCard(): ReactElement {
   return (
     <Card icon="information-circle-outline" title={t('account.about')}>
       <ListRow label={t('safety.feedback.send')} onPress={() => navigation.navigate('Feedback')} />
+      <ListRow label={t('account.policies.rules.link')} onPress={() => navigation.navigate('Rules')} />
+      <ListRow label={t('account.policies.privacy.link')} onPress={() => navigation.navigate('Privacy')} />
       <AppText variant="small" tone="soft">
         {t('account.version', { version: appVersion })}
       </AppText>

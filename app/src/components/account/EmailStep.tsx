@@ -1,5 +1,5 @@
 import { routes } from '@sle/core';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../hooks/forms';
 import { useRequestCode, type SentCode } from '../../hooks/sign-in';
@@ -9,16 +9,17 @@ import { WelcomePage } from './WelcomePage';
 
 interface EmailStepProps {
   initialEmail: string;
+  footer: ReactNode;
   onSent: (sent: SentCode) => void;
 }
 
-export function EmailStep({ initialEmail, onSent }: EmailStepProps): ReactElement {
+export function EmailStep({ initialEmail, footer, onSent }: EmailStepProps): ReactElement {
   const { t } = useTranslation();
   const form = useSchemaForm(routes.accounts.requestCode.body, { email: initialEmail });
   const request = useRequestCode(onSent);
   const submit = (): void => void form.handleSubmit(({ email }) => request.mutate(email))();
   return (
-    <WelcomePage title={t('account.welcome')}>
+    <WelcomePage title={t('account.welcome')} footer={footer}>
       <ErrorBanner error={request.error} onRetry={submit} />
       <FormInput
         control={form.control}

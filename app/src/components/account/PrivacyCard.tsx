@@ -6,6 +6,7 @@ import { useOwnProfile, useProfileChange, useSavePreferences } from '../../hooks
 import { confirm } from '../../stores/overlays';
 import { ChatPreferences } from '../discover/ChatPreferences';
 import { Card, ErrorBanner, ListRow, SwitchRow } from '../ui';
+import { TeenSafetyNote } from './TeenSafetyNote';
 
 export function PrivacyCard(): ReactElement {
   const { t } = useTranslation();
@@ -24,23 +25,26 @@ export function PrivacyCard(): ReactElement {
       adulthood.mutate();
   };
   return (
-    <Card icon="shield-checkmark-outline" title={t('account.privacy')}>
-      <ChatPreferences />
-      <SwitchRow
-        label={t('account.hideFromDiscover')}
-        value={profile.hiddenFromDiscover}
-        onChange={(hiddenFromDiscover) => save.mutate({ hiddenFromDiscover })}
-      />
-      <SwitchRow
-        label={t('account.hidePresence')}
-        value={profile.hidesPresence}
-        onChange={(hidesPresence) => save.mutate({ hidesPresence })}
-      />
-      <ListRow label={t('account.blockedUsers')} onPress={() => navigation.navigate('BlockedUsers')} />
-      {profile.mayConfirmAdulthood && (
-        <ListRow label={t('account.turned18')} onPress={() => void confirmAdulthood()} />
-      )}
-      <ErrorBanner error={save.error ?? adulthood.error} />
-    </Card>
+    <>
+      {profile.ageGroup === 'teen' && <TeenSafetyNote />}
+      <Card icon="shield-checkmark-outline" title={t('account.privacy')}>
+        <ChatPreferences />
+        <SwitchRow
+          label={t('account.hideFromDiscover')}
+          value={profile.hiddenFromDiscover}
+          onChange={(hiddenFromDiscover) => save.mutate({ hiddenFromDiscover })}
+        />
+        <SwitchRow
+          label={t('account.hidePresence')}
+          value={profile.hidesPresence}
+          onChange={(hidesPresence) => save.mutate({ hidesPresence })}
+        />
+        <ListRow label={t('account.blockedUsers')} onPress={() => navigation.navigate('BlockedUsers')} />
+        {profile.mayConfirmAdulthood && (
+          <ListRow label={t('account.turned18')} onPress={() => void confirmAdulthood()} />
+        )}
+        <ErrorBanner error={save.error ?? adulthood.error} />
+      </Card>
+    </>
   );
 }

@@ -8,10 +8,11 @@ import { AppText, Card, Icon, Page, Row } from '../ui';
 interface WelcomePageProps {
   title: string;
   children: ReactNode;
+  footer?: ReactNode;
 }
 
 /** The frame of the screens outside the app proper: the wordmark, a heading and one card. */
-export function WelcomePage({ title, children }: WelcomePageProps): ReactElement {
+export function WelcomePage({ title, children, footer }: WelcomePageProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -28,6 +29,7 @@ export function WelcomePage({ title, children }: WelcomePageProps): ReactElement
           {title}
         </AppText>
         <Card style={styles.card}>{children}</Card>
+        {footer}
       </Page>
     </SafeAreaView>
   );

@@ -1,41 +1,29 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
-import { space, themed } from '../../lib/theme';
+import { useEffect } from 'react';
+import { Alert } from 'react-native';
+import { i18n } from '../../lib/i18n';
 import { useOverlayStore } from '../../stores/overlays';
-import { AppText } from './AppText';
-import { Button } from './Button';
-import { Card } from './Card';
 
-/** Shows the question that `confirm` asked. */
-export function ConfirmDialog(): ReactElement | null {
-  const { t } = useTranslation();
-  const styles = useStyles();
+/**
+ * Shows the question that `confirm` asked in the system's own dialog. A `Modal` would not do:
+ * iOS refuses to present one while a sheet is open or still closing.
+ */
+export function ConfirmDialog(): null {
   const question = useOverlayStore((state) => state.question);
-  if (!question) return null;
-  const { title, message, action, destructive, answer } = question;
-  return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={() => answer(false)}>
-      <View style={styles.scrim}>
-        <Card title={title} style={styles.dialog}>
-          {message !== undefined && <AppText tone="soft">{message}</AppText>}
-          <Button label={action} variant={destructive ? 'danger' : 'primary'} onPress={() => answer(true)} />
-          <Button label={t('common.cancel')} variant="outline" onPress={() => answer(false)} />
-        </Card>
-      </View>
-    </Modal>
-  );
+  useEffect(() => {
+    if (!question) return;
+    const { title, message, action, destructive } = question;
+    // A dialog cannot be withdrawn, so it may outlast its question.
+    const answer = (goAhead: boolean) => () =>
+      useOverlayStore.getState().question === question && question.answer(goAhead);
+    Alert.alert(
+      title,
+      message,
+      [
+        { text: i18n.t('common.cancel'), style: 'cancel', onPress: answer(false) },
+        { text: action, style: destructive ? 'destructive' : 'default', onPress: answer(true) },
+      ],
+      { cancelable: true, onDismiss: answer(false) },
+    );
+  }, [question]);
+  return null;
 }
-
-const useStyles = themed(({ colors }) =>
-  StyleSheet.create({
-    scrim: {
-      flex: 1,
-      alignItems: 'center',
-      justifyContent: 'center',
-      padding: space.lg,
-      backgroundColor: colors.scrim,
-    },
-    dialog: { width: '100%', maxWidth: 380, padding: space.lg },
-  }),
-);

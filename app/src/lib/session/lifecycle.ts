@@ -2,13 +2,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { routes, type Me } from '@sle/core';
 import { randomUUID } from 'expo-crypto';
 import { forgetSavedFiles } from '../../services/files';
-import { readServerUrl } from '../../services/server-address';
+import { readServerUrl, saveServerUrl, standardServerUrl } from '../../services/server-address';
 import { forgetToken, readToken, saveToken } from '../../services/token-store';
 import { useAccountStore } from '../../stores/account';
 import { createApi } from '../http';
 import { problemOf } from '../problems';
 import { openSession, type Session } from '.';
 import { Revocations } from './revocations';
+import { storageFor } from './servers';
 
 /** The last answer to `GET /me` for the stored token, so that the app opens offline. */
 const ME_KEY = 'me';
@@ -31,7 +32,7 @@ async function begin(token: string, me: Me): Promise<void> {
     serverUrl,
     token,
     userId: me.id,
-    device: AsyncStorage,
+    device: serverUrl === standardServerUrl ? AsyncStorage : storageFor(serverUrl, AsyncStorage),
     now: Date.now,
     newId: randomUUID,
     onAccountInDoubt: () => void refreshMe(session),
@@ -67,11 +68,8 @@ export async function refreshMe(session: Session): Promise<void> {
 /** Opens the stored sign-in, if there is one. Call it at start, and when another tab changes it. */
 export async function restoreSession(): Promise<void> {
   void revocations.send();
-  const [serverUrl, token, stored] = await Promise.all([
-    readServerUrl(),
-    readToken(),
-    AsyncStorage.getItem(ME_KEY),
-  ]);
+  const serverUrl = await readServerUrl();
+  const [token, stored] = await Promise.all([readToken(serverUrl), AsyncStorage.getItem(ME_KEY)]);
   if (token && token === getState().session?.token) return;
   getState().session?.end();
   setState({ phase: token ? 'starting' : 'signedOut', serverUrl, session: undefined, me: undefined });
@@ -91,8 +89,20 @@ export async function restoreSession(): Promise<void> {
 /** Signs in with a token that the server has just issued. */
 export async function signInWith(token: string): Promise<void> {
   await AsyncStorage.removeItem(ME_KEY);
-  await saveToken(token);
+  await saveToken(getState().serverUrl, token);
   await restoreSession();
+}
+
+/** Returns to sign-in from a token whose server does not answer. */
+export async function abandonSignIn(): Promise<void> {
+  await forgetToken();
+  await restoreSession();
+}
+
+/** Makes this the server to sign in to, now and at later starts. */
+export async function moveToServer(serverUrl: string): Promise<void> {
+  await saveServerUrl(serverUrl);
+  await abandonSignIn();
 }
 
 /** Wipes this account's data from the device, unsent work included, and revokes its token as soon as it can. */

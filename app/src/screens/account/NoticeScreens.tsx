@@ -4,17 +4,18 @@ import { DeleteAccount } from '../../components/account/DeleteAccount';
 import { ExportData } from '../../components/account/ExportData';
 import { SignOutButton } from '../../components/account/SignOutButton';
 import { WelcomePage } from '../../components/account/WelcomePage';
-import { AppText, ErrorBanner } from '../../components/ui';
+import { AppText, Button, ErrorBanner } from '../../components/ui';
 import { useMe, useStandingPoll } from '../../hooks/account';
 import { noConnection } from '../../lib/problems';
 import { formatMoment } from '../../lib/safety/moments';
-import { restoreSession } from '../../lib/session/lifecycle';
+import { abandonSignIn, restoreSession } from '../../lib/session/lifecycle';
 
 export function UnreachableScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <WelcomePage title={t('common.loadFailed')}>
       <ErrorBanner error={noConnection()} onRetry={() => void restoreSession()} />
+      <Button variant="ghost" label={t('account.signOut')} onPress={() => void abandonSignIn()} />
     </WelcomePage>
   );
 }

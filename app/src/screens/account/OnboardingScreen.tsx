@@ -1,17 +1,20 @@
-import type { ProfileInput } from '@sle/core';
-import { useEffect, useState, type ReactElement } from 'react';
+import { firstAdultYear, type ProfileInput } from '@sle/core';
+import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { BirthFields } from '../../components/account/BirthFields';
+import { DeleteAccount } from '../../components/account/DeleteAccount';
 import { InterestFields } from '../../components/account/InterestFields';
 import { LanguageFields } from '../../components/account/LanguageFields';
 import { NameField } from '../../components/account/NameField';
 import { SignOutButton } from '../../components/account/SignOutButton';
+import { TeenSafetyNote } from '../../components/account/TeenSafetyNote';
 import { AppText, Button, Card, Column, ErrorBanner, Page, ProgressBar, Row } from '../../components/ui';
 import { useSaveProfile } from '../../hooks/account';
-import { ageProblem, firstProblem, useProfileForm } from '../../hooks/profile-form';
+import { useAndroidBack } from '../../hooks/android-back';
+import { ageProblem, firstProblem, thisYear, useProfileForm } from '../../hooks/profile-form';
 import { space, themed } from '../../lib/theme';
 
 const STEPS = [
@@ -28,14 +31,8 @@ export function OnboardingScreen(): ReactElement {
   const values = useWatch({ control }) as ProfileInput;
   const save = useSaveProfile();
 
-  useEffect(() => {
-    if (index === 0 || Platform.OS !== 'android') return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      setIndex(index - 1);
-      return true;
-    });
-    return () => back.remove();
-  }, [index]);
+  const goBack = (): void => setIndex(index - 1);
+  useAndroidBack(index > 0 ? goBack : undefined);
 
   const { title, fields } = STEPS[index] ?? STEPS[0];
   const isLast = index === STEPS.length - 1;
@@ -43,6 +40,7 @@ export function OnboardingScreen(): ReactElement {
   const problem = incomplete ?? ageProblem(values);
   // The first step's fields show their own errors.
   const hint = index === 0 && incomplete ? undefined : problem;
+  const isTeen = problem === undefined && firstAdultYear(values, thisYear()) > thisYear();
   const progress = t('account.step', { step: index + 1, steps: STEPS.length });
   const finish = (): void => void handleSubmit((profile) => save.mutate(profile))();
 
@@ -57,10 +55,17 @@ export function OnboardingScreen(): ReactElement {
           {t(title)}
         </AppText>
         {index === 0 && (
-          <Card>
-            <NameField control={control} />
-            <BirthFields control={control} />
-          </Card>
+          <>
+            {' '}
+            <Card>
+              <NameField control={control} />
+              <BirthFields control={control} />
+            </Card>
+            {isTeen && <TeenSafetyNote />}
+            <Card>
+              <DeleteAccount />
+            </Card>
+          </>
         )}
         {index === 1 && <LanguageFields control={control} />}
         {index === 2 && <InterestFields control={control} />}
@@ -76,7 +81,7 @@ export function OnboardingScreen(): ReactElement {
           {index === 0 ? (
             <SignOutButton variant="ghost" />
           ) : (
-            <Button variant="ghost" label={t('common.back')} onPress={() => setIndex(index - 1)} />
+            <Button variant="ghost" label={t('common.back')} onPress={goBack} />
           )}
           <Button
             size="pill"

@@ -1,20 +1,55 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { CodeStep } from '../../components/account/CodeStep';
 import { EmailStep } from '../../components/account/EmailStep';
+import { PolicyStep } from '../../components/account/PolicyStep';
+import { ServerStep } from '../../components/account/ServerStep';
+import { SignInLinks, type SidePage } from '../../components/account/SignInLinks';
+import { useAndroidBack } from '../../hooks/android-back';
 import type { SentCode } from '../../hooks/sign-in';
 import { createQueryClient } from '../../lib/queries';
+import { useAccountStore } from '../../stores/account';
+
+function SignInSteps(): ReactElement {
+  const serverUrl = useAccountStore((state) => state.serverUrl);
+  const [{ email, sent }, setStep] = useState<{ email: string; sent?: SentCode }>({ email: '' });
+  const [sidePage, setSidePage] = useState<SidePage>();
+  const close = (): void => setSidePage(undefined);
+  const changeAddress = (): void => setStep({ email });
+  useAndroidBack(sidePage ? close : sent && changeAddress);
+
+  if (!serverUrl) return <ServerStep onClose={close} />;
+  return (
+    <>
+      {/* Hidden rather than removed, so that what was typed is still there afterwards. */}
+      <View key={serverUrl} style={sidePage ? styles.hidden : styles.shown}>
+        {sent ? (
+          <CodeStep sent={sent} onChangeAddress={changeAddress} />
+        ) : (
+          <EmailStep
+            initialEmail={email}
+            footer={<SignInLinks onOpen={setSidePage} />}
+            onSent={(code) => setStep({ email: code.email, sent: code })}
+          />
+        )}
+      </View>
+      {sidePage === 'server' ? (
+        <ServerStep onClose={close} />
+      ) : (
+        sidePage && <PolicyStep name={sidePage} onClose={close} />
+      )}
+    </>
+  );
+}
 
 export function SignInScreen(): ReactElement {
   const [queries] = useState(createQueryClient);
-  const [{ email, sent }, setStep] = useState<{ email: string; sent?: SentCode }>({ email: '' });
   return (
     <QueryClientProvider client={queries}>
-      {sent ? (
-        <CodeStep sent={sent} onChangeAddress={() => setStep({ email })} />
-      ) : (
-        <EmailStep initialEmail={email} onSent={(code) => setStep({ email: code.email, sent: code })} />
-      )}
+      <SignInSteps />
     </QueryClientProvider>
   );
 }
+
+const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: { display: 'none' } });

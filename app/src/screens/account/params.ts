@@ -1,3 +1,5 @@
 export interface AccountScreens {
   EditProfile: undefined;
+  Privacy: undefined;
+  Rules: undefined;
 }

@@ -7,6 +7,7 @@ import { readOwnProfile } from '../people/own-profile';
 import { dropOldCodes, redeemCode, sendCode } from './codes';
 import { deleteAccount, eraseDeletedAccounts, ERASURE_JOB } from './deletion';
 import { accountData, exportData } from './personal-data';
+import { readPolicies } from './policies';
 import { revokeByKey, signIn } from './sign-in';
 import { readSignUpPolicy } from './sign-up-policy';
 import { endServedSuspensions } from './suspension';
@@ -17,6 +18,7 @@ const settingsSchema = z.object({ AUTH_CODES_PER_IP_PER_HOUR: countSetting.defau
 export function startAccounts(context: Context): void {
   const { router, jobs, mailer } = context;
   const maySignUp = readSignUpPolicy(context.env);
+  const policies = readPolicies(context.env);
   const limitByAddress = createLimiter(context.redis, {
     name: 'codes',
     count: readSettings(settingsSchema, context.env).AUTH_CODES_PER_IP_PER_HOUR,
@@ -24,6 +26,7 @@ export function startAccounts(context: Context): void {
     message: 'Too many codes were asked for from this network',
   });
 
+  router.serve(routes.accounts.policies, async () => policies);
   router.serve(routes.accounts.signInOptions, async () => ({ codeDelivery: mailer.delivery }));
 
   router.serve(routes.accounts.requestCode, async ({ body, request }) => {
