@@ -5,7 +5,7 @@ import type { Bus } from './bus';
 import { admit, bearerToken, type Authenticator, type Caller, type Member } from './caller';
 import { invalidInput, problemFor } from './failures';
 import type { Log } from './log';
-import { encodeEvent, gatherWrites } from './socket-links';
+import { eventFrame, LinkWriter } from './socket-links';
 
 declare module './bus' {
   interface Topics {
@@ -34,6 +34,7 @@ export class Sockets {
   readonly served = new Map<string, { event: ClientEvent; handler: EventHandler<ClientEvent> }>();
   private readonly io: Server;
   private readonly devicesByUser = new Map<string, Device[]>();
+  private readonly writers = new WeakMap<Socket['conn'], LinkWriter>();
   private readonly listeners = { connect: [] as DeviceListener[], disconnect: [] as DeviceListener[] };
 
   constructor(
@@ -47,7 +48,7 @@ export class Sockets {
       serveClient: false,
       maxHttpBufferSize: MAX_EVENT_BYTES,
     });
-    this.io.engine.on('connection', gatherWrites);
+    this.io.engine.on('connection', (link: Socket['conn']) => this.writers.set(link, new LinkWriter(link)));
     this.io.use((socket, next) => {
       this.identify(socket).then(next, (error: unknown) => {
         const problem = problemFor(error, log);
@@ -112,10 +113,10 @@ export class Sockets {
   }
 
   private emit(userIds: readonly string[], name: string, payload: unknown): void {
-    let packet: string | undefined;
+    let frame: Buffer | undefined;
     for (const userId of userIds) {
       for (const { socket } of this.devicesOf(userId))
-        socket.conn.write((packet ??= encodeEvent(name, payload)));
+        this.writers.get(socket.conn)?.add((frame ??= eventFrame(name, payload)));
     }
   }
 

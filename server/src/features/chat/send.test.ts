@@ -154,6 +154,17 @@ test('a flood is shed with a hint to retry, and costs other senders nothing', as
   expect(await a.send('Later')).toMatchObject({ error: { code: 'rate_limited' } });
 });
 
+test('events of every frame size arrive whole, also at the edges', async () => {
+  const { a } = await startChatting(server);
+  const overhead = '42["conversation:changed",{"conversationId":""}]'.length;
+  const payloads = [125, 126, 127, 65_535, 65_536, 70_000].map((bytes) => ({
+    conversationId: `é${'x'.repeat(bytes - overhead - 2)}`,
+  }));
+  for (const payload of payloads) server.context.sockets.send([a.id], 'conversation:changed', payload);
+  await a.caughtUp();
+  expect(a.socket.received('conversation:changed')).toEqual(payloads);
+});
+
 test('text that looks like array syntax is stored as typed', async () => {
   const { a } = await startChatting(server);
   const texts = ['NULL', '{"a",b}', 'back\\slash \\" end\\', "it's"];
