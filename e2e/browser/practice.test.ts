@@ -81,6 +81,23 @@ test('acceptance check 7: a streak of 3 becomes 4, and restarts at 1 after a ski
   await expect.poll(() => practiceOf(user)).toMatchObject({ streak: { current: 1, longest: 4 } });
 });
 
+test("the hub shows today's prompt and leads to every kind of practice", async () => {
+  const user = await server.signUp();
+  const page = await openAt(server, user, 'practice');
+  await shown(page, (await user.get('/writing/prompt?lang=es')).body.text).waitFor();
+  await button(page, 'Translate').scrollIntoViewIfNeeded();
+  await screenshot(page, 'hub-tools');
+  const paths = [];
+  for (const name of [/^Daily writing/, 'Expressions', 'Review', 'My corrections', 'Translate']) {
+    await button(page, name).click();
+    await page.waitForURL((url) => url.pathname !== '/app/practice');
+    paths.push(page.url().split('/app/')[1]);
+    await back(page);
+    await page.waitForURL('**/app/practice');
+  }
+  expect(paths).toEqual(['writing', 'expressions', 'review', 'corrections', 'translate']);
+});
+
 test('the hub and the decks open offline, and an answer fills the ring once', async () => {
   const user = await server.signUp({ dailyGoal: 3 });
   const cable = await startCable(server);

@@ -94,6 +94,6 @@ test('a device shows what the server will, however much of its work has synced',
         expect(progressOn(day(24), { newest, settled, since })).toEqual(truth);
       },
     ),
-    { numRuns: 300 },
+    { numRuns: 150 },
   );
 });

@@ -8,6 +8,7 @@ import { useNotificationSettings } from '../../hooks/notifications/settings';
 import { raiseChatAlerts } from '../../lib/notifications/chat-alerts';
 import { mayAsk } from '../../lib/notifications/settings';
 import { notifier } from '../../services/notifications';
+import { useAccountStore } from '../../stores/account';
 
 export function NotificationsBackground(): null {
   const session = useSession();
@@ -23,8 +24,14 @@ export function NotificationsBackground(): null {
     return () => returns.remove();
   }, [settings]);
 
-  // Not on unmounting, which on Android also happens when the app is closed.
-  useEffect(() => void session.onEnd(() => void notifier.clear().catch(() => undefined)), [session]);
+  useEffect(() => {
+    const clear = (): void => void notifier.clear().catch(() => undefined);
+    session.onEnd(clear);
+    // On Android, closing the app unmounts this too, and the reminders have to outlast that.
+    return () => {
+      if (useAccountStore.getState().me?.status === 'suspended') clear();
+    };
+  }, [session]);
 
   useEffect(() => (wantsMessages ? raiseChatAlerts(session, notifier) : undefined), [session, wantsMessages]);
 

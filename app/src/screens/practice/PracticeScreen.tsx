@@ -7,19 +7,27 @@ import { GreetingCard } from '../../components/practice/GreetingCard';
 import { ToolsCard } from '../../components/practice/ToolsCard';
 import { UpNextCard } from '../../components/practice/UpNextCard';
 import { Banner, ErrorBanner, Loaded, Page } from '../../components/ui';
+import { useSession } from '../../hooks/account';
 import { useReviewQueue } from '../../hooks/expressions/review';
 import { useRefetchOnReturn } from '../../hooks/practice/refetch-on-return';
 import { usePracticeSummary } from '../../hooks/practice/summary';
 import { expressionKeys } from '../../lib/expressions/keys';
 import { problemOf } from '../../lib/problems';
+import { writingKeys } from '../../lib/writing/keys';
 
 export function PracticeScreen(): ReactElement {
   const { t } = useTranslation();
+  const { queries } = useSession();
   const summary = usePracticeSummary();
   const queue = useReviewQueue();
   useRefetchOnReturn(expressionKeys.practice);
   useRefetchOnReturn(expressionKeys.due);
-  const refresh = (): Promise<unknown> => Promise.all([summary.refetch(), queue.refetch()]);
+  const refresh = (): Promise<unknown> =>
+    Promise.all([
+      summary.refetch(),
+      queue.refetch(),
+      queries.invalidateQueries({ queryKey: writingKeys.all }),
+    ]);
   const dueCount = queue.data?.dueCount ?? summary.data?.dueCount;
   return (
     <Page onRefresh={refresh}>
@@ -34,11 +42,11 @@ export function PracticeScreen(): ReactElement {
             )}
             <GreetingCard streak={today.streak} dueCount={dueCount ?? today.dueCount} />
             <GoalCard today={today} />
-            {today.streak.current > 0 && <ReminderOffer />}
           </>
         )}
       </Loaded>
-      {dueCount !== undefined && <UpNextCard dueCount={dueCount} nextDueText={queue.data?.nextDueText} />}
+      <UpNextCard dueCount={dueCount} nextDueText={queue.data?.nextDueText} today={summary.data?.localDate} />
+      {summary.data && summary.data.streak.current > 0 && <ReminderOffer />}
       <ToolsCard />
     </Page>
   );
