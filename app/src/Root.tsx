@@ -1,13 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { InterfaceLanguage } from './components/languages/InterfaceLanguage';
 import { ConfirmDialog } from './components/ui/ConfirmDialog';
 import { ToastBar } from './components/ui/ToastBar';
-import { i18n } from './lib/i18n';
 import { size, themed } from './lib/theme';
 import { AccountGate } from './navigation/AccountGate';
 
@@ -15,7 +14,7 @@ export function Root(): ReactElement {
   const styles = useStyles();
   return (
     <GestureHandlerRootView style={styles.window}>
-      <I18nextProvider i18n={i18n}>
+      <InterfaceLanguage>
         <KeyboardProvider>
           <View style={styles.column}>
             <SafeAreaProvider>
@@ -25,7 +24,7 @@ export function Root(): ReactElement {
             </SafeAreaProvider>
           </View>
         </KeyboardProvider>
-      </I18nextProvider>
+      </InterfaceLanguage>
       <StatusBar style="auto" />
     </GestureHandlerRootView>
   );
