@@ -1,3 +1,32 @@
+import { routes } from '@sle/core';
 import type { Context } from '../../platform/context';
+import { correctByAi, markCorrectionsRead } from './correct';
+import { changeEntry, readTodaysPrompt, submitEntry } from './entries';
+import { reportableEntries, writingData } from './user-content';
+import { listEntries, readStatus, requireEntry } from './views';
 
-export function startWriting(_context: Context): void {}
+export function startWriting(context: Context): void {
+  const { router, db, clock } = context;
+  const { writing } = routes;
+
+  router.serve(writing.prompt, ({ caller, query }) => readTodaysPrompt(context, caller, query));
+  router.serve(writing.status, ({ caller }) => readStatus(context, caller.userId));
+  router.serve(writing.submit, ({ caller, body }) => submitEntry(context, caller, body));
+  router.serve(writing.history, ({ caller, query }) => listEntries(context, caller.userId, 'own', query));
+  router.serve(writing.ofPartners, ({ caller, query }) =>
+    listEntries(context, caller.userId, 'partners', query),
+  );
+  router.serve(writing.entry, ({ caller, params }) =>
+    requireEntry(db, caller.userId, params.id, clock.now()),
+  );
+  router.serve(writing.change, ({ caller, params, body }) =>
+    changeEntry(context, caller.userId, params.id, body),
+  );
+  router.serve(writing.correctByAi, ({ caller, params }) => correctByAi(context, caller.userId, params.id));
+  router.serve(writing.markRead, ({ caller, body }) =>
+    markCorrectionsRead(context, caller.userId, body.correctionIds),
+  );
+
+  context.personalData.push(writingData(context));
+  context.reportables.set('writing', reportableEntries(context));
+}

@@ -1,0 +1,97 @@
+import { and, eq, exists, not, or } from 'drizzle-orm';
+import type { Context } from '../../platform/context';
+import type { PersonalData, Reportable } from '../../platform/user-content';
+import { hasWritten } from '../chat/partners';
+import { conversationMembers as members } from '../chat/tables';
+import { inTurn } from '../chat/writing';
+import { writingCorrections as corrections, writingEntries as entries } from './tables';
+import { isPublished, showCorrection } from './views';
+
+export function writingData(context: Context): PersonalData {
+  const { db } = context;
+  return {
+    async export(userId) {
+      const shown = await db
+        .select({ row: corrections })
+        .from(corrections)
+        .innerJoin(entries, eq(entries.id, corrections.entryId))
+        .where(
+          and(or(eq(entries.userId, userId), eq(corrections.partnerId, userId)), not(corrections.hidden)),
+        )
+        .orderBy(corrections.createdAt);
+      return {
+        writingEntries: await db
+          .select()
+          .from(entries)
+          .where(eq(entries.userId, userId))
+          .orderBy(entries.createdAt),
+        writingCorrections: shown.map(({ row }) => showCorrection(row)),
+      };
+    },
+    // Taking their turn waits for an entry or correction of theirs that is being stored.
+    erase: (userId) =>
+      inTurn(context, userId, async (tx) => {
+        await tx.delete(corrections).where(eq(corrections.partnerId, userId));
+        await tx.delete(entries).where(eq(entries.userId, userId));
+      }),
+  };
+}
+
+/** A partner's published entry, or through one's own entry a partner's corrections of it, with their notes. */
+export function reportableEntries({ db }: Context): Reportable {
+  return {
+    async find({ userId: reporterId }, targetId, correctionId) {
+      // Partnership without the reach rule, since a block does not prevent a report.
+      const chat = db
+        .select()
+        .from(members)
+        .where(
+          and(
+            eq(members.userId, reporterId),
+            eq(members.partnerId, entries.userId),
+            hasWritten(members.userId, members.conversationId),
+            hasWritten(members.partnerId, members.conversationId),
+          ),
+        );
+      const [entry] = await db
+        .select()
+        .from(entries)
+        .where(
+          and(eq(entries.id, targetId), or(eq(entries.userId, reporterId), and(isPublished, exists(chat)))),
+        );
+      if (!entry) return undefined;
+      if (entry.userId !== reporterId)
+        return correctionId ? undefined : { userId: entry.userId, texts: [entry.text] };
+      if (!correctionId) return undefined;
+
+      const [reported] = await db
+        .select()
+        .from(corrections)
+        .where(
+          and(eq(corrections.id, correctionId), eq(corrections.entryId, targetId), not(corrections.hidden)),
+        );
+      if (!reported?.partnerId) return undefined;
+      return {
+        userId: reported.partnerId,
+        texts: reported.note ? [reported.corrected, reported.note] : [reported.corrected],
+      };
+    },
+
+    async hide(targetId, userId) {
+      await db.transaction(async (tx) => {
+        const [hidden] = await tx
+          .update(entries)
+          .set({ hidden: true })
+          .where(and(eq(entries.id, targetId), eq(entries.userId, userId)))
+          .returning({ id: entries.id });
+        // Corrections quote their entry, so they all go with it.
+        await tx
+          .update(corrections)
+          .set({ hidden: true })
+          .where(
+            and(eq(corrections.entryId, targetId), hidden ? undefined : eq(corrections.partnerId, userId)),
+          );
+      });
+    },
+  };
+}
