@@ -35,7 +35,7 @@ export class LinkWriter {
     this.stream = request.socket;
     const addPacket = (text: unknown): void => this.add(textFrame(String(text)));
     transport.send = (packets) => {
-      for (const packet of packets) transport.parser.encodePacket(packet, false, addPacket);
+      for (const packet of packets) transport['parser'].encodePacket(packet, false, addPacket);
       transport.emit('drain');
     };
     const close = transport.close.bind(transport);
@@ -54,4 +54,10 @@ export class LinkWriter {
     this.frames = [];
     if (frames.length > 0 && this.stream.writable) this.stream.write(Buffer.concat(frames));
   }
+}
+
+/** Lets go of the HTTP request that opened the link, which an idle connection would otherwise keep in memory. */
+export function forgetHandshake({ conn, handshake }: Socket): void {
+  Object.assign(conn, { request: null });
+  Object.assign(handshake, { headers: {}, auth: {}, query: {} });
 }

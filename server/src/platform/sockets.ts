@@ -5,7 +5,7 @@ import type { Bus } from './bus';
 import { admit, bearerToken, type Authenticator, type Caller, type Member } from './caller';
 import { invalidInput, problemFor } from './failures';
 import type { Log } from './log';
-import { eventFrame, LinkWriter } from './socket-links';
+import { eventFrame, forgetHandshake, LinkWriter } from './socket-links';
 
 declare module './bus' {
   interface Topics {
@@ -129,6 +129,7 @@ export class Sockets {
   private welcome(device: Device): void {
     const { socket } = device;
     const { userId } = device.caller;
+    forgetHandshake(socket);
     this.devicesByUser.set(userId, [...this.devicesOf(userId), device]);
     socket.onAny((name: unknown, ...args: unknown[]) => void this.answer(device, name, args));
     socket.on('disconnect', () => {

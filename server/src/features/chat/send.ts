@@ -8,7 +8,9 @@ import { storeMessages, type Send, type StoredMessage } from './store';
 
 type StoredListener = (stored: StoredMessage) => void;
 
-const LARGEST_BATCH = 250;
+const POSTGRES_BATCHES = { batchesAtOnce: 4, largestBatch: 125 };
+// The embedded database runs one transaction at a time.
+const EMBEDDED_BATCHES = { batchesAtOnce: 1, largestBatch: 250 };
 const WAITING_IN_ALL = 5000;
 // So that one account cannot fill the queue.
 const WAITING_PER_SENDER = 200;
@@ -52,9 +54,7 @@ async function commit(context: Context, limit: Limit, sends: Send[]): Promise<(M
 export function serveSends(context: Context, limit: Limit): void {
   const queue = new Batcher<Send, Message>({
     run: (sends) => commit(context, limit, sends),
-    // The embedded database runs one transaction at a time.
-    batchesAtOnce: context.config.DATABASE_URL ? 3 : 1,
-    largestBatch: LARGEST_BATCH,
+    ...(context.config.DATABASE_URL ? POSTGRES_BATCHES : EMBEDDED_BATCHES),
     capacity: WAITING_IN_ALL,
     keysOf: ({ sender, input }) => [sender.userId, input.conversationId],
   });
