@@ -94,8 +94,3 @@ export const writingRoutes = {
     }),
   },
 } satisfies Record<string, Route>;
-
-export interface WritingServerEvents {
-  /** To the writer and their partners: a moderator hid the entry or a correction of it. */
-  'writing:changed': { entryId: string };
-}

@@ -4,6 +4,7 @@ import { expect } from 'vitest';
 import { chatAs } from './chat';
 import { profileInput } from './clients';
 import { gradeCard, saveExpression } from './expressions';
+import { writingStep } from './writing';
 
 /** The body of an answer or acknowledgement, which must not be a refusal. */
 export async function accepted(call) {
@@ -48,6 +49,8 @@ export const steps = {
       await accepted(moderator.post(`/moderation/reports/${report.id}/resolve`, { action: 'dismiss' }));
     }
   },
+
+  writing: writingStep,
 
   async expressions({ user, mark }) {
     const fields = {

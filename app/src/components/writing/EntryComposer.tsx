@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import { directionOf, writingLimits, type TodaysPrompt } from '@sle/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useComposing } from '../../hooks/writing/compose';
+import { useWritingDraft, type DraftStore } from '../../hooks/writing/draft';
+import { useWritingPrompt } from '../../hooks/writing/prompt';
+import { Banner, Button, Card, ErrorBanner, Input, Loaded, SwitchRow, UserText } from '../ui';
+
+function EntryForm({
+  langCode,
+  today,
+  store,
+}: {
+  langCode: string;
+  today: TodaysPrompt;
+  store: DraftStore;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { draft, change, invalid, submit, submitting, error } = useComposing(langCode, today, store);
+  const [askAi, setAskAi] = useState(true);
+  const [publish, setPublish] = useState(false);
+  const { entry } = today;
+  const { shortest: min, longest: max } = writingLimits;
+  const earlier = draft && draft.prompt.id !== today.id ? draft : undefined;
+  return (
+    <>
+      <Card title={t(earlier ? 'writing.earlierPrompt' : 'writing.todaysPrompt')} icon="create-outline">
+        <UserText variant="subtitle">{(earlier?.prompt ?? today).text}</UserText>
+        {earlier ? (
+          <Button
+            size="small"
+            variant="tinted"
+            label={t('writing.useTodays')}
+            onPress={() => change(earlier.text, today)}
+          />
+        ) : (
+          today.translation && <UserText tone="soft">{today.translation}</UserText>
+        )}
+      </Card>
+      {entry && (
+        <Banner
+          tone="green"
+          icon="checkmark-circle"
+          message={t('writing.done')}
+          action={{
+            label: t('writing.showEntry'),
+            onPress: () => navigation.navigate('WritingEntry', { entryId: entry.id }),
+          }}
+        />
+      )}
+      {(!entry || draft) && (
+        <Input
+          label={t('writing.yourEntry')}
+          value={draft?.text ?? ''}
+          onChangeText={(text) => change(text)}
+          readOnly={submitting}
+          hint={entry ? t('writing.draftWaits') : t('writing.length', { min, max })}
+          error={store.notStored ? t('common.notStored') : invalid}
+          maxCharacters={max}
+          multiline
+          style={[styles.text, { writingDirection: directionOf(draft?.text ?? today.text) }]}
+        />
+      )}
+      {!entry && (
+        <>
+          <Card>
+            <SwitchRow icon="sparkles-outline" label={t('writing.askAi')} value={askAi} onChange={setAskAi} />
+            <SwitchRow
+              icon="people-outline"
+              label={t('writing.publish')}
+              detail={t('writing.publishDetail')}
+              value={publish}
+              onChange={setPublish}
+            />
+          </Card>
+          <ErrorBanner error={error} />
+          <Button label={t('writing.submit')} busy={submitting} onPress={() => submit({ askAi, publish })} />
+        </>
+      )}
+    </>
+  );
+}
+
+/** Today's prompt and the draft for it. Offline, a draft's own prompt stands in for one that is not cached. */
+export function EntryComposer({ langCode }: { langCode: string }): ReactElement {
+  const prompt = useWritingPrompt(langCode);
+  const store = useWritingDraft(langCode);
+  const ofDraft = store.stored
+    ? { ...store.stored.prompt, translation: null, localDate: '', entry: null }
+    : undefined;
+  const data = store.stored === undefined ? undefined : (prompt.data ?? ofDraft);
+  return (
+    <Loaded query={{ ...prompt, data }}>
+      {(today) => <EntryForm langCode={langCode} today={today} store={store} />}
+    </Loaded>
+  );
+}
+
+const styles = StyleSheet.create({ text: { minHeight: 160 } });

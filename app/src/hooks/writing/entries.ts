@@ -1,0 +1,89 @@
+import {
+  assistLimits,
+  routes,
+  writingLimits,
+  type CheckedEntry,
+  type EntryChange,
+  type WritingEntry,
+} from '@sle/core';
+import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import { problemOf } from '../../lib/problems';
+import { writingKeys } from '../../lib/writing/keys';
+import { refreshWriting } from '../../lib/writing/refresh';
+import { useSession } from '../account';
+import { allowanceKey } from '../assist/suggestion';
+import type { CorrectionFields } from '../corrections/form';
+import { usePaged, type PagedQuery } from '../discover/paged';
+import { useRefetchOnReturn } from '../practice/refetch-on-return';
+
+export function useEntries(list: 'history' | 'ofPartners'): PagedQuery<WritingEntry> {
+  const { api } = useSession();
+  useRefetchOnReturn(writingKeys[list]);
+  return usePaged(writingKeys[list], (cursor, signal) =>
+    api(routes.writing[list], { query: { cursor }, signal }),
+  );
+}
+
+/** Null for an entry that the user may not read, or a mistyped link. */
+export function useEntry(id: string): UseQueryResult<WritingEntry | null> {
+  const { api } = useSession();
+  useRefetchOnReturn(writingKeys.entries);
+  return useQuery({
+    queryKey: writingKeys.entry(id),
+    queryFn: ({ signal }) =>
+      api(routes.writing.entry, { params: { id }, signal }).catch((error: unknown) => {
+        if (['not_found', 'invalid'].includes(problemOf(error).code)) return null;
+        throw error;
+      }),
+  });
+}
+
+export function useChangeEntry(id: string): UseMutationResult<WritingEntry, Error, EntryChange> {
+  const { api, queries } = useSession();
+  return useMutation({
+    mutationFn: (body: EntryChange) => api(routes.writing.change, { params: { id }, body }),
+    onSuccess: (entry) => refreshWriting(queries, entry),
+  });
+}
+
+export function useAiCorrection(id: string, atOnce: boolean): UseMutationResult<CheckedEntry, Error, void> {
+  const { api, queries } = useSession();
+  const timeout = (assistLimits.maxEngineSeconds + 5) * 1000;
+  const check = useMutation({
+    mutationFn: () => api(routes.writing.correctByAi, { params: { id }, timeout }),
+    onSuccess: (entry) => refreshWriting(queries, entry),
+    onSettled: () => void queries.invalidateQueries({ queryKey: allowanceKey }),
+  });
+  const { mutate } = check;
+  useEffect(() => {
+    if (atOnce) mutate();
+  }, [atOnce, mutate]);
+  return check;
+}
+
+/** Posting the same correction again after a lost answer stores it once. */
+export function usePostCorrection(targetId: string): (fields: CorrectionFields) => Promise<void> {
+  const { api, queries, newId } = useSession();
+  const last = useRef({ content: '', clientId: '' });
+  return async (fields) => {
+    const content = JSON.stringify(fields);
+    if (content !== last.current.content) last.current = { content, clientId: newId() };
+    await api(routes.chat.correct, {
+      body: { ...fields, clientId: last.current.clientId, targetType: 'writing', targetId },
+    });
+    refreshWriting(queries);
+  };
+}
+
+export function useMarkRead({ corrections }: WritingEntry): void {
+  const { api, queries } = useSession();
+  const { mutate } = useMutation({
+    mutationFn: (correctionIds: string[]) => api(routes.writing.markRead, { body: { correctionIds } }),
+    onSuccess: () => refreshWriting(queries),
+  });
+  useEffect(() => {
+    const ids = corrections.filter(({ unread }) => unread).map(({ id }) => id);
+    if (ids.length > 0) mutate(ids.slice(0, writingLimits.readAtOnce));
+  }, [corrections, mutate]);
+}

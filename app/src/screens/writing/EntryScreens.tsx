@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CorrectionForm } from '../../components/corrections/CorrectionForm';
+import { Button } from '../../components/ui';
+import { EditEntryForm } from '../../components/writing/EditEntryForm';
+import { EntryCard } from '../../components/writing/EntryCard';
+import { EntryCorrections } from '../../components/writing/EntryCorrections';
+import { LoadedEntry } from '../../components/writing/LoadedEntry';
+import { OwnEntryActions } from '../../components/writing/OwnEntryActions';
+import { useSession } from '../../hooks/account';
+import { usePostCorrection } from '../../hooks/writing/entries';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function EntryScreen({ route, navigation }: ScreenProps<'WritingEntry'>): ReactElement {
+  const { t } = useTranslation();
+  const { userId } = useSession();
+  const { entryId, askAi } = route.params;
+  return (
+    <LoadedEntry key={entryId} id={entryId}>
+      {(entry) => (
+        <>
+          <EntryCard entry={entry} />
+          <EntryCorrections entry={entry} />
+          {entry.userId === userId ? (
+            !entry.hidden && <OwnEntryActions entry={entry} askAi={askAi === true} />
+          ) : (
+            <>
+              <Button
+                icon="create-outline"
+                label={t('writing.correct')}
+                onPress={() => navigation.navigate('WritingCorrection', { entryId })}
+              />
+              <Button
+                variant="ghost"
+                label={t('writing.reportEntry')}
+                onPress={() =>
+                  navigation.navigate('Report', {
+                    targetType: 'writing',
+                    targetId: entryId,
+                    userId: entry.userId,
+                  })
+                }
+              />
+            </>
+          )}
+        </>
+      )}
+    </LoadedEntry>
+  );
+}
+
+export function EditEntryScreen({ route }: ScreenProps<'WritingEditor'>): ReactElement {
+  return <LoadedEntry id={route.params.entryId}>{(entry) => <EditEntryForm entry={entry} />}</LoadedEntry>;
+}
+
+export function CorrectEntryScreen({ route }: ScreenProps<'WritingCorrection'>): ReactElement {
+  const post = usePostCorrection(route.params.entryId);
+  return (
+    <LoadedEntry id={route.params.entryId}>
+      {({ text, writer, langCode }) => (
+        <CorrectionForm original={text} writer={writer} langCodes={[langCode]} onPost={post} />
+      )}
+    </LoadedEntry>
+  );
+}
