@@ -5,6 +5,7 @@ import { DailyGoalCard } from '../../components/account/DailyGoalCard';
 import { DataCard } from '../../components/account/DataCard';
 import { PrivacyCard } from '../../components/account/PrivacyCard';
 import { ProfileCard } from '../../components/account/ProfileCard';
+import { InterfaceLanguageCard } from '../../components/languages/InterfaceLanguageCard';
 import { NotificationsCard } from '../../components/notifications/NotificationsCard';
 import { ModerationCard } from '../../components/safety/ModerationCard';
 import { TestingNote } from '../../components/safety/TestingNote';
@@ -18,6 +19,7 @@ export function SettingsScreen(): ReactElement {
       <ProfileCard />
       <DailyGoalCard />
       <NotificationsCard />
+      <InterfaceLanguageCard />
       <PrivacyCard />
       <AboutCard />
       <AccountCard />
