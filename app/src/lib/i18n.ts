@@ -56,7 +56,9 @@ z.config({
   jitless: true,
   customError: (issue) => {
     const broken = ruleBehind(issue);
-    return broken && i18n.t(`rules.${broken.rule}`, { min: 0, max: 0, ...broken.values });
+    return broken
+      ? i18n.t(`rules.${broken.rule}`, { min: 0, max: 0, ...broken.values })
+      : i18n.t('errors.invalid');
   },
 });
 

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/ui';
 import { fontSize, useTheme } from '../lib/theme';
@@ -43,7 +44,9 @@ export function MainTabs(): ReactElement {
         tabBarBadgeStyle: { backgroundColor: colors.dangerFill, color: colors.onFill, fontSize: 11 },
       }}
     >
-      {TABS.map(({ name, icon, focusedIcon }) => {
+      {TABS.map(({ name, icon, focusedIcon }, index) => {
+        const title = t(`tabs.${name}`);
+        const spoken = t('tabs.position', { name: title, position: index + 1, total: TABS.length });
         const component = features.find((feature) => feature.tabs?.[name])?.tabs?.[name];
         return (
           component && (
@@ -52,7 +55,9 @@ export function MainTabs(): ReactElement {
               name={name}
               component={component}
               options={{
-                title: t(`tabs.${name}`),
+                title,
+                // On iOS the library would add a tab's position in English.
+                tabBarAccessibilityLabel: Platform.OS === 'ios' ? spoken : undefined,
                 tabBarBadge: badgeFor(badges[name]),
                 tabBarIcon: ({ focused, color }) => (
                   <Icon name={focused ? focusedIcon : icon} color={color} size={24} />

@@ -2,13 +2,17 @@ import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useTheme, type Theme } from '../lib/theme';
+import { BackButton } from './BackButton';
 import { features, screens } from './features';
 import { linking } from './linking';
 import { MainTabs } from './MainTabs';
 import type { StackParams } from './routes';
 
 const Stack = createNativeStackNavigator<StackParams>();
+
+const headerLeft = Platform.select({ web: ({ label }: { label?: string }) => <BackButton label={label} /> });
 
 function navigationTheme({ dark, colors, tones }: Theme): NavigationTheme {
   const { page: background, surface: card, text, border, dangerFill: notification } = colors;
@@ -38,7 +42,7 @@ export function MemberStack(): ReactElement {
             key={name}
             name={name}
             component={component as ComponentType}
-            options={{ title: t(title) }}
+            options={{ title: t(title), headerLeft }}
           />
         ))}
       </Stack.Navigator>

@@ -4,6 +4,7 @@ export const common = {
   cancel: 'Cancel',
   close: 'Close',
   back: 'Back',
+  backTo: '{{screen}}, back',
   next: 'Next',
   done: 'Done',
   save: 'Save',
@@ -30,6 +31,7 @@ export const tabs = {
   Rooms: 'Rooms',
   Practice: 'Practice',
   Settings: 'Settings',
+  position: '{{name}}, tab, {{position}} of {{total}}',
 } as const;
 
 export const time = {
@@ -85,5 +87,10 @@ export const commonReasons = {
   code_expired: 'That code has expired. Ask for a new one.',
   oauth_failed: 'That sign-in did not finish. Try again, or use a code.',
   oauth_unverified: 'That account has no verified e-mail address. Sign in with a code instead.',
+  message_limit: 'You are sending messages too fast. Wait a minute.',
+  correction_limit: 'You are posting corrections too fast. Wait a minute.',
+  room_full: 'This room is full.',
+  engine_failed: 'The language service failed. Try again shortly.',
+  engine_timeout: 'The language service took too long. Try again shortly.',
   too_young: 'You need to be at least 13 to join.',
 } as const;
