@@ -28,7 +28,7 @@ export function EntryCorrections({ entry }: { entry: WritingEntry }): ReactEleme
       <InlineCorrection
         key={id}
         correction={correction}
-        title={checked ? t('writing.byAi') : t('corrections.by', { name })}
+        title={name === null ? t('writing.byAi') : t('corrections.by', { name })}
       >
         {checked && (
           <AppText variant="caption" tone="soft">

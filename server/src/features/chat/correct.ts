@@ -14,9 +14,9 @@ import type { Context } from '../../platform/context';
 import type { Database } from '../../platform/db';
 import { notFound } from '../../platform/failures';
 import { recordActions } from '../practice/record';
+import { enforceCorrectionLimit } from '../writing/limit';
 import { recountUnread } from './counters';
 import { requireMessage } from './history';
-import { correctionLimit, enforce } from './limits';
 import { reachablePartner } from './membership';
 import { corrections } from './tables';
 import { showCorrection } from './views';
@@ -54,7 +54,7 @@ export async function correctMessage(
     if (changesNothing(original, corrected)) {
       throw new Refusal('invalid', `corrected: ${ruleMessages.unchanged}`, { reason: 'unchanged' });
     }
-    await enforce(tx, correctionLimit, authorId, now);
+    await enforceCorrectionLimit(tx, authorId, now);
     const row = {
       id: randomUUID(),
       conversationId,

@@ -3,7 +3,7 @@ import { and, desc, eq, gt } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { Database } from '../../platform/db';
 import { rateLimited } from '../../platform/failures';
-import { conversations, corrections } from './tables';
+import { conversations } from './tables';
 
 export interface Limit {
   allowed: number;
@@ -27,9 +27,7 @@ export function messageLimit(allowed: number): Limit {
   };
 }
 
-export const correctionLimit: RowLimit = {
-  owner: corrections.authorId,
-  createdAt: corrections.createdAt,
+export const correctionLimit: Limit = {
   allowed: chatLimits.correctionsPerMinute,
   windowMs: MINUTE_MS,
   message: `You can post ${chatLimits.correctionsPerMinute} corrections a minute`,

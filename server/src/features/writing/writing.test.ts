@@ -1,0 +1,114 @@
+import { addDays, DAY_MS } from '@sle/core';
+import { afterAll, expect, test } from 'vitest';
+import { everyItem, startChatting } from '../../testing/chat';
+import { startLlm } from '../../testing/llm';
+import { startTestServer } from '../../testing/server';
+import { correctEntry, submitEntry } from '../../testing/writing';
+import { promptFor } from './prompts';
+
+const llm = await startLlm();
+const server = await startTestServer({ ...llm.env, MODERATOR_EMAILS: 'moderator@example.com' });
+server.clock.set('2027-03-01T12:00:00Z');
+afterAll(() => server.stop().then(llm.stop));
+
+async function published() {
+  const { a, b } = await startChatting(server);
+  const message = await a.send('Hola');
+  await b.send('Hello');
+  const { id } = (await submitEntry(a)).body;
+  return { a, b, id, message, path: `/writing/${id}` };
+}
+
+test('each language has 30 days of prompts, and others use the interface language', () => {
+  for (const lang of 'en es fr de it pt ru zh ja ko ar hi'.split(' ')) {
+    const month = Array.from({ length: 30 }, (_, day) => promptFor(lang, 'en', addDays('2027-01-01', day)));
+    expect(new Set(month.map(({ text }) => text)).size).toBe(30);
+    expect(
+      month.every(({ langCode, translation }) => langCode === lang && (translation || lang === 'en')),
+    ).toBe(true);
+  }
+  expect(promptFor('sw', 'ar', '2027-01-01').langCode).toBe('ar');
+});
+
+test('an entry has 20 to 1,500 characters, one a day for each language, and counts once', async () => {
+  const user = await server.signUp();
+  for (const fields of [{ text: 'é'.repeat(19) }, { text: 'é'.repeat(1501) }, { promptId: 'none' }])
+    expect((await submitEntry(user, fields)).status).toBe(400);
+  const { id } = (await submitEntry(user, { clientId: 'one' })).body;
+  expect((await submitEntry(user, { clientId: 'one' })).body.id).toBe(id);
+  expect((await submitEntry(user, { langCode: 'es-MX' })).status).toBe(409);
+  expect((await user.get('/writing/prompt?lang=es')).body.entry.id).toBe(id);
+  expect((await submitEntry(user, { langCode: 'fr' })).status).toBe(200);
+  expect((await user.get('/practice')).body.actions).toBe(2);
+  server.clock.advance(DAY_MS);
+  expect((await submitEntry(user)).status).toBe(200);
+  expect(await everyItem(user, '/writing?limit=1')).toHaveLength(3);
+});
+
+test('only partners read or correct an entry, and only while it is published', async () => {
+  const { a, b, id, path } = await published();
+  const tries = async (user) => [
+    (await user.get(path)).status,
+    (await correctEntry(user, id)).status,
+    (await user.get('/writing/partners')).body.items.length,
+  ];
+  expect(await tries(await server.signUp())).toEqual([404, 404, 0]);
+  expect(await tries(b)).toEqual([200, 200, 1]);
+  expect((await b.patch(path, { visibility: 'private' })).status).toBe(403);
+  await a.patch(path, { visibility: 'private' });
+  expect(await tries(b)).toEqual([404, 404, 0]);
+  await a.patch(path, { visibility: 'partners' });
+  await a.post('/blocks', { userId: b.id });
+  expect(await tries(b)).toEqual([404, 404, 0]);
+});
+
+test("a partner's correction is unread, ends editing and shares chat's limit and list", async () => {
+  const { a, b, id, path, message } = await published();
+  expect((await a.patch(path, { text: 'Yo beber un café cada mañana.' })).status).toBe(200);
+  expect((await b.get('/writing/status')).body.toCorrect).toBe(1);
+  const { body } = await correctEntry(b, id, { clientId: 'one' });
+  expect((await correctEntry(b, id, { clientId: 'one' })).body).toEqual(body);
+  expect(await b.actions()).toBe(2);
+  expect((await a.patch(path, { text: 'x'.repeat(20) })).status).toBe(409);
+  expect((await a.get('/writing/status')).body.unreadCorrections).toBe(1);
+  await a.post('/writing/corrections/read', { correctionIds: [body.id] });
+  expect((await a.get('/writing/status')).body.unreadCorrections).toBe(0);
+  for (let count = 1; count < 30; count++) await b.correct(message.id, `Hola ${count}`);
+  expect([(await b.correct(message.id, 'Hey')).status, (await correctEntry(b, id)).status]).toEqual([
+    429, 429,
+  ]);
+  expect(await everyItem(a, '/corrections/received?limit=7')).toHaveLength(30);
+});
+
+test('an AI failure loses nothing, and its correction is stored once', async () => {
+  const { a, path } = await published();
+  llm.reply = 503;
+  expect((await a.post(`${path}/ai-correction`)).status).toBe(503);
+  llm.reply = 'Yo tomo un café cada mañana.';
+  await a.post(`${path}/ai-correction`);
+  expect((await a.post(`${path}/ai-correction`)).body.corrections).toMatchObject([
+    { authorId: 'ai', corrected: llm.reply },
+  ]);
+  expect((await a.get('/ai/allowance')).body.remaining).toBe(29);
+});
+
+test('a reported correction or entry can be hidden, also after a block', async () => {
+  const { a, b, id, path } = await published();
+  const moderator = await server.signUp({ email: 'moderator@example.com' });
+  async function hide(reporter, correctionId = undefined) {
+    const { body } = await reporter.post('/reports', {
+      targetType: 'writing',
+      targetId: id,
+      reason: 'spam',
+      correctionId,
+    });
+    await moderator.post(`/moderation/reports/${body.id}/resolve`, { action: 'hide' });
+    return (await a.get(path)).body;
+  }
+  expect(await hide(a, (await correctEntry(b, id)).body.id)).toMatchObject({
+    hidden: false,
+    corrections: [],
+  });
+  await b.post('/blocks', { userId: a.id });
+  expect(await hide(b)).toMatchObject({ hidden: true, text: '' });
+});
