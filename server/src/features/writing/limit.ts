@@ -1,4 +1,4 @@
-import { and, desc, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Database } from '../../platform/db';
 import { correctionLimit, limitReached } from '../chat/limits';
 import { corrections } from '../chat/tables';
@@ -17,7 +17,7 @@ export async function enforceCorrectionLimit(tx: Database, userId: string, now: 
         .from(writingCorrections)
         .where(and(eq(writingCorrections.partnerId, userId), gt(writingCorrections.createdAt, since))),
     )
-    .orderBy(({ createdAt }) => desc(createdAt))
+    .orderBy(sql`created_at desc`)
     .offset(correctionLimit.allowed - 1)
     .limit(1);
   if (oldest) throw limitReached(correctionLimit, oldest.createdAt.getTime(), now);
