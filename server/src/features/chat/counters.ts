@@ -1,5 +1,5 @@
 import { DAY_MS } from '@sle/core';
-import { and, eq, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import type { Database } from '../../platform/db';
 import { memberRow } from './membership';
@@ -15,34 +15,50 @@ export const unreadCorrections = sql`${corrections} unread
   where unread.conversation_id = ${members.conversationId} and unread.rev > ${members.readRev}
     and unread.author_id <> ${members.userId} and not unread.hidden`;
 
-const fromMarks = sql`(select count(*) from ${messages} unread
-    where unread.conversation_id = ${members.conversationId} and unread.seq > ${members.readSeq}
-      and unread.sender_id <> ${members.userId} and unread.state = 'sent')
-  + (select count(*) from ${unreadCorrections})`;
+const unreadMessages = sql`${messages} unread
+  where unread.conversation_id = ${members.conversationId} and unread.seq > ${members.readSeq}
+    and unread.sender_id <> ${members.userId} and unread.state = 'sent'`;
+
+const fromMarks = sql`(select count(*) from ${unreadMessages}) + (select count(*) from ${unreadCorrections})`;
+
+const counter = sql`case when ${isOpener} then ${conversations.openerUnread} else ${conversations.inviteeUnread} end`;
 
 /** The partner's messages and corrections after the member's marks. */
-export const afterMarks = sql`coalesce(
-  case when ${isOpener} then ${conversations.openerUnread} else ${conversations.inviteeUnread} end, ${fromMarks})`;
+export const afterMarks = sql`coalesce(${counter}, ${fromMarks})`;
 
-/**
- * Sets the members' counters from their marks; the conversation must be locked. A send adds to a
- * counter, and every other change recounts, so that there is no subtraction to get wrong.
- */
+async function setCounter(tx: Database, conversationId: string, userId: string, count: SQL): Promise<void> {
+  await tx
+    .update(conversations)
+    .set({
+      openerUnread: sql`case when ${isOpener} then ${count} else ${conversations.openerUnread} end`,
+      inviteeUnread: sql`case when ${isOpener} then ${conversations.inviteeUnread} else ${count} end`,
+    })
+    .from(members)
+    .where(and(eq(conversations.id, conversationId), memberRow(userId, conversationId)));
+}
+
+/** Sets the members' counters from their marks. The conversation must be locked. */
 export async function recountUnread(
   tx: Database,
   conversationId: string,
   userIds: readonly string[],
 ): Promise<void> {
-  for (const userId of userIds) {
-    await tx
-      .update(conversations)
-      .set({
-        openerUnread: sql`case when ${isOpener} then ${fromMarks} else ${conversations.openerUnread} end`,
-        inviteeUnread: sql`case when ${isOpener} then ${conversations.inviteeUnread} else ${fromMarks} end`,
-      })
-      .from(members)
-      .where(and(eq(conversations.id, conversationId), memberRow(userId, conversationId)));
-  }
+  for (const userId of userIds) await setCounter(tx, conversationId, userId, fromMarks);
+}
+
+/**
+ * Call under the conversation's lock, before the mark moves to `seq`. It counts only the messages
+ * passed, so a step through a long backlog is cheap, and reading to the end sets 0 whatever it was.
+ */
+export function countAsRead(
+  tx: Database,
+  conversationId: string,
+  userId: string,
+  seq: number,
+): Promise<void> {
+  const passed = sql`(select count(*) from ${unreadMessages} and unread.seq <= ${seq}::bigint)`;
+  const left = sql`case when ${seq}::bigint >= ${conversations.lastSeq} then 0 else ${counter} - ${passed} end`;
+  return setCounter(tx, conversationId, userId, left);
 }
 
 export const COUNTING_JOB = 'count unread';

@@ -3,7 +3,7 @@ import type { Context } from '../../platform/context';
 import type { Database } from '../../platform/db';
 import { perDatabase } from '../../platform/db/statement';
 import { hasBlocked } from '../people/reach';
-import { afterMarks, recountUnread, unreadCorrections } from './counters';
+import { afterMarks, countAsRead, unreadCorrections } from './counters';
 import { noteChange, oneMoreChange, stampOfChats } from './heartbeat';
 import { memberRow, requireMember } from './membership';
 import { signalledPartner } from './signals';
@@ -52,6 +52,7 @@ async function moveMark(
   seq: number,
 ): Promise<number | undefined> {
   await lockConversation(tx, conversationId);
+  await countAsRead(tx, conversationId, userId, seq);
   const upTo = sql`least(${seq}::bigint, ${conversations.lastSeq})`;
   const readSeq = sql`greatest(${members.readSeq}, ${upTo})`;
   const readRev = sql`greatest(${members.readRev}, case when ${upTo} = ${conversations.lastSeq} then ${conversations.rev} end)`;
@@ -67,7 +68,6 @@ async function moveMark(
       ),
     )
     .returning({ readSeq: members.readSeq });
-  if (moved) await recountUnread(tx, conversationId, [userId]);
   return moved?.readSeq;
 }
 
