@@ -64,7 +64,9 @@ test('every error code and every reason for a refusal has words', () => {
     .filter((file) => /(?<!\.test)\.tsx?$/.test(file) && !file.includes('testing'))
     .map((file) => readFileSync(join(root, file), 'utf8'))
     .join('\n');
-  const places = source.match(/\breason: '\w+'|\brateLimited\([^;]*;|\btype FailureReason =[^;]*;/g);
+  const places = source.match(
+    /\breason: '\w+'|(?<!function )\brateLimited\([^;]*;|\btype FailureReason =[^;]*;/g,
+  );
   const reasons = places.flatMap((place) => place.match(/(?<=')[a-z_]+(?=')/g) ?? []);
   expect(reasons).toEqual(expect.arrayContaining(['code_expired', 'too_many_rooms', 'engine_timeout']));
   expect(reasons.filter((reason) => !(reason in en.reasons))).toEqual([]);
