@@ -21,6 +21,10 @@
       #root {
         display: flex;
       }
+      /* A field follows the text in it, and an empty one follows the page. */
+      html[dir='rtl'] :placeholder-shown {
+        direction: rtl;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #0b1020;

@@ -19,15 +19,23 @@ export function currentLanguage(): InterfaceLanguage {
   return asInterfaceLanguage(i18n.language) ?? 'en';
 }
 
+const ARABIC_WORDS = /^[\u0621-\u0652 ]+$/;
+
+/** Values are often users' text, which must not reorder the sentence around it. */
+function setApart(value: string): string {
+  const { direction } = interfaceLanguages[currentLanguage()];
+  // Arabic within Arabic needs no marks, which would otherwise be sent along with a suggested first message.
+  return direction === 'rtl' && ARABIC_WORDS.test(value) ? value : isolate(value, direction);
+}
+
 void i18n.use(initReactI18next).init({
   lng: 'en',
   fallbackLng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,
-  // Values are often users' text, which must not reorder the sentence around it.
   interpolation: {
     escapeValue: true,
-    escape: (value) => isolate(value, interfaceLanguages[currentLanguage()].direction),
+    escape: setApart,
   },
 });
 
@@ -41,6 +49,8 @@ export function formatNumber(value: number): string {
 }
 
 i18n.services.formatter?.add('number', formatNumber);
+// Spanish and Portuguese write the name of a language in small letters inside a sentence.
+i18n.services.formatter?.add('lowercase', (value: string) => value.toLowerCase());
 
 export async function loadLanguage(language: InterfaceLanguage): Promise<void> {
   if (language === 'en' || i18n.hasResourceBundle(language, 'translation')) return;

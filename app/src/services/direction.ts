@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Direction } from '@sle/core';
 import { reloadAppAsync } from 'expo';
-import { I18nManager, type TextStyle, type ViewProps } from 'react-native';
+import { I18nManager, type TextStyle, type ViewProps, type ViewStyle } from 'react-native';
 
 const RESTARTED_FOR = 'restarted-for-direction';
 
@@ -17,9 +17,9 @@ export async function applyLanguage(_tag: string, direction: Direction): Promise
   await reloadAppAsync('The layout direction changed');
 }
 
-/** For the view around the app. On a phone the system lays it out. */
-export function directionProps(_direction: Direction): ViewProps {
-  return {};
+/** Lays out a view and all that it holds in one direction. */
+export function directionProps(direction: Direction, style?: ViewStyle): ViewProps {
+  return { style: [style, { direction }] };
 }
 
 /** The side on which the interface's lines start. A phone swaps left and right by itself. */

@@ -1,5 +1,5 @@
 import type { Direction } from '@sle/core';
-import type { TextStyle, ViewProps } from 'react-native';
+import type { TextStyle, ViewProps, ViewStyle } from 'react-native';
 
 export async function applyLanguage(tag: string, direction: Direction): Promise<void> {
   document.documentElement.lang = tag;
@@ -7,8 +7,8 @@ export async function applyLanguage(tag: string, direction: Direction): Promise<
 }
 
 /** react-native-web resolves `start` and `end` styles by the nearest view's `dir`, not by the page's. */
-export function directionProps(direction: Direction): ViewProps & { dir: Direction } {
-  return { dir: direction };
+export function directionProps(direction: Direction, style?: ViewStyle): ViewProps & { dir: Direction } {
+  return { style, dir: direction };
 }
 
 export function startSide(direction: Direction): TextStyle['textAlign'] {

@@ -1,9 +1,10 @@
 import { asciiDigits, CODE_LENGTH } from '@sle/core';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 import { fontSize, radius, space, themed, useTheme } from '../../lib/theme';
+import { directionProps } from '../../services/direction';
 
 /** Calls `onComplete` once for each full code, however it was typed, pasted or filled in. */
 export function CodeInput({ onComplete }: { onComplete: (code: string) => void }): ReactElement {
@@ -21,18 +22,21 @@ export function CodeInput({ onComplete }: { onComplete: (code: string) => void }
     latest.current = code;
   };
 
+  // Digits run from left to right in Arabic too.
   return (
-    <OtpInput
-      ref={input}
-      numberOfDigits={CODE_LENGTH}
-      focusColor={colors.brand}
-      textInputProps={{ onChangeText, maxLength: undefined, accessibilityLabel: t('account.code') }}
-      theme={{
-        containerStyle: styles.row,
-        pinCodeContainerStyle: styles.cell,
-        pinCodeTextStyle: styles.digit,
-      }}
-    />
+    <View {...directionProps('ltr')}>
+      <OtpInput
+        ref={input}
+        numberOfDigits={CODE_LENGTH}
+        focusColor={colors.brand}
+        textInputProps={{ onChangeText, maxLength: undefined, accessibilityLabel: t('account.code') }}
+        theme={{
+          containerStyle: styles.row,
+          pinCodeContainerStyle: styles.cell,
+          pinCodeTextStyle: styles.digit,
+        }}
+      />
+    </View>
   );
 }
 

@@ -19,9 +19,7 @@ export function InterfaceLanguage({ children }: { children: ReactNode }): ReactE
   return (
     <I18nextProvider i18n={i18n}>
       <InterfaceDirection value={direction}>
-        <View style={styles.fill} {...directionProps(direction)}>
-          {children}
-        </View>
+        <View {...directionProps(direction, styles.fill)}>{children}</View>
       </InterfaceDirection>
     </I18nextProvider>
   );

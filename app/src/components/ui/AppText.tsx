@@ -40,14 +40,13 @@ export function AppText({
   );
 }
 
-const RUNNING: AppTextProps['variant'][] = [undefined, 'body', 'small'];
-
 /** Text that a user wrote, in its own direction. Use it as a block; inside a sentence, interpolate with `t`. */
 export function UserText({ children, style, ...rest }: AppTextProps & { children: string }): ReactElement {
-  const writingDirection = directionOf(children) ?? use(InterfaceDirection);
-  // A name, title or preview lines up with the interface around it, and running text with its own script.
+  const around = use(InterfaceDirection);
+  const writingDirection = directionOf(children) ?? around;
+  // A name, heading or preview lines up with the interface around it, and running text with its own script.
   const running =
-    rest.numberOfLines === undefined && !rest.bold && !rest.center && RUNNING.includes(rest.variant);
+    rest.numberOfLines === undefined && !rest.bold && !rest.center && rest.variant !== 'heading';
   return (
     <AppText style={[{ writingDirection }, running && styles.ownSide, style]} {...rest}>
       {children}

@@ -23,7 +23,7 @@ function flatten(strings: object, prefix = ''): [string, string][] {
 const english = new Map(flatten(en));
 
 function placeholders(key: string, text: string) {
-  const all = text.match(/{{.*?}}/g) ?? [];
+  const all = text.replaceAll(', lowercase}}', '}}').match(/{{.*?}}/g) ?? [];
   return all.filter((name) => !(EXACT_NUMBER.test(key) && name.startsWith('{{count'))).sort();
 }
 
@@ -104,6 +104,7 @@ describe('in another language', () => {
 
   test('numbers, refusals and validation messages follow it', async () => {
     await switchTo('pt');
+    expect(i18n.t('discover.speaksLanguage', { language: languageName('en') })).toBe('Fala inglês');
     expect(formatNumber(20_000)).toBe('20.000');
     expect(i18n.t('transfer.preview.rows', { count: 20_000 })).toBe('20.000 linhas');
     expect(describeProblem({ code: 'conflict', reason: 'room_full', message: '' })).toBe(
