@@ -22,6 +22,6 @@ export function foldForSearch(text: string): string {
     .toLowerCase()
     .replace(ACCENTS, '')
     .replace(UNDECOMPOSED, (letter) => PLAIN_FORMS[letter] ?? letter)
-    .replace(/\s+/g, ' ')
+    .replace(/\s{2,}|[^\S ]/g, ' ')
     .normalize('NFC');
 }

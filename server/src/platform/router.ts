@@ -53,7 +53,11 @@ export class Router {
         },
       },
       // Before the body is read, so that a stranger cannot make the server buffer an upload.
-      onRequest: (request) => this.identify(request, route),
+      onRequest: (request, reply) => {
+        // Unless a handler says otherwise: a phone's HTTP cache would outlast signing out.
+        void reply.header('cache-control', 'no-store');
+        return this.identify(request, route);
+      },
       handler: async (request, reply) => {
         const { params, query, body } = request;
         if (route.upload && !Buffer.isBuffer(body)) {

@@ -11,6 +11,8 @@ export class BoundedPool extends pg.Pool {
       connectionString,
       max,
       connectionTimeoutMillis: 5000,
+      // A new connection costs a fork, and plans every prepared statement again.
+      idleTimeoutMillis: 600_000,
       keepAlive: true,
       keepAliveInitialDelayMillis: 5000,
     });
