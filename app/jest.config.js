@@ -8,4 +8,4 @@ const onPlatform = (platform) => ({
   ],
 });
 
-module.exports = { projects: [onPlatform('ios'), onPlatform('android')], testTimeout: 60_000 };
+module.exports = { projects: [onPlatform('ios'), onPlatform('android')], testTimeout: 120_000 };

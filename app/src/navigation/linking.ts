@@ -18,8 +18,12 @@ export const linking: LinkingOptions<StackParams> = {
       ...Object.fromEntries(screens.map(([name, { path }]) => [name, path])),
     },
   },
-  // Only what a path names reaches a screen, so a link cannot hand it parameters of the wrong shape.
-  getStateFromPath: (path, config) => getStateFromPath(path.replace(/[?#].*/, ''), config),
+  getStateFromPath(path, config) {
+    // The library drops the root's slash, which would put the address outside the service worker's scope.
+    if (path === '/app') return undefined;
+    // Only what a path names reaches a screen, so a link cannot hand it parameters of the wrong shape.
+    return getStateFromPath(path.replace(/[?#].*/, ''), config);
+  },
   getPathFromState: (state, config) =>
     getPathFromState(state, config)
       .replace(/\?.*/, '')

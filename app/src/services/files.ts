@@ -4,8 +4,8 @@ import { shareAsync } from 'expo-sharing';
 import type { FileToSave, PickedFile } from '../lib/transfer/files';
 
 const SAVED_FOLDER = 'saved';
-/** Where expo-document-picker puts its copies. */
-const PICKED_FOLDER = 'DocumentPicker';
+/** Where expo-document-picker and expo-image-picker put their copies. */
+const PICKED_FOLDERS = ['DocumentPicker', 'ImagePicker'];
 
 /** Hands a file to the user: through the share sheet on a phone, as a download on the web. */
 export async function saveFile({ name, mimeType, content }: FileToSave): Promise<void> {
@@ -26,7 +26,7 @@ export async function pickFile(): Promise<PickedFile | undefined> {
 
 /** Deletes the app's own copies of the files that were saved or picked. */
 export function forgetSavedFiles(): void {
-  for (const name of [SAVED_FOLDER, PICKED_FOLDER]) {
+  for (const name of [SAVED_FOLDER, ...PICKED_FOLDERS]) {
     const folder = new Directory(Paths.cache, name);
     if (folder.exists) folder.delete();
   }

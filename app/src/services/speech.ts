@@ -1,8 +1,8 @@
 import { primaryLanguage } from '@sle/core';
-import { setAudioModeAsync } from 'expo-audio';
 import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
 import { voiceFor } from '../lib/expressions/voices';
+import { setAudioUse } from './audio-mode';
 
 // Browsers report an utterance that was cut short by the next one as an error.
 const CUT_SHORT = ['interrupted', 'canceled'];
@@ -31,8 +31,7 @@ async function optionsFor(language: string): Promise<Speech.SpeechOptions> {
 /** Speaks with the device's voice, in place of whatever is being spoken. Rejects if it has none for the language. */
 export async function speak(text: string, language: string): Promise<void> {
   const options = await optionsFor(language);
-  // Without this, a silenced iPhone plays nothing.
-  await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
+  await setAudioUse({ recording: false });
   await Speech.stop();
   await new Promise<void>((resolve, reject) => {
     Speech.speak(text, {
