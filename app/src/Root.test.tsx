@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
 import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { Alert, BackHandler, Linking, Platform } from 'react-native';
@@ -15,6 +16,14 @@ jest.mock('expo-linking', () => ({
 }));
 // The rooms list shows only in a build that has WebRTC.
 jest.mock('./services/voice', () => ({ webRtc: {} }));
+
+// Finished queries are forgotten after minutes, which Jest must not wait for.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (run, ms) => setTimeout(run, ms).unref(),
+  setInterval: (run, ms) => setInterval(run, ms).unref(),
+  clearTimeout,
+  clearInterval,
+});
 
 const see = async (text) => (await screen.findAllByText(text, {}, PATIENT)).at(-1);
 const press = async (text) => fireEvent.press(await see(text));

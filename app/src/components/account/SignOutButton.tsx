@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe, useSession } from '../../hooks/account';
 import { DRAFT_PREFIX } from '../../hooks/chat/draft';
+import { WRITING_DRAFT_PREFIX, type WritingDraft } from '../../hooks/writing/draft';
 import { signOut } from '../../lib/session/lifecycle';
 import { confirm } from '../../stores/overlays';
 import { Button } from '../ui';
@@ -11,7 +12,9 @@ export function SignOutButton({ variant = 'outline' }: { variant?: 'outline' | '
   const session = useSession();
   const me = useMe();
   const leave = async (): Promise<void> => {
-    const drafts = await session.storage.kept.values<string>(DRAFT_PREFIX);
+    const { kept } = session.storage;
+    const writing = await kept.values<WritingDraft>(WRITING_DRAFT_PREFIX);
+    const drafts = [...(await kept.values<string>(DRAFT_PREFIX)), ...writing.map(({ text }) => text)];
     const count = session.outbox.entries().length + drafts.filter((draft) => draft.trim()).length;
     const warning = {
       title: t('account.signOutTitle'),

@@ -30,5 +30,5 @@ test('each recording is deleted when it is replaced or left unfinished, and the 
   await act(async () => unmount());
   expect(discardRecording.mock.calls).toEqual([['file-1'], ['file-2']]);
   expect(native.isRecording).toBe(false);
-  expect(setAudioModeAsync).toHaveBeenLastCalledWith({ allowsRecording: false, playsInSilentMode: true });
+  expect(setAudioModeAsync).toHaveBeenLastCalledWith(expect.objectContaining({ allowsRecording: false }));
 });

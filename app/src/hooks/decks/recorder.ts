@@ -1,6 +1,7 @@
-import { RecordingPresets, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
+import { RecordingPresets, useAudioRecorder } from 'expo-audio';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
+import { setAudioUse } from '../../services/audio-mode';
 import { askForMicrophone, readMicrophoneAccess } from '../../services/microphone';
 import { discardRecording } from '../../services/recording';
 
@@ -14,10 +15,6 @@ export interface Recorder {
   start(): void;
   stop(): void;
 }
-
-/** An iPhone that is left ready to record plays through its earpiece. */
-const allowRecording = (allowsRecording: boolean): Promise<void> =>
-  setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
 
 /** Holds one recording, which is deleted when it is replaced or the component goes. */
 export function useRecorder(): Recorder {
@@ -35,7 +32,7 @@ export function useRecorder(): Recorder {
       return setPhase('idle');
     }
     setUri(undefined);
-    await allowRecording(true);
+    await setAudioUse({ recording: true });
     // Giving the options again makes each recording a new file.
     await recorder.prepareToRecordAsync(RecordingPresets.HIGH_QUALITY);
     recorder.record();
@@ -47,7 +44,7 @@ export function useRecorder(): Recorder {
   async function finish(): Promise<void> {
     setPhase('busy');
     await recorder.stop();
-    await allowRecording(false);
+    await setAudioUse({ recording: false });
     setUri(recorder.uri ?? undefined);
     setPhase('idle');
   }
@@ -55,7 +52,7 @@ export function useRecorder(): Recorder {
   function fail(): void {
     setProblem('failed');
     setPhase('idle');
-    allowRecording(false).catch(() => undefined);
+    setAudioUse({ recording: false }).catch(() => undefined);
   }
 
   const stop = (): void => void finish().catch(fail);
@@ -83,7 +80,7 @@ export function useRecorder(): Recorder {
       recorder
         .stop()
         .finally(() => unfinished && discardRecording(unfinished))
-        .finally(() => allowRecording(false))
+        .finally(() => setAudioUse({ recording: false }))
         .catch(() => undefined);
     };
   }, [recorder]);

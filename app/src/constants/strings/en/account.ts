@@ -86,7 +86,7 @@ export const account = {
       },
       stored: {
         title: 'What is stored',
-        text: 'Your e-mail address, birth year, time zone, profile, photo, settings and last time online. Your messages, corrections, expressions, reviews, writing and practice days, the rooms that you join, and your blocks, reports and feedback. Voice rooms are not recorded, and pronunciation recordings stay on your device.',
+        text: 'Your e-mail address, birth year, time zone, profile, photo, settings and last time online. Your messages, corrections, expressions, reviews, writing and practice days, the rooms that you join, and your blocks, reports and feedback. With notifications on, your device’s notification address. Voice rooms are not recorded, and pronunciation recordings stay on your device.',
       },
       seen: {
         title: 'What other learners see',
