@@ -27,6 +27,7 @@ export default defineConfig({
         }),
       programs.chromium && project('browser', 'e2e/browser/**/*.test.ts'),
       programs.initdb && programs.redis && project('cluster', 'e2e/cluster/**/*.test.ts'),
+      project('faults', `e2e/faults/${programs.initdb && programs.redis ? '*' : 'one-node'}.test.ts`),
     ].filter(Boolean),
   },
 });

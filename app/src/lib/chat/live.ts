@@ -1,4 +1,4 @@
-import type { Conversation, Correction } from '@sle/core';
+import { chatLimits, type Conversation, type Correction } from '@sle/core';
 import type { Session } from '../session';
 import { chatCacheOf } from './cache';
 import { coalesced } from './coalesce';
@@ -8,6 +8,8 @@ import { typingOf } from './typing';
 
 /** So many of the most recent chats are kept readable offline, whether or not they were opened. */
 const CHATS_KEPT_READY = 10;
+/** Longer than the server's own interval, so that a newer stamp comes first. */
+const RECHECK_MS = 1.5 * chatLimits.heartbeatMs;
 
 /** Sends queued work and follows the server's events. Returns the way to stop following. */
 export function followChats(session: Session): () => void {
@@ -33,6 +35,16 @@ export function followChats(session: Session): () => void {
       patchOne(id, ({ correctedSeqs = [] }) => ({ correctedSeqs: [...correctedSeqs, seq] }));
   }
 
+  let recheck: ReturnType<typeof setInterval> | undefined;
+
+  /** The server tells each stamp once, so only the device can repeat a catch-up that failed. */
+  function keepUpWith(stamp: string): void {
+    const catchUp = (): void => void (stamp === list.stamp ? keepReady() : list.refresh());
+    clearInterval(recheck);
+    recheck = setInterval(() => link.connected && catchUp(), RECHECK_MS);
+    catchUp();
+  }
+
   registerCouriers(session);
   const stops = [
     link.onConnection((connected) => {
@@ -43,7 +55,7 @@ export function followChats(session: Session): () => void {
     }),
     list.onFetched(() => void keepReady()),
     link.on('chat:heartbeat', ({ stamp }) => {
-      void (stamp === list.stamp ? keepReady() : list.refresh());
+      keepUpWith(stamp);
       cache.refreshShown();
     }),
     link.on('message:new', (message) => void cache.receive(message)),
@@ -62,6 +74,7 @@ export function followChats(session: Session): () => void {
       ),
     ),
     typingOf(session).follow(),
+    () => clearInterval(recheck),
   ];
   return () => stops.forEach((stop) => stop());
 }

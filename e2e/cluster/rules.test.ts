@@ -1,0 +1,116 @@
+import { readdirSync } from 'node:fs';
+import { sql } from 'drizzle-orm';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { migrationsFolder } from '../../server/src/paths';
+import { chatAs } from '../../server/src/testing/chat';
+import { connectSocket, httpClient } from '../../server/src/testing/clients';
+import { startTestServer } from '../../server/src/testing/server';
+import { accepted } from '../../server/src/testing/use-everything';
+import { startPostgres, startRedis } from '../support/services';
+
+let postgres, redis, first, second, moderator;
+
+// Both nodes are in this process, so that their jobs can be run rather than waited for.
+beforeAll(async () => {
+  [postgres, redis] = await Promise.all([startPostgres({ fsync: 'off' }), startRedis()]);
+  const shared = {
+    DATABASE_URL: postgres.url,
+    REDIS_URL: redis.url,
+    APP_SECRET: 'the same on both nodes',
+    MODERATOR_EMAILS: 'staff@example.com',
+  };
+  [first, second] = await Promise.all([startTestServer(shared), startTestServer(shared)]);
+  moderator = await first.signUp({ email: shared.MODERATOR_EMAILS });
+});
+afterAll(async () => {
+  await Promise.all([first?.stop(), second?.stop()]);
+  await Promise.all([postgres?.stop(), redis?.stop()]);
+});
+
+/** `here` uses the first node and `there` the second. `thereOnFirst` is a second device of theirs. */
+async function chatAcrossNodes() {
+  const [here, there] = await Promise.all([first.signUp(), second.signUp()]);
+  const { id } = await accepted(here.post('/conversations', { userId: there.id }));
+  const chat = { here: await chatAs(here, id), there: await chatAs(there, id) };
+  await accepted(chat.there.send('Hello'));
+  return { ...chat, thereOnFirst: httpClient(first.url, there.token) };
+}
+
+async function suspendOnFirst({ here, there }) {
+  const report = await accepted(
+    here.post('/reports', { targetType: 'user', targetId: there.id, reason: 'spam' }),
+  );
+  await accepted(moderator.post(`/moderation/reports/${report.id}/resolve`, { action: 'suspend_7d' }));
+}
+
+async function stopRedis() {
+  await redis.halt();
+  onTestFinished(async () => {
+    await redis.resume();
+    for (const node of [first, second]) await expect.poll(() => node.context.redis.status).toBe('ready');
+  });
+}
+
+test('nodes that start together on an empty database apply each migration once', async () => {
+  const { rows } = await first.context.db.execute(sql`select hash from drizzle.__drizzle_migrations`);
+  expect(rows).toHaveLength(readdirSync(migrationsFolder).filter((name) => name.endsWith('.sql')).length);
+});
+
+test('a shared job is skipped while another node runs it, and is free again afterwards', async () => {
+  const ranOn: string[] = [];
+  first.context.jobs.onOneNode('shared', 60_000, async () => {
+    ranOn.push('first');
+    await second.context.jobs.run('shared');
+  });
+  second.context.jobs.onOneNode('shared', 60_000, async () => void ranOn.push('second'));
+  await first.context.jobs.run('shared');
+  expect(ranOn).toEqual(['first']);
+  await second.context.jobs.run('shared');
+  expect(ranOn).toEqual(['first', 'second']);
+});
+
+test('a block made on one node holds at once on the other', async () => {
+  const { here, there } = await chatAcrossNodes();
+  await accepted(here.post('/blocks', { userId: there.id }));
+  expect(await there.send('Still there?')).toMatchObject({ state: 'failed', error: { code: 'unreachable' } });
+  expect((await there.get(`/users/${here.id}`)).status).toBe(404);
+  await expect.poll(() => there.socket.received('conversation:changed')).not.toEqual([]);
+  await accepted(here.delete(`/blocks/${there.id}`));
+  expect(await there.send('Still there?')).toMatchObject({ state: 'sent', seq: 2 });
+});
+
+test.each([
+  ['suspension', 'suspended', suspendOnFirst],
+  ['deletion', 'unauthenticated', ({ thereOnFirst }) => accepted(thereOnFirst.delete('/me'))],
+])('a %s on one node cuts off the socket and the requests on the other', async (_, code, act) => {
+  const chat = await chatAcrossNodes();
+  const { here, there } = chat;
+  await act(chat);
+  expect((await there.get('/conversations')).body.error.code).toBe(code);
+  await expect.poll(() => there.socket.connected).toBe(false);
+  await expect(connectSocket(second.url, there.token)).rejects.toThrow(code);
+  expect((await here.send('Hello?')).error.code).toBe('unreachable');
+});
+
+test('a suspension whose notice is lost stops messages at once, and the socket at the next recheck', async () => {
+  const chat = await chatAcrossNodes();
+  await stopRedis();
+  await suspendOnFirst(chat);
+  expect((await chat.there.send('Still here')).state).toBe('failed');
+  await second.context.jobs.run('recheck sockets');
+  await expect.poll(() => chat.there.socket.connected).toBe(false);
+});
+
+test('while Redis is away, calls that need it get 503 without waiting for it, and others work', async () => {
+  const user = await second.signUp();
+  await stopRedis();
+  for (const [path, body] of [
+    ['/auth/code', { email: 'late@example.com' }],
+    ['/feedback', { text: 'Thanks', appVersion: '1.0.0' }],
+    ['/translate', { text: 'Buenos días, amigos', target: 'en' }],
+  ] as const) {
+    const { status, headers } = await user.post(path, body);
+    expect([path, status, headers.get('retry-after')]).toEqual([path, 503, '2']);
+  }
+  expect((await user.get('/conversations')).status).toBe(200);
+});

@@ -1,0 +1,87 @@
+import { setImmediate, setTimeout } from 'node:timers/promises';
+import { expect } from 'vitest';
+import type { Phone } from '../../app/src/testing/phone';
+import { form, writeScript } from './script';
+
+/** Takes part of the server away, and resolves once it is back. */
+export type Outages = Record<string, () => Promise<unknown>>;
+
+/** The script waits while the phones hold more than this each, on average, so that faults meet traffic. */
+const UNSENT_PER_PHONE = 4;
+
+/** Plays the script, with the outages spread evenly over it, and returns what was done and what struck. */
+export async function play(phones: Phone[], outages: Outages) {
+  const script = writeScript();
+  const planned = Array.from({ length: form.roundsOfOutages }, () => Object.keys(outages)).flat();
+  const stepsBetween = Math.floor((script.length - 1) / planned.length);
+  const done = {
+    messages: [] as { text: string; chatId: string; phone: string }[],
+    corrections: [] as string[],
+    /** The furthest mark that the server confirmed, by user and chat. */
+    marks: new Map<string, number>(),
+    struck: {} as Record<string, number>,
+  };
+  const count = (fault: string) => void (done.struck[fault] = (done.struck[fault] ?? 0) + 1);
+  const unsent = () => phones.flatMap((phone) => phone.unsent()).filter(({ state }) => state === 'pending');
+  const mending: Promise<void>[] = [];
+
+  function dropLink(phone: Phone, ms: number): boolean {
+    mending.push(setTimeout(ms).then(phone.network.mend).then(phone.wake));
+    return phone.network.cut();
+  }
+
+  const actions = {
+    async send(phone: Phone, chatId: string) {
+      const text = `message ${done.messages.length} from ${phone.name}`;
+      await phone.send(chatId, text);
+      done.messages.push({ text, chatId, phone: phone.name });
+    },
+    async correct(phone: Phone, chatId: string, stepsBack: number) {
+      const corrected = `correction ${done.corrections.length}`;
+      if (await phone.correct(chatId, stepsBack, corrected)) done.corrections.push(corrected);
+    },
+    read(phone: Phone, chatId: string) {
+      const bubbles = phone.bubbles(chatId);
+      expect(bubbles.length, `bubbles on ${phone.name}, each once`).toBe(new Set(bubbles).size);
+      const key = phone.user.id + chatId;
+      void phone.read(chatId).then((seq) => done.marks.set(key, Math.max(seq, done.marks.get(key) ?? 0)));
+    },
+    'switch chat': (phone: Phone, chatId: string) => phone.show(chatId),
+    'drop link': (phone: Phone, _: string, ms: number) => dropLink(phone, ms) && count('dropped links'),
+    'lose acknowledgement': (phone: Phone, _: string, ms: number) =>
+      phone.network.beforeAcknowledgement(() => dropLink(phone, ms) && count('lost acknowledgements')),
+    async 'restart app'(phone: Phone) {
+      count('app restarts');
+      if (phone.unsent().length > 0) count('app restarts with unsent work');
+      phone.kill();
+      await phone.launch();
+    },
+  };
+
+  let outage: Promise<unknown> = Promise.resolve();
+  let isOut = false;
+  try {
+    for (const [index, { action, phone: which, chat, amount }] of script.entries()) {
+      // The last outage starts with the last steps, so that no later traffic covers for a missed change.
+      const stepsLeft = script.length - 1 - index;
+      const next = stepsLeft % stepsBetween === 0 && planned.at(-1 - stepsLeft / stepsBetween);
+      const phone = phones[which % phones.length];
+      if (next) await outage;
+      while (unsent().length > UNSENT_PER_PHONE * phones.length) {
+        await Promise.all([setTimeout(5), !isOut && outage]);
+      }
+      if (next) {
+        await actions.send(phone, phone.chatIds[0]);
+        count(next);
+        isOut = true;
+        outage = outages[next]().finally(() => (isOut = false));
+      }
+      await actions[action](phone, phone.chatIds[chat % phone.chatIds.length], amount);
+      await setImmediate();
+    }
+  } finally {
+    for (const phone of phones) phone.network.beforeAcknowledgement(undefined);
+    await Promise.all([outage, ...mending]);
+  }
+  return done;
+}

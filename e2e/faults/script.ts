@@ -1,0 +1,41 @@
+import { randomInt } from 'node:crypto';
+import fc from 'fast-check';
+
+const isFull = process.env.FAULT_FORM === 'full';
+
+/** `npm test` runs the short form and `npm run check:faults` the full one. `FAULT_SEED` repeats a script. */
+export const form = {
+  seed: Number(process.env.FAULT_SEED ?? (isFull ? randomInt(2 ** 31) : 1)),
+  ...(isFull
+    ? { messages: 10_000, users: 10, roundsOfOutages: 4, timeoutMs: 30 * 60_000 }
+    : { messages: 300, users: 3, roundsOfOutages: 1, timeoutMs: 4 * 60_000 }),
+};
+
+/** How often each step comes, in a thousand. */
+const WEIGHTS = {
+  send: 800,
+  correct: 25,
+  read: 70,
+  'switch chat': 45,
+  'drop link': 20,
+  'lose acknowledgement': 20,
+  'restart app': 20,
+};
+
+const step = fc.record({
+  action: fc.oneof(
+    ...Object.entries(WEIGHTS).map(([action, weight]) => ({ arbitrary: fc.constant(action), weight })),
+  ),
+  phone: fc.nat(),
+  chat: fc.nat(),
+  /** For how many milliseconds a link stays down, or how far back a correction reaches. */
+  amount: fc.nat(800),
+});
+
+/** What the users and their phones do, up to the last message. The seed fixes this, but not the timing. */
+export function writeScript() {
+  let sent = 0;
+  return fc
+    .sample(fc.noBias(step), { seed: form.seed, numRuns: form.messages * 2 })
+    .filter(({ action }) => (action === 'send' ? sent++ : sent) < form.messages);
+}
