@@ -55,3 +55,21 @@ export async function startOidcProvider() {
     stop: () => void http.close().closeAllConnections(),
   };
 }
+
+export const PHONE = 'social-language-exchange://oauth';
+
+/** Follows the redirects as a phone's browser would, and gives the query with which the app is opened. */
+export async function followToPhone(start: string) {
+  let url = start;
+  let cookie = '';
+  while (!url.startsWith(PHONE)) {
+    const { headers } = await fetch(url, { redirect: 'manual', headers: { cookie } });
+    cookie =
+      headers
+        .getSetCookie()
+        .map((line) => line.split(';')[0])
+        .join('; ') || cookie;
+    url = new URL(headers.get('location'), url).href;
+  }
+  return new URL(url).search;
+}

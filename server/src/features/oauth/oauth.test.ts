@@ -1,10 +1,9 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { httpClient } from '../../testing/clients';
-import { startOidcProvider } from '../../testing/oidc';
+import { followToPhone, PHONE, startOidcProvider } from '../../testing/oidc';
 import { startTestServer } from '../../testing/server';
 import { readOAuthSettings } from './settings';
 
-const PHONE = 'social-language-exchange://oauth';
 let provider, server;
 
 beforeAll(async () => {
@@ -17,22 +16,11 @@ const start = (returnTo = PHONE) =>
   server.anonymous.post('/auth/oauth/start', { provider: 'school', returnTo });
 const finish = (body) => server.anonymous.post('/auth/oauth/finish', body);
 
-/** Follows the redirects as a phone's browser would, and gives what the app then holds. */
+/** Signs in at the provider, and gives what the app then holds. */
 async function visit(email, verified = true) {
   Object.assign(provider.visitor, { email, verified });
   const { body } = await start();
-  let { url } = body;
-  let cookie = '';
-  while (!url.startsWith(PHONE)) {
-    const { headers } = await fetch(url, { redirect: 'manual', headers: { cookie } });
-    cookie =
-      headers
-        .getSetCookie()
-        .map((line) => line.split(';')[0])
-        .join('; ') || cookie;
-    url = new URL(headers.get('location'), url).href;
-  }
-  return { ...body.attempt, answer: new URL(url).search };
+  return { ...body.attempt, answer: await followToPhone(body.url) };
 }
 
 test('a verified address signs in to the account that has it, once', async () => {
