@@ -17,7 +17,7 @@ const light = {
     text: '#09090b',
     softText: '#5a6a82',
     border: '#e2e8f0',
-    inputBorder: '#8794a8',
+    inputBorder: '#7c8aa0',
     /** For icons, bars and borders. Under text it lacks contrast: use `brandFill`. */
     brand: '#6366f1',
     brandFill: '#4f46e5',
@@ -73,8 +73,10 @@ const dark: Theme = {
   shadow: '0 2px 6px rgba(0, 0, 0, 0.3)',
 };
 
+export const themes = { light, dark };
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? dark : light;
+  return themes[useColorScheme() === 'dark' ? 'dark' : 'light'];
 }
 
 /** Makes a hook that gives a component's styles for the current theme, built once per theme. */

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/ui';
 import { fontSize, useTheme } from '../lib/theme';
@@ -19,7 +19,8 @@ const TABS: { name: TabName; icon: IconName; focusedIcon: IconName }[] = [
   { name: 'Settings', icon: 'settings-outline', focusedIcon: 'settings' },
 ];
 
-const BAR_HEIGHT = 58;
+const ICON_AREA_HEIGHT = 42;
+const LABEL_HEIGHT = 16;
 
 function badgeFor(count = 0): string | undefined {
   if (count === 0) return undefined;
@@ -30,6 +31,9 @@ export function MainTabs(): ReactElement {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  // iOS keeps the labels small, and enlarges the one that is held.
+  const labelScale = Platform.OS === 'ios' ? 1 : fontScale;
   const badges = useTabBadgeStore();
   return (
     <Tabs.Navigator
@@ -39,9 +43,14 @@ export function MainTabs(): ReactElement {
         tabBarActiveTintColor: tones.brand.text,
         tabBarInactiveTintColor: colors.softText,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontSize: 11, lineHeight: 16, fontWeight: '600' },
-        tabBarStyle: { height: BAR_HEIGHT + bottom },
-        tabBarBadgeStyle: { backgroundColor: colors.dangerFill, color: colors.onFill, fontSize: 11 },
+        tabBarLabelStyle: { fontSize: 11, lineHeight: LABEL_HEIGHT, fontWeight: '600' },
+        tabBarStyle: { height: ICON_AREA_HEIGHT + LABEL_HEIGHT * labelScale + bottom },
+        tabBarBadgeStyle: {
+          end: -10,
+          backgroundColor: colors.dangerFill,
+          color: colors.onFill,
+          fontSize: 11,
+        },
       }}
     >
       {TABS.map(({ name, icon, focusedIcon }, index) => {

@@ -3,6 +3,7 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
+import { useReducedMotion } from 'react-native-reanimated';
 import { fontSize, radius, space, themed, useTheme } from '../../lib/theme';
 import { directionProps } from '../../services/direction';
 
@@ -11,6 +12,7 @@ export function CodeInput({ onComplete }: { onComplete: (code: string) => void }
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const still = useReducedMotion();
   const input = useRef<OtpInputRef>(null);
   const latest = useRef('');
 
@@ -28,6 +30,7 @@ export function CodeInput({ onComplete }: { onComplete: (code: string) => void }
       <OtpInput
         ref={input}
         numberOfDigits={CODE_LENGTH}
+        hideStick={still}
         focusColor={colors.brand}
         textInputProps={{ onChangeText, maxLength: undefined, accessibilityLabel: t('account.code') }}
         theme={{

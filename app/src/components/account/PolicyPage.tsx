@@ -26,7 +26,7 @@ export function PolicyPage({ name }: { name: PolicyName }): ReactElement {
     text: t(`account.policies.${key}.text`),
   }));
   return (
-    <Page>
+    <Page focusable>
       <Loaded query={query}>
         {(policies) =>
           (policies[name] ?? builtIn).map(({ title, text }, index) => (

@@ -61,7 +61,7 @@ export function TranslationCard({ asked, onChooseSource }: TranslationCardProps)
   const save = (): void =>
     navigation.navigate('ExpressionEditor', { seed: seedFromTranslation(asked, data, languages) });
   return (
-    <Card title={languageName(target)} icon="language">
+    <Card title={languageName(target)} icon="language-outline">
       <UserText selectable aria-live="polite" variant="heading" style={styles.result}>
         {data.result}
       </UserText>

@@ -21,7 +21,7 @@ export function PartnerTitle({ conversation }: { conversation: Conversation }): 
   const name = partner?.displayName ?? t('common.deletedUser');
   return (
     <Tappable
-      aria-label={t('chat.viewProfile', { name })}
+      accessibilityHint={t('chat.viewProfile', { name })}
       disabled={!partner || readOnly}
       onPress={() => partner && navigation.navigate('Profile', { userId: partner.userId })}
       style={[styles.title, { maxWidth: Math.min(width, size.column) - BESIDE_TITLE }]}

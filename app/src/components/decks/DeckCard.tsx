@@ -6,10 +6,10 @@ import { View } from 'react-native';
 import { AppText, Card, ProgressBar, type IconName } from '../ui';
 
 const ICONS: Record<DeckTheme, IconName> = {
-  vocabulary: 'book',
-  pronunciation: 'mic',
-  sentence: 'chatbubbles',
-  culture: 'earth',
+  vocabulary: 'book-outline',
+  pronunciation: 'mic-outline',
+  sentence: 'chatbubbles-outline',
+  culture: 'earth-outline',
 };
 
 export function DeckCard({ deck: { langCode, theme, cards } }: { deck: Deck }): ReactElement {

@@ -23,7 +23,7 @@ export function ModelAnswer({ card, langCode, typed, children }: ModelAnswerProp
     );
   };
   return (
-    <Card icon="checkmark-circle" title={t('decks.modelAnswer')}>
+    <Card icon="checkmark-circle-outline" title={t('decks.modelAnswer')}>
       <UserText aria-live="polite" variant="subtitle" tone="green">
         {card.modelAnswer}
       </UserText>

@@ -116,7 +116,7 @@ export function ProfileDetails({ profile }: ProfileProps): ReactElement {
         <Introduction profile={profile} />
         {isOther && <SayHi profile={profile} />}
       </Card>
-      <Card icon="language" title={t('discover.languages')}>
+      <Card icon="language-outline" title={t('discover.languages')}>
         <LanguageLines languages={profile.languages} />
       </Card>
       <Card icon="heart-outline" title={t('discover.interests')}>

@@ -26,7 +26,7 @@ export function ChatSource({ form, seed }: { form: EditorForm; seed: ExpressionS
   };
   const againstInterface = (directionOf(seed.text) ?? i18n.dir()) !== i18n.dir();
   return (
-    <Card icon="chatbubble-ellipses" title={t('expressions.pick.title')} style={styles.card}>
+    <Card icon="chatbubble-ellipses-outline" title={t('expressions.pick.title')} style={styles.card}>
       <ScrollView nestedScrollEnabled keyboardShouldPersistTaps="handled" style={styles.window}>
         <View
           role="group"

@@ -10,7 +10,7 @@ export function OutlookCard({ queue, children }: { queue: ReviewQueue; children?
   const { graded, remembered } = queue.recall;
   const rate = graded > 0 ? (remembered / graded).toLocaleString(i18n.language, { style: 'percent' }) : '–';
   return (
-    <Card icon="calendar" title={t('expressions.outlook.title')}>
+    <Card icon="calendar-outline" title={t('expressions.outlook.title')}>
       <ForecastChart forecast={queue.forecast} />
       <Row>
         <NumberTile

@@ -7,7 +7,7 @@ import { GRADE_TONES } from './GradeButtons';
 export function RoundSummary({ given }: { given: readonly Grade[] }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Card icon="stats-chart" title={t('expressions.review.reviewed', { count: given.length })}>
+    <Card icon="stats-chart-outline" title={t('expressions.review.reviewed', { count: given.length })}>
       <Row>
         {grades.map((grade) => (
           <NumberTile

@@ -58,9 +58,12 @@ export function LanguagePicker({ except = [], onPick, onClose }: LanguagePickerP
             ListEmptyComponent={<EmptyState icon="search" title={t('languages.noneFound')} />}
             renderItem={({ item: { code, nativeName } }) => (
               <ListRow
-                aria-label={languageName(code)}
                 label={languageName(code)}
-                trailing={<UserText tone="soft">{nativeName}</UserText>}
+                trailing={
+                  <UserText aria-hidden tone="soft">
+                    {nativeName}
+                  </UserText>
+                }
                 onPress={() => pick(code)}
               />
             )}

@@ -11,7 +11,7 @@ export function ReminderOffer(): ReactElement | null {
   const time = useReminderTime();
   if (!mayAsk(state)) return null;
   return (
-    <Card icon="notifications" title={t('notifications.offer.title')}>
+    <Card icon="notifications-outline" title={t('notifications.offer.title')}>
       <AppText tone="soft">{t('notifications.offer.message', { time })}</AppText>
       <Button variant="tinted" label={t('notifications.offer.accept')} onPress={() => void settings.ask()} />
       <Button

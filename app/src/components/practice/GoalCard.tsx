@@ -15,7 +15,7 @@ export function GoalCard({
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
   return (
-    <Card icon="flag" title={t('practice.goal.title')}>
+    <Card icon="flag-outline" title={t('practice.goal.title')}>
       <Row gap="md">
         <View accessible role="img" aria-label={t('practice.goal.progress', { actions, goal: dailyGoal })}>
           <CircularProgress

@@ -29,7 +29,7 @@ export function ToolsCard(): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   return (
-    <Card icon="grid" title={t('practice.tools')}>
+    <Card icon="grid-outline" title={t('practice.tools')}>
       {TOOLS.map(({ screen, icon, label, detail }) => (
         <ListRow
           key={screen}

@@ -44,7 +44,7 @@ export function UpNextCard({
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   return (
-    <Card icon="play-circle" title={t('practice.upNext')}>
+    <Card icon="play-circle-outline" title={t('practice.upNext')}>
       {dueCount !== undefined && <DueBlock dueCount={dueCount} nextDueText={nextDueText} />}
       <WritingRow today={today} />
       <ListRow

@@ -45,7 +45,14 @@ export function Input({
           {label}
         </AppText>
       )}
-      <Row style={[styles.box, focused && styles.focused, error !== undefined && styles.invalid]}>
+      <Row
+        style={[
+          styles.box,
+          focused && styles.focused,
+          error !== undefined && styles.invalid,
+          focused && error !== undefined && styles.focusedInvalid,
+        ]}
+      >
         {icon && <Icon name={icon} />}
         <TextInput
           aria-label={label}
@@ -122,6 +129,7 @@ const useStyles = themed(({ colors, tones }) =>
     },
     focused: { borderColor: colors.brand, boxShadow: `0 0 0 1px ${colors.brand}` },
     invalid: { borderColor: tones.red.solid },
+    focusedInvalid: { boxShadow: `0 0 0 1px ${tones.red.solid}` },
     input: {
       flex: 1,
       minWidth: 0,

@@ -27,16 +27,19 @@ export function usePullToRefresh(refresh?: () => Promise<unknown>): {
 
 interface PageProps {
   onRefresh?: () => Promise<unknown>;
+  /** For a page with no control on it, which a keyboard could otherwise not scroll. */
+  focusable?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** A scrolling column of cards that keeps the focused field above the keyboard. */
-export function Page({ onRefresh, contentStyle, children }: PageProps): ReactElement {
+export function Page({ onRefresh, focusable, contentStyle, children }: PageProps): ReactElement {
   const paddingBottom = useBottomPadding();
   const pull = usePullToRefresh(onRefresh);
   return (
     <KeyboardAwareScrollView
+      focusable={focusable}
       bottomOffset={space.xxl}
       keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && <RefreshControl {...pull} />}

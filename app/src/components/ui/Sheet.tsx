@@ -54,6 +54,9 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
         <View style={styles.column}>
           <BottomSheet
             enablePanDownToClose
+            // Room for dragging past the top would hang below the window, where a browser scrolls it into view.
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
             accessible={false}
             accessibilityRole="none"
             accessibilityLabel={null}

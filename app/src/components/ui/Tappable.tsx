@@ -1,9 +1,26 @@
-import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { KeyboardEvent, ReactElement } from 'react';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type Role,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { size } from '../../lib/theme';
 
 export interface TappableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+}
+
+const TOGGLES: (Role | undefined)[] = ['checkbox', 'radio', 'switch'];
+
+/** Space works a toggle in any browser form, but React Native for Web gives that key only to buttons. */
+function pressOnSpace(event: KeyboardEvent<HTMLElement>): void {
+  if (event.key !== ' ') return;
+  event.preventDefault();
+  if (!event.repeat) event.currentTarget.click();
 }
 
 /** The base of everything that can be pressed: large enough for a thumb, and it shows the press. */
@@ -12,6 +29,7 @@ export function Tappable({ style, ...rest }: TappableProps): ReactElement {
     <Pressable
       role="button"
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      {...(Platform.OS === 'web' && TOGGLES.includes(rest.role) && { onKeyDown: pressOnSpace })}
       {...rest}
     />
   );
