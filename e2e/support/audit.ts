@@ -16,7 +16,7 @@ export async function axeFaults(page, onlyRules?: string[]) {
   }, onlyRules);
 }
 
-/** Controls that are too small for a thumb, and whatever sticks out of the window sideways. */
+/** Controls too small for a thumb, whatever sticks out sideways, and text outside a `Text`, which a phone refuses. */
 export const layoutFaults = (page) =>
   page.evaluate(() => {
     const TARGET = 44;
@@ -33,6 +33,11 @@ export const layoutFaults = (page) =>
         faults.push(`too small: "${name}" is ${width} × ${height}`);
       if ((left < -1 || right > innerWidth + 1) && !scrollsSideways(element))
         faults.push(`sticks out: "${name}" spans ${left} to ${right}`);
+    }
+    for (const view of document.querySelectorAll('div')) {
+      const hasText = [...view.childNodes].some(({ nodeType }) => nodeType === Node.TEXT_NODE);
+      if (hasText && getComputedStyle(view).display === 'flex')
+        faults.push(`bare text: "${view.textContent}"`);
     }
     return faults;
   });

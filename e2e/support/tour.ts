@@ -81,6 +81,7 @@ export function tourOf({ server, content, strings, open, visit }) {
   return {
     async screens() {
       const { go, stop } = await start(content.learner);
+      // Opening a room joins it, so that comes with its sheet.
       for (const screen of Object.keys(screenPaths).filter((name) => name !== 'Room')) {
         await go(screen, screen === 'WritingCorrection' ? { entryId: content.partnerEntryId } : {});
         await stop(screen);
@@ -133,7 +134,7 @@ export function tourOf({ server, content, strings, open, visit }) {
     },
 
     async 'the way in'() {
-      const { page, stop, press, type } = await start();
+      const { page, go, stop, press, type } = await start();
       const email = `${randomUUID()}@example.com`;
       await press(account.sendCode).then(() => stop('sign-in'));
       await type(account.email, email);
@@ -157,9 +158,9 @@ export function tourOf({ server, content, strings, open, visit }) {
       await press(account.finish);
       await page.getByRole('tablist').waitFor();
       await stop('empty-Discover');
-      for (const tab of ['Chats', 'Rooms', 'Practice']) {
-        await page.getByRole('tab', { name: strings.tabs[tab] }).click();
-        await stop(`empty-${tab}`);
+      for (const screen of ['Chats', 'Rooms', 'Practice', 'Expressions', 'Review', 'Writing']) {
+        await go(screen);
+        await stop(`empty-${screen}`);
       }
       await (await start(content.suspended)).stop('suspended');
     },

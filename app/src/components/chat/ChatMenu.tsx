@@ -54,7 +54,6 @@ function Options({ conversation, partner }: { conversation: Conversation; partne
               {
                 icon: 'flag-outline',
                 label: t('chat.report'),
-                danger: true,
                 run: () => navigation.navigate('Report', { targetType: 'user', targetId: userId, userId }),
               },
             ]}

@@ -81,7 +81,6 @@ export function MessageActions({
             (!own || correction) && {
               icon: 'flag-outline',
               label: t('chat.report'),
-              danger: true,
               run: () =>
                 navigation.navigate('Report', {
                   targetType: 'message',

@@ -10,6 +10,8 @@ import { AppText, Row, Tappable, UserText } from '../ui';
 import { MutedMark } from './MutedMark';
 
 const BESIDE_TITLE = 176;
+// A phone's header does not grow with the text.
+const MAX_TEXT_SCALE = 1.1;
 
 /** The chat's header, which leads to the partner's profile while they are within reach. */
 export function PartnerTitle({ conversation }: { conversation: Conversation }): ReactElement {
@@ -29,13 +31,18 @@ export function PartnerTitle({ conversation }: { conversation: Conversation }): 
       <Avatar person={partner} size={38} />
       <View style={styles.words}>
         <Row gap="xs">
-          <UserText variant="heading" numberOfLines={1} style={styles.words}>
+          <UserText
+            variant="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            style={styles.words}
+          >
             {name}
           </UserText>
           {muted && partner && <MutedMark />}
         </Row>
         {(typing || partner?.online) && (
-          <AppText variant="caption" tone={typing ? 'brand' : 'green'}>
+          <AppText maxFontSizeMultiplier={MAX_TEXT_SCALE} variant="caption" tone={typing ? 'brand' : 'green'}>
             {t(typing ? 'chat.typing' : 'chat.online')}
           </AppText>
         )}

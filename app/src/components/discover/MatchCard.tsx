@@ -55,10 +55,12 @@ export function MatchCard({
           <UserText variant="heading" numberOfLines={1} style={styles.name}>
             {profile.displayName}
           </UserText>
-          <Activity profile={profile} />
+          <Row wrap>
+            <Activity profile={profile} />
+            {chatting && <Pill tone="blue" icon="chatbubble" label={t('discover.chatting')} />}
+            {profile.sample && <Pill tone="amber" label={t('discover.sample')} />}
+          </Row>
         </Column>
-        {chatting && <Pill tone="blue" icon="chatbubble" label={t('discover.chatting')} />}
-        {profile.sample && <Pill tone="amber" label={t('discover.sample')} />}
       </Row>
       {profile.bio !== null && (
         <UserText variant="small" numberOfLines={2}>

@@ -10,6 +10,8 @@ interface PagedCardsProps<Item> {
   keyOf: (item: Item) => string;
   renderCard: (item: Item) => ReactElement;
   empty: ReactElement;
+  /** For cards with no control on them, which a keyboard could otherwise not scroll. */
+  focusable?: boolean;
 }
 
 function Gap(): ReactElement {
@@ -31,7 +33,13 @@ function NextPage({ query }: { query: PagedQuery<unknown> }): ReactElement | nul
 }
 
 /** An endless column of cards with pull to refresh. What has loaded stays when a later request fails. */
-export function PagedCards<Item>({ query, keyOf, renderCard, empty }: PagedCardsProps<Item>): ReactElement {
+export function PagedCards<Item>({
+  query,
+  keyOf,
+  renderCard,
+  empty,
+  focusable,
+}: PagedCardsProps<Item>): ReactElement {
   const paddingBottom = useBottomPadding();
   const pull = usePullToRefresh(query.refetch);
   return (
@@ -43,6 +51,7 @@ export function PagedCards<Item>({ query, keyOf, renderCard, empty }: PagedCards
       )}
       <FlashList
         {...pull}
+        focusable={focusable}
         data={query.data}
         keyExtractor={keyOf}
         renderItem={({ item }) => renderCard(item)}

@@ -66,7 +66,7 @@ export function Choice<Value>({
           {label}
         </AppText>
       )}
-      <Row wrap role="radiogroup" aria-label={label} style={styles.options}>
+      <Row wrap gap="none" role="radiogroup" aria-label={label} style={styles.options}>
         {options.map((option) => (
           <Chip
             key={String(option.value)}
@@ -95,6 +95,6 @@ const useStyles = themed(({ colors, tones }) =>
     },
     selected: { borderColor: colors.brand, backgroundColor: tones.brand.tint },
     label: { flexShrink: 1 },
-    options: { rowGap: 0, columnGap: 6 },
+    options: { columnGap: 6 },
   }),
 );

@@ -19,7 +19,7 @@ export function NumberTile({ value, label, tone }: NumberTileProps): ReactElemen
       aria-label={`${label}: ${value}`}
       style={[styles.tile, { backgroundColor: tint }]}
     >
-      <AppText center variant="title" tone={tone}>
+      <AppText center variant="title" tone={tone} maxFontSizeMultiplier={1.3}>
         {value}
       </AppText>
       <AppText center variant="caption" tone={tone}>

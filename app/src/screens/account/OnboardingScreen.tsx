@@ -56,15 +56,12 @@ export function OnboardingScreen(): ReactElement {
         </AppText>
         {index === 0 && (
           <>
-            {' '}
             <Card>
               <NameField control={control} />
               <BirthFields control={control} />
             </Card>
             {isTeen && <TeenSafetyNote />}
-            <Card>
-              <DeleteAccount />
-            </Card>
+            <DeleteAccount standalone />
           </>
         )}
         {index === 1 && <LanguageFields control={control} />}

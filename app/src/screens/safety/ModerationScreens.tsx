@@ -53,6 +53,7 @@ export function ReceivedFeedbackScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <PagedCards
+      focusable
       query={useReceivedFeedback()}
       keyOf={({ id }) => id}
       renderCard={(feedback) => <ReceivedFeedbackCard feedback={feedback} />}
@@ -71,6 +72,7 @@ export function ModerationLogScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <PagedCards
+      focusable
       query={useModerationLog()}
       keyOf={({ id }) => id}
       renderCard={(entry) => <LogCard entry={entry} />}
