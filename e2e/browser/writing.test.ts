@@ -2,15 +2,19 @@ import { afterAll, expect, test } from 'vitest';
 import { startChatting } from '../../server/src/testing/chat';
 import { startLlm } from '../../server/src/testing/llm';
 import { startTestServer } from '../../server/src/testing/server';
+import { correctEntry, submitEntry } from '../../server/src/testing/writing';
 import { button, screenshot, shown, startBrowser } from '../support/browser';
+import { startCable } from '../support/cable';
 
 const llm = await startLlm('Yo tomo un café cada mañana.');
-const [server, browser] = await Promise.all([startTestServer(llm.env), startBrowser()]);
+const [server, browser] = await Promise.all([
+  startTestServer({ ...llm.env, MODERATOR_EMAILS: 'staff@example.com' }),
+  startBrowser(),
+]);
 afterAll(() => browser.stop().finally(() => server.stop().then(llm.stop)));
 
 test('a draft survives a refusal and a restart, and is corrected by AI and by a partner', async () => {
-  const { a, b } = await startChatting(server);
-  await Promise.all([a.send('Hola'), b.send('Hello')]);
+  const { a, b } = await partners();
   const writer = await browser.open(server, { user: a, path: 'writing' });
   const field = writer.getByRole('textbox', { name: 'Your entry' });
   await field.fill('Yo tomar');
@@ -38,4 +42,69 @@ test('a draft survives a refusal and a restart, and is corrected by AI and by a 
   await expect
     .poll(async () => (await a.get('/expressions')).body.items, { timeout: 15_000 })
     .toHaveLength(1);
+});
+
+async function partners() {
+  const { a, b } = await startChatting(server);
+  await Promise.all([a.send('Hola'), b.send('Hello')]);
+  return { a, b };
+}
+
+test('a second entry for the day is refused and stays a draft, and the first is edited from the history', async () => {
+  const user = await server.signUp();
+  const page = await browser.open(server, { user, path: 'writing' });
+  const field = page.getByRole('textbox', { name: 'Your entry' }).filter({ visible: true });
+  await field.fill('Esto lo escribí en otro teléfono.');
+  const { id } = (await submitEntry(user)).body;
+  await button(page, 'Submit entry').click();
+  await shown(page, 'Your draft is kept for tomorrow.').waitFor();
+  expect(await field.inputValue()).toBe('Esto lo escribí en otro teléfono.');
+
+  await button(page, /Your entries/).click();
+  await button(page, /Yo tomar/).click();
+  await button(page, 'Edit entry').click();
+  await field.fill('Yo beber un té cada mañana.');
+  await button(page, 'Save').click();
+  await expect.poll(async () => (await user.get(`/writing/${id}`)).body.text).toMatch(/^Yo beber/);
+});
+
+test('a correction made offline is sent once, and a reported entry leaves the screen when it is hidden', async () => {
+  const { a, b } = await partners();
+  const moderator = await server.signUp({ email: 'staff@example.com' });
+  const { id } = (await submitEntry(a)).body;
+  const cable = await startCable(server);
+  const page = await browser.open(cable, { user: b, path: `writing/entries/${id}` });
+  await button(page, 'Correct entry').click();
+  await page.getByRole('textbox', { name: 'Corrected text' }).fill('Tomo un café cada mañana.');
+  cable.cut();
+  await button(page, 'Post correction').click();
+  await shown(page, 'Pending').waitFor();
+  await screenshot(page, 'writing-pending');
+  cable.mend();
+  await shown(page, 'Pending').waitFor({ state: 'hidden' });
+  await shown(page, 'Your correction').waitFor();
+  expect((await a.get(`/writing/${id}`)).body.corrections).toHaveLength(1);
+
+  await button(page, 'Report entry').click();
+  await shown(page, 'Spam or scam').click();
+  await button(page, 'Send report').click();
+  await button(page, 'Done').click();
+  const [report] = (await moderator.get('/moderation/reports')).body.items;
+  await moderator.post(`/moderation/reports/${report.id}/resolve`, { action: 'hide' });
+  await shown(page, 'This entry is not available').waitFor();
+});
+
+test("an erased partner's correction leaves the device's storage without its list being opened again", async () => {
+  const { a, b } = await partners();
+  await correctEntry(b, (await submitEntry(a)).body.id, { note: 'A note to forget' });
+  const page = await browser.open(server, { user: a, path: 'corrections' });
+  const isStored = () => page.evaluate(() => JSON.stringify(localStorage).includes('A note to forget'));
+  await button(page, 'Show entry').click();
+  await shown(page, 'Publish to partners').waitFor();
+  await expect.poll(isStored).toBe(true);
+
+  await page.goto(`${server.url}/app/writing`);
+  await shown(page, 'Your entries').waitFor();
+  await b.delete('/me');
+  await expect.poll(isStored, { timeout: 15_000 }).toBe(false);
 });

@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { connectSocket, httpClient } from '../../server/src/testing/clients';
 import { startServerProcess } from '../support/server-process';
@@ -10,7 +11,12 @@ let second;
 
 beforeAll(async () => {
   [postgres, redis] = await Promise.all([startPostgres({ fsync: 'off' }), startRedis()]);
-  const shared = { DATABASE_URL: postgres.url, REDIS_URL: redis.url, APP_SECRET: 'the same on both nodes' };
+  const shared = {
+    DATABASE_URL: postgres.url,
+    REDIS_URL: redis.url,
+    APP_SECRET: 'the same on both nodes',
+    PUSH_SENDER: fileURLToPath(new URL('../support/printing-push-sender.mjs', import.meta.url)),
+  };
   [first, second] = await Promise.all([startServerProcess(shared), startServerProcess(shared)]);
 });
 
@@ -38,6 +44,22 @@ test('presence and messages cross between nodes', async () => {
 
   sender.disconnect();
   await expect.poll(seenOnline).toBe(false);
+});
+
+test("the operator's sender is called once, and not while the recipient is in front on another node", async () => {
+  const { here, there, conversationId } = await partnersOnDifferentNodes();
+  const seenOnline = async () => (await here.get(`/users/${there.id}`)).body.online;
+  const [sender, recipient] = await Promise.all([here.connect(), there.connect()]);
+  const send = (text) => sender.emitWithAck('message:send', { clientId: text, conversationId, text });
+  await there.put('/me/push-token', { token: 'a-phone', platform: 'android' });
+  await expect.poll(seenOnline).toBe(true);
+  await send('seen');
+  await recipient.emitWithAck('presence', { state: 'background' });
+  await expect.poll(seenOnline).toBe(false);
+  await send('missed');
+  await expect
+    .poll(() => (first.output() + second.output()).match(/^push: .*/gm))
+    .toEqual(['push: missed to a-phone', 'push: registered a-phone']);
 });
 
 test('signing out on one node closes the socket on the other', async () => {

@@ -80,4 +80,6 @@ export const safetyRoutes = {
 export interface SafetyServerEvents {
   /** To moderators: a report was filed or closed, or a suspension was lifted. */
   'moderation:changed': Record<string, never>;
+  /** Something that this device may hold was hidden by a moderator, or erased with its author's account. */
+  'content:removed': Record<string, never>;
 }

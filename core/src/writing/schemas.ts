@@ -7,6 +7,8 @@ export const writingLimits = {
   /** An entry's length, in characters. */
   shortest: 20,
   longest: 1500,
+  /** The longest that a correction can make it. */
+  corrected: 2000,
   /** For how long a partner's entry counts as waiting for a correction. */
   waitingDays: 7,
   readAtOnce: 100,

@@ -5,7 +5,7 @@ import { freePort } from '../../../e2e/support/processes';
 
 /**
  * A real OpenID Connect provider, and the settings of a server that uses it. Whoever visits is signed
- * in as `visitor.email`, or turns the request down when there is none.
+ * in as `visitor.email`, or turns the request down when there is none. `outage.answer` takes its place.
  */
 export async function startOidcProvider() {
   const [port, PORT] = [await freePort(), String(await freePort())];
@@ -38,12 +38,14 @@ export async function startOidcProvider() {
   }
 
   const serve = provider.callback();
+  const outage = { answer: undefined };
   const http = createServer((request, response) =>
-    (request.url.startsWith('/interaction/') ? interact : serve)(request, response),
+    (outage.answer ?? (request.url.startsWith('/interaction/') ? interact : serve))(request, response),
   );
   await once(http.listen(port, '127.0.0.1'), 'listening');
   return {
     visitor,
+    outage,
     settings: {
       ...{ PORT, PUBLIC_URL, OAUTH_PROVIDERS: 'school', OAUTH_SCHOOL_NAME: 'School login' },
       ...{

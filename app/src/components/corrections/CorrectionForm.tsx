@@ -11,6 +11,8 @@ import { DiffText } from './DiffText';
 
 interface CorrectionFormProps {
   original: string;
+  /** The most characters that the corrected text can have. */
+  longest?: number;
   /** Whoever wrote it, once known. */
   writer?: Pick<Partner, 'displayName' | 'correctionStyle'>;
   /** Its likely languages, most likely first. */
@@ -20,9 +22,15 @@ interface CorrectionFormProps {
 }
 
 /** The content of a screen on which any text is corrected. */
-export function CorrectionForm({ original, writer, langCodes, onPost }: CorrectionFormProps): ReactElement {
+export function CorrectionForm({
+  original,
+  longest = chatLimits.corrected,
+  writer,
+  langCodes,
+  onPost,
+}: CorrectionFormProps): ReactElement {
   const { t } = useTranslation();
-  const { control, diff, post, posting, error, fill } = useCorrectionForm(original, onPost);
+  const { control, diff, post, posting, error, fill } = useCorrectionForm(original, longest, onPost);
   return (
     <>
       <Card style={styles.card}>

@@ -12,7 +12,7 @@ import { MakeCardButton } from './MakeCardButton';
 export function ReceivedCard({ correction }: { correction: ReceivedCorrection }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { author, createdAt, conversationId, seq } = correction;
+  const { author, createdAt, conversationId, seq, targetType, targetId } = correction;
   return (
     <InlineCorrection
       correction={correction}
@@ -31,6 +31,14 @@ export function ReceivedCard({ correction }: { correction: ReceivedCorrection })
             variant="ghost"
             label={t('corrections.mine.showInChat')}
             onPress={() => navigation.navigate('Chat', { conversationId, sought: { seq } })}
+          />
+        )}
+        {targetType === 'writing' && (
+          <Button
+            size="small"
+            variant="ghost"
+            label={t('writing.showEntry')}
+            onPress={() => navigation.navigate('WritingEntry', { entryId: targetId })}
           />
         )}
       </Row>

@@ -2,14 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../hooks/account';
+import { startSendingEntryCorrections } from '../../lib/writing/outbox';
 import { refreshWriting } from '../../lib/writing/refresh';
 import { toast } from '../../stores/overlays';
 
-/** Tells the writer, on any screen, that a partner has corrected an entry. */
+/** On any screen, sends the user's corrections, and tells the writer that a partner has corrected an entry. */
 export function WritingBackground(): null {
   const { t } = useTranslation();
-  const { link, queries, userId } = useSession();
+  const session = useSession();
+  const { link, queries, userId } = session;
   const navigation = useNavigation();
+  useEffect(() => startSendingEntryCorrections(session), [session]);
   useEffect(
     () =>
       link.on('correction:new', ({ targetType, targetId: entryId, authorId }) => {

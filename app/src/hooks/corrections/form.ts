@@ -3,6 +3,7 @@ import {
   changesNothing,
   correctionInputSchema,
   diffTexts,
+  textField,
   type CorrectionInput,
   type DiffPart,
 } from '@sle/core';
@@ -28,10 +29,12 @@ interface CorrectionForm {
 /** Leaves the screen once `onPost` has resolved. If it rejects, what was typed stays. */
 export function useCorrectionForm(
   original: string,
+  longest: number,
   onPost: (fields: CorrectionFields) => Promise<unknown>,
 ): CorrectionForm {
   const schema = correctionInputSchema
-    .pick({ corrected: true, note: true })
+    .pick({ note: true })
+    .extend({ corrected: textField(1, longest) })
     .refine(({ corrected }) => !changesNothing(original, corrected), breaks('unchanged', ['corrected']));
   const { control, handleSubmit, formState, setValue } = useSchemaForm(schema, {
     corrected: original,

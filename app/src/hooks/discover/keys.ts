@@ -1,4 +1,5 @@
 export const peopleKeys = {
+  all: ['people'],
   matches: ['people', 'matches'],
   blocks: ['people', 'blocks'],
   profile: (userId: string) => ['people', 'profile', userId],

@@ -7,13 +7,12 @@ import {
   type WritingEntry,
 } from '@sle/core';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { problemOf } from '../../lib/problems';
 import { writingKeys } from '../../lib/writing/keys';
 import { refreshWriting } from '../../lib/writing/refresh';
 import { useSession } from '../account';
 import { allowanceKey } from '../assist/suggestion';
-import type { CorrectionFields } from '../corrections/form';
 import { usePaged, type PagedQuery } from '../discover/paged';
 import { useRefetchOnReturn } from '../practice/refetch-on-return';
 
@@ -60,20 +59,6 @@ export function useAiCorrection(id: string, atOnce: boolean): UseMutationResult<
     if (atOnce) mutate();
   }, [atOnce, mutate]);
   return check;
-}
-
-/** Posting the same correction again after a lost answer stores it once. */
-export function usePostCorrection(targetId: string): (fields: CorrectionFields) => Promise<void> {
-  const { api, queries, newId } = useSession();
-  const last = useRef({ content: '', clientId: '' });
-  return async (fields) => {
-    const content = JSON.stringify(fields);
-    if (content !== last.current.content) last.current = { content, clientId: newId() };
-    await api(routes.chat.correct, {
-      body: { ...fields, clientId: last.current.clientId, targetType: 'writing', targetId },
-    });
-    refreshWriting(queries);
-  };
 }
 
 export function useMarkRead({ corrections }: WritingEntry): void {

@@ -9,6 +9,7 @@ export const chatKeys = {
   list: ['chat', 'list'],
   threads: ['chat', 'thread'],
   thread: (id: string) => ['chat', 'thread', id],
+  searches: ['chat', 'search'],
   search: (id: string, text: string) => ['chat', 'search', id, text],
 } as const;
 

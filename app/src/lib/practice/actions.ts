@@ -13,6 +13,7 @@ export interface Done {
 const PRACTICE_KINDS: readonly string[] = [
   'message',
   'correction',
+  'entryCorrection',
   'cardAnswer',
   'grade',
   'undoGrade',

@@ -1,4 +1,4 @@
-import { ModerationBadge } from '../../components/safety/ModerationBadge';
+import { SafetyBackground } from '../../components/safety/SafetyBackground';
 import type { Feature } from '../../navigation/feature';
 import { FeedbackScreen } from './FeedbackScreen';
 import {
@@ -30,5 +30,5 @@ export const safetyFeature: Feature = {
     },
     ModerationLog: { component: ModerationLogScreen, title: 'safety.log.title', path: 'moderation/log' },
   },
-  Background: ModerationBadge,
+  Background: SafetyBackground,
 };

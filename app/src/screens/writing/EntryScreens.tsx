@@ -1,3 +1,4 @@
+import { writingLimits } from '@sle/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CorrectionForm } from '../../components/corrections/CorrectionForm';
@@ -7,8 +8,9 @@ import { EntryCard } from '../../components/writing/EntryCard';
 import { EntryCorrections } from '../../components/writing/EntryCorrections';
 import { LoadedEntry } from '../../components/writing/LoadedEntry';
 import { OwnEntryActions } from '../../components/writing/OwnEntryActions';
+import { UnsentCorrections } from '../../components/writing/UnsentCorrections';
 import { useSession } from '../../hooks/account';
-import { usePostCorrection } from '../../hooks/writing/entries';
+import { queueEntryCorrection } from '../../lib/writing/outbox';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function EntryScreen({ route, navigation }: ScreenProps<'WritingEntry'>): ReactElement {
@@ -21,6 +23,7 @@ export function EntryScreen({ route, navigation }: ScreenProps<'WritingEntry'>):
         <>
           <EntryCard entry={entry} />
           <EntryCorrections entry={entry} />
+          <UnsentCorrections entry={entry} />
           {entry.userId === userId ? (
             !entry.hidden && <OwnEntryActions entry={entry} askAi={askAi === true} />
           ) : (
@@ -54,11 +57,17 @@ export function EditEntryScreen({ route }: ScreenProps<'WritingEditor'>): ReactE
 }
 
 export function CorrectEntryScreen({ route }: ScreenProps<'WritingCorrection'>): ReactElement {
-  const post = usePostCorrection(route.params.entryId);
+  const session = useSession();
   return (
     <LoadedEntry id={route.params.entryId}>
-      {({ text, writer, langCode }) => (
-        <CorrectionForm original={text} writer={writer} langCodes={[langCode]} onPost={post} />
+      {(entry) => (
+        <CorrectionForm
+          original={entry.text}
+          longest={writingLimits.corrected}
+          writer={entry.writer}
+          langCodes={[entry.langCode]}
+          onPost={(fields) => queueEntryCorrection(session, entry, fields)}
+        />
       )}
     </LoadedEntry>
   );

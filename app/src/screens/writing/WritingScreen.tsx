@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Choice, ListRow, Page } from '../../components/ui';
 import { EntryComposer } from '../../components/writing/EntryComposer';
+import { UnsentCorrections } from '../../components/writing/UnsentCorrections';
 import { useOwnProfile } from '../../hooks/account';
 import { useWritingStatus } from '../../hooks/writing/prompt';
 import { languageName } from '../../lib/languages';
@@ -39,6 +40,7 @@ export function WritingScreen({ route, navigation }: ScreenProps<'Writing'>): Re
           onPress={() => navigation.navigate('PartnerWriting')}
         />
       </Card>
+      <UnsentCorrections />
     </Page>
   );
 }

@@ -1,6 +1,8 @@
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Database } from '../../platform/db';
 import { withinReach } from '../people/reach';
 import type { Id } from './membership';
+import { conversationMembers as members } from './tables';
 
 /**
  * SQL: whether the user has sent a message in the conversation. `offset 0` keeps the planner to reading
@@ -23,4 +25,10 @@ export function partnersOf(userId: Id, now: Date | SQLWrapper): SQL {
 /** SQL: whether the two are partners. It is symmetric. */
 export function arePartners(a: Id, b: Id, now: Date | SQLWrapper): SQL<boolean> {
   return sql`exists (${sql`select from ${partnersOf(a, now)} partner where partner.partner_id = ${b}`})`;
+}
+
+/** The other member of each of the user's conversations, within reach or not. */
+export async function everyoneChattingWith(db: Database, userId: string): Promise<string[]> {
+  const rows = await db.select({ id: members.partnerId }).from(members).where(eq(members.userId, userId));
+  return rows.map(({ id }) => id);
 }

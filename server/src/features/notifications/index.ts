@@ -3,7 +3,7 @@ import type { Context } from '../../platform/context';
 import { onMessageStored } from '../chat/send';
 import { devicesOf, removeDevice, removeDevicesOf, saveDevice } from './devices';
 import { Pusher } from './pusher';
-import { loadPushSender, RecordingPushSender } from './sender';
+import { loadPushSender } from './sender';
 
 /** Each running server's pusher, through which the recording sender's calls can be read. */
 export const pushers = new WeakMap<Context, Pusher>();
@@ -26,7 +26,7 @@ export async function startNotifications(context: Context): Promise<void> {
     export: async (userId) => ({ pushDevices: (await devicesOf(context, [userId])).get(userId) ?? [] }),
     async erase(userId) {
       await removeDevicesOf(context, userId);
-      if (pusher.sender instanceof RecordingPushSender) pusher.sender.forget(userId);
+      await context.bus.publish('push:forget', { userId });
     },
   });
 }

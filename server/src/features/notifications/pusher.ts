@@ -7,11 +7,13 @@ import type { Context } from '../../platform/context';
 import type { StoredMessage } from '../chat/store';
 import { profiles } from '../people/tables';
 import { devicesOf } from './devices';
-import type { PushSender } from './sender';
+import { RecordingPushSender, type PushSender } from './sender';
 
 declare module '../../platform/bus' {
   interface Topics {
     'push:registered': { userId: string };
+    /** The user is being erased, and each node has its own record of calls. */
+    'push:forget': { userId: string };
   }
 }
 
@@ -37,6 +39,9 @@ export class Pusher {
     context.bus.subscribe('push:registered', ({ userId }) => {
       this.registrations++;
       this.deviceless.delete(userId);
+    });
+    context.bus.subscribe('push:forget', ({ userId }) => {
+      if (sender instanceof RecordingPushSender) sender.forget(userId);
     });
   }
 

@@ -50,6 +50,15 @@ test('an answer is useless to a device that did not ask for it, and so is a refu
   expect((await finish(await visit(undefined))).body.error.reason).toBe('oauth_failed');
 });
 
+test('a provider that is away at the finish gives a 503, and the same answer works afterwards', async () => {
+  const returned = await visit('learner@example.com');
+  for (const answer of [(request) => request.destroy(), (_, response) => response.writeHead(502).end()]) {
+    provider.outage.answer = answer;
+    expect((await finish(returned).finally(() => (provider.outage.answer = undefined))).status).toBe(503);
+  }
+  expect((await finish(returned)).status).toBe(200);
+});
+
 test('only listed return addresses are used', async () => {
   expect((await start(`${server.url}/app/`)).status).toBe(200);
   expect((await start(`${server.url}/app/other`)).body.error.message).toMatch(/^returnTo/);

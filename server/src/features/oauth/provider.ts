@@ -6,6 +6,18 @@ import type { ProviderSettings } from './settings';
 
 const TIMEOUT_SECONDS = 10;
 
+function providerAway(): Refusal {
+  return new Refusal('unavailable', 'The provider cannot be reached. Try again shortly.');
+}
+
+/** Whether the provider gave no answer or broke down, as against turning the sign-in down. */
+function isAway(error: unknown): boolean {
+  // `fetch` reports a failure of the network as a TypeError with a cause.
+  if (error instanceof TypeError) return error.cause instanceof Error;
+  if (!(error instanceof oidc.ClientError)) return false;
+  return error.code === 'OAUTH_TIMEOUT' || (error.cause instanceof Response && error.cause.status >= 500);
+}
+
 function discover({ issuer, clientId, clientSecret }: ProviderSettings): Promise<oidc.Configuration> {
   return oidc.discovery(
     issuer,
@@ -56,6 +68,7 @@ export class Provider {
     const configuration = await this.configuration();
     const claims = await this.claimsFor(configuration, verifier, answer).catch((err: unknown) => {
       this.context.log.warn({ err, provider: this.settings.id }, 'An OAuth sign-in failed');
+      if (isAway(err)) throw providerAway();
       throw new Refusal('invalid', 'The provider did not confirm this sign-in', { reason: 'oauth_failed' });
     });
     const email = emailField.safeParse(claims.email);
@@ -86,7 +99,7 @@ export class Provider {
   private configuration(): Promise<oidc.Configuration> {
     return this.discovered.forceFetch('configuration').catch((err: unknown) => {
       this.context.log.error({ err, provider: this.settings.id }, 'An OAuth provider cannot be reached');
-      throw new Refusal('unavailable', 'The provider cannot be reached. Try again shortly.');
+      throw providerAway();
     });
   }
 

@@ -6,6 +6,7 @@ import { notFound } from '../../platform/failures';
 import { liftSuspension, suspend } from '../accounts/suspension';
 import { alertModerators } from './alerts';
 import { dropExpiredSnapshots } from './personal-data';
+import { announceRemoval } from './removals';
 import { moderationLog, reports } from './tables';
 
 const SUSPENSION_MS = 7 * DAY_MS;
@@ -32,7 +33,10 @@ export async function resolveReport(
   const taken: ReportAction[] = suspends && alsoHide ? ['hide', action] : [action];
 
   // Hiding comes first: a crash after it leaves the report open, never closed over visible content.
-  if (taken.includes('hide')) await reportables.get(report.targetType)?.hide(report.targetId, userId);
+  if (taken.includes('hide')) {
+    await reportables.get(report.targetType)?.hide(report.targetId, userId);
+    await announceRemoval(context, userId);
+  }
 
   const now = clock.now();
   await db.transaction(async (tx) => {

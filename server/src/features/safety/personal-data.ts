@@ -3,6 +3,7 @@ import { and, eq, inArray, isNotNull, isNull, lte, ne, or } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import type { PersonalData } from '../../platform/user-content';
 import { deletedAt } from '../accounts/deletion';
+import { announceRemoval } from './removals';
 import { feedback, moderationLog, reports } from './tables';
 
 export const SNAPSHOT_JOB = 'expire report snapshots';
@@ -60,6 +61,8 @@ export function safetyData(context: Context): PersonalData {
       await dropExpiredSnapshots(context);
       await db.update(reports).set({ reporterId: null, detail: null }).where(eq(reports.reporterId, userId));
       await db.delete(feedback).where(eq(feedback.userId, userId));
+      // Whatever is still to be erased is out of sight already, since the account is being deleted.
+      await announceRemoval(context, userId);
     },
   };
 }

@@ -5,14 +5,18 @@ import {
   diffTexts,
   Refusal,
   ruleMessages,
+  textField,
+  writingLimits,
   type CheckedEntry,
   type Correction,
   type CorrectionInput,
   type WritingEntry,
 } from '@sle/core';
 import { and, eq, inArray } from 'drizzle-orm';
+import { z } from 'zod';
 import type { Member } from '../../platform/caller';
 import type { Context } from '../../platform/context';
+import { invalidInput } from '../../platform/failures';
 import { suggestCorrection } from '../assist';
 import { inTurn, practiceActionOf } from '../chat/writing';
 import { recordActions } from '../practice/record';
@@ -22,6 +26,9 @@ import { writingCorrections as corrections, writingEntries as entries } from './
 import { requireEntry, showCorrection } from './views';
 
 type Row = typeof corrections.$inferSelect;
+
+/** The route allows the length of a corrected message, which is greater. */
+const lengthSchema = z.object({ corrected: textField(1, writingLimits.corrected) });
 
 function revisionOf(
   { id: entryId, text: original }: WritingEntry,
@@ -51,6 +58,8 @@ export async function correctEntry(
 ): Promise<Correction> {
   const { userId: authorId } = author;
   const { clientId, targetId, corrected } = input;
+  const { error } = lengthSchema.safeParse(input);
+  if (error) throw invalidInput(error.issues);
 
   const { correction, writerId } = await inTurn(context, authorId, async (tx, now) => {
     const [stored] = await tx

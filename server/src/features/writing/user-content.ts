@@ -1,4 +1,4 @@
-import { and, eq, exists, not, or } from 'drizzle-orm';
+import { and, desc, eq, exists, isNotNull, not, or } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import type { PersonalData, Reportable } from '../../platform/user-content';
 import { hasWritten } from '../chat/partners';
@@ -37,7 +37,7 @@ export function writingData(context: Context): PersonalData {
   };
 }
 
-/** A partner's published entry, or through one's own entry a partner's corrections of it, with their notes. */
+/** A partner's published entry, or through one's own entry a partner's correction of it: by default the newest. */
 export function reportableEntries({ db }: Context): Reportable {
   return {
     async find({ userId: reporterId }, targetId, correctionId) {
@@ -62,14 +62,19 @@ export function reportableEntries({ db }: Context): Reportable {
       if (!entry) return undefined;
       if (entry.userId !== reporterId)
         return correctionId ? undefined : { userId: entry.userId, texts: [entry.text] };
-      if (!correctionId) return undefined;
 
       const [reported] = await db
         .select()
         .from(corrections)
         .where(
-          and(eq(corrections.id, correctionId), eq(corrections.entryId, targetId), not(corrections.hidden)),
-        );
+          and(
+            eq(corrections.entryId, targetId),
+            correctionId ? eq(corrections.id, correctionId) : isNotNull(corrections.partnerId),
+            not(corrections.hidden),
+          ),
+        )
+        .orderBy(desc(corrections.createdAt))
+        .limit(1);
       if (!reported?.partnerId) return undefined;
       return {
         userId: reported.partnerId,
