@@ -1,3 +1,5 @@
+import { execFile, execFileSync } from 'node:child_process';
+import { promisify } from 'node:util';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { INDEX_JOB } from '../../server/src/features/discover';
@@ -6,7 +8,7 @@ import { connectSocket, profileInput } from '../../server/src/testing/clients';
 import { startTestServer } from '../../server/src/testing/server';
 import { startCable } from '../support/cable';
 import { startServerProcess } from '../support/server-process';
-import { startPostgres, startRedis } from '../support/services';
+import { postgresProgram, startPostgres, startRedis } from '../support/services';
 
 let postgres;
 let redis;
@@ -84,6 +86,26 @@ test("a crashed node's users go offline, except those with a device elsewhere", 
   other.close();
   await there.resume();
   await expect.poll(async () => (await stranded.get('/discover?online=true')).body.items).toEqual([]);
+});
+
+test('after a dump is restored under running nodes, they rank the profiles as they were', async () => {
+  const [moved, hidden] = [await here.signUp({ speaks: ['ro'] }), await here.signUp({ speaks: ['ro'] })];
+  const before = await listed('lang=ro');
+  const dump = execFileSync(postgresProgram('pg_dump'), ['--format=custom', postgres.url]);
+  await moved.put('/me/profile', profileInput({ speaks: ['bg'] }));
+  await hidden.patch('/me/preferences', { hiddenFromDiscover: true });
+  await here.signUp({ speaks: ['ro'] });
+  await here.context.jobs.run(INDEX_JOB);
+
+  // Not `execFileSync`: the restore waits for locks that this process must be free to release.
+  const restore = promisify(execFile)(postgresProgram('pg_restore'), ['--clean', '--dbname', postgres.url]);
+  restore.child.stdin?.end(dump);
+  await restore;
+  await here.context.jobs.run(INDEX_JOB);
+  expect(before).toHaveLength(2);
+  expect(await listed('lang=ro')).toEqual(before);
+  await moved.put('/me/profile', profileInput({ speaks: ['bg'] }));
+  expect(await listed('lang=bg')).toEqual([moved.id]);
 });
 
 test('the index heals by itself when every notice is lost', async () => {

@@ -8,8 +8,9 @@ export interface DeviceStorage {
 }
 
 // Android allows about 6 MB in all and Safari 2.5 million characters; the rest is left for unsent work.
-const CACHE_CHARACTERS = 1_200_000;
-export const CARDS_CHARACTERS = 700_000;
+const CACHE_CHARACTERS = 1_900_000;
+/** How much of the cache the cards may take. The other copies share what the cards leave. */
+export const CARDS_CHARACTERS = 1_500_000;
 export const CARDS_PREFIX = 'cards/';
 
 /** JSON values under one prefix. */
@@ -89,11 +90,13 @@ export class AccountStorage {
       await this.storeMakingRoom(key, text);
     } catch {
       await this.cards.clear();
+      this.cachedSizes = undefined;
       await this.device.setItem(key, text);
     }
   }
 
   private async holdCards(key: string, text: string): Promise<void> {
+    await this.evictFor(key, text);
     if (!this.closed) await this.storeMakingRoom(key, text).catch(() => this.device.multiRemove([key]));
   }
 
@@ -107,26 +110,31 @@ export class AccountStorage {
     }
   }
 
-  private async remember(key: string, text: string): Promise<void> {
+  /** Keeps the cache within its bound with this value in it, and says whether the value fits. */
+  private async evictFor(key: string, text: string): Promise<boolean> {
     this.cachedSizes ??= this.cache
       .texts()
-      .then((all) => all.filter(([name]) => !name.startsWith(this.cardsPrefix)))
       .then((all) => new Map(all.map(([name, value]) => [name, value.length])));
     const sizes = await this.cachedSizes;
-    if (this.closed) return;
+    if (this.closed) return false;
     sizes.delete(key);
     sizes.set(key, text.length);
     let excess = [...sizes.values()].reduce((sum, length) => sum + length, -CACHE_CHARACTERS);
     const evicted: string[] = [];
     for (const [oldest, length] of sizes) {
       if (excess <= 0) break;
+      if (oldest.startsWith(this.cardsPrefix)) continue;
       evicted.push(oldest);
       sizes.delete(oldest);
       excess -= length;
     }
     if (evicted.length > 0) await this.device.multiRemove(evicted);
+    return sizes.has(key);
+  }
+
+  private async remember(key: string, text: string): Promise<void> {
     // An older copy must not outlive a newer one that did not fit.
-    if (sizes.has(key) && !this.closed)
+    if ((await this.evictFor(key, text)) && !this.closed)
       await this.device.setItem(key, text).catch(() => this.device.multiRemove([key]));
   }
 }

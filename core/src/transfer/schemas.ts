@@ -105,6 +105,6 @@ export type ImportReport = z.infer<typeof importReportSchema>;
 
 export const importProgressSchema = z.object({
   done: z.int(),
-  total: z.int().describe('0 until the file has been read'),
+  total: z.int().describe('Rows in the file, or 0 until the first are saved'),
 });
 export type ImportProgress = z.infer<typeof importProgressSchema>;

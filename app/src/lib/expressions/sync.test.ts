@@ -179,9 +179,44 @@ test('of a large collection, 1,000 cards are reviewed offline over three days in
   expect((await device.restart()).session.outbox.entries()).toHaveLength(1000);
 });
 
+test('1,000 long cards are all held, and take their room from chats', async () => {
+  const user = await server.signUp({ timezone });
+  await addExpressions(server, user, 1000, () => ({ example: 'x'.repeat(1250) }));
+  const device = await openDevice(server, user, memoryStorage(SAFARI_CHARACTERS));
+  const { cache } = device.session.storage;
+  for (let chat = 0; chat < 30; chat++) await cache.set(`chat ${chat}`, 'x'.repeat(50_000));
+  await device.sync();
+  await cache.set('chat 30', 'x'.repeat(50_000));
+  expect(await cache.keys('chat')).toEqual(expect.arrayContaining(['chat 29', 'chat 30']));
+  expect([...device.storage.items.values()].join('').length).toBeLessThan(2_000_000);
+  expect((await device.restart()).workload().items).toHaveLength(1000);
+});
+
+test('a grade that the first released app queued is sent, and hides nothing meanwhile', async () => {
+  const user = await server.signUp({ timezone });
+  const { id } = await saveOnServer(user, { text: 'uno' });
+  const storage = memoryStorage();
+  const payload = { cardId: id, grade: 'easy', reviewedAt: new Date(now()), utcOffsetMinutes: 0 };
+  const entry = {
+    id: 'old',
+    kind: 'grade',
+    lane: 'grades',
+    payload,
+    queuedAt: now(),
+    order: now(),
+    state: 'pending',
+  };
+  await storage.setItem(`${user.id}/kept/outbox/old`, JSON.stringify(entry));
+  const device = await openDevice(server, user, storage);
+  expect(device.view().deleted.size).toBe(0);
+  await device.sync();
+  expect(device.list()).toMatchObject([{ id, card: { repetitions: 1, ease: 2.65 } }]);
+  expect(device.session.outbox.entries()).toEqual([]);
+});
+
 test('very long cards are held only as far as there is room, the next ones due first', async () => {
   const user = await server.signUp({ timezone });
-  await addExpressions(server, user, 400, () => ({ example: 'x'.repeat(2000) }));
+  await addExpressions(server, user, 400, () => ({ example: 'x'.repeat(2000), meaning: 'y'.repeat(2000) }));
   const device = await openDevice(server, user);
   await device.sync();
   const { items, dueCount } = device.workload();

@@ -120,7 +120,7 @@ export function viewOf(userId: string, held: Held, changes: readonly Change[]): 
     if (after) {
       byId.set(id, after);
       deleted.delete(id);
-    } else {
+    } else if (change.kind === 'deleteExpression') {
       byId.delete(id);
       deleted.add(id);
     }

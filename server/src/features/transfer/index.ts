@@ -27,18 +27,19 @@ export function startTransfer(context: Context): void {
 
   // Each batch is a transaction of its own. What an interrupted import saved counts as duplicates next time.
   router.serve(routes.transfer.import, async ({ caller: { userId }, body, query, reply }) => {
-    const { batches, total, skipped } = await reader.read({ bytes: body, options: query });
     let added = 0;
-    let done = 0;
-    for (const batch of batches) {
+    let duplicates = 0;
+    const skipped = await reader.read({ bytes: body, options: query }, async ({ json, progress }) => {
+      if (reply.raw.destroyed) return;
       await giveWay();
-      if (reply.raw.destroyed) break;
-      const outcomes = await addImported(context, userId, JSON.parse(batch) as ExpressionFields[]);
-      added += outcomes.filter(Boolean).length;
-      done += outcomes.length;
-      if (query.clientId) await board.post(userId, query.clientId, { done, total });
-    }
-    return { added, duplicates: done - added, skipped };
+      const outcomes = await addImported(context, userId, JSON.parse(json) as ExpressionFields[]);
+      for (const isNew of outcomes) {
+        if (isNew) added++;
+        else duplicates++;
+      }
+      if (query.clientId) await board.post(userId, query.clientId, progress);
+    });
+    return { added, duplicates, skipped };
   });
 
   router.serve(routes.transfer.progress, async ({ caller, query }) =>

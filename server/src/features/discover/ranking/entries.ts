@@ -24,12 +24,21 @@ const allEntries = sql`
 export interface Snapshot {
   next: number;
   running: number[];
+  /** Changes once a dump has been restored, whose rows keep the transaction numbers of their past. */
+  edition: string | null;
 }
 
 export async function takeSnapshot(db: Database): Promise<Snapshot> {
-  const { rows } = await db.execute<{ text: string }>(sql`select pg_current_snapshot()::text as text`);
+  const { rows } = await db.execute<{ text: string; edition: string | null }>(
+    // A restore makes indexes anew, and only after the rows are in.
+    sql`select pg_current_snapshot()::text as text, to_regclass('profiles_changed_in_index')::oid::text as edition`,
+  );
   const [, next, running = ''] = String(rows[0]?.text).split(':');
-  return { next: Number(next), running: running.split(',').filter(Boolean).map(Number) };
+  return {
+    next: Number(next),
+    running: running.split(',').filter(Boolean).map(Number),
+    edition: rows[0]?.edition ?? null,
+  };
 }
 
 /**
@@ -51,17 +60,19 @@ export async function readEntries(db: Database, where: SQL, limit: number): Prom
 }
 
 /** Reads any number of entries in bounded memory. */
-export async function streamEntries(db: Database, where: SQL, take: (entry: Entry) => void): Promise<void> {
+export async function streamEntries(db: Database, where: SQL, take: (batch: Entry[]) => void): Promise<void> {
   await db.transaction(async (tx) => {
     // Otherwise the plan is chosen for its first rows, and reads the tables in random order.
     await tx.execute(sql`set local cursor_tuple_fraction = 1`);
+    // Compiling the query, or joining on disk, would hold up the first row for seconds.
+    await tx.execute(sql`select set_config('jit', 'off', true), set_config('work_mem', '64MB', true)`);
     await tx.execute(sql`declare entries no scroll cursor for ${allEntries} where ${where}`);
     const fetchBatch = async (): Promise<Entry[]> =>
       (await tx.execute<Row>(sql.raw(`fetch ${BATCH} from entries`))).rows;
-    for (let batch = await fetchBatch(); batch.length > 0; ) {
+    for (let batch = await fetchBatch(); batch.length > 0;) {
       // The database prepares the next batch while this one is indexed.
       const entries = batch;
-      [batch] = await Promise.all([fetchBatch(), nextTurn().then(() => entries.forEach(take))]);
+      [batch] = await Promise.all([fetchBatch(), nextTurn().then(() => take(entries))]);
     }
   });
 }

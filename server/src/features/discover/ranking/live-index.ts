@@ -31,13 +31,13 @@ export class LiveIndex {
       const { db } = this.context;
       const { seen } = this;
       const snapshot = await takeSnapshot(db);
-      // Transaction numbers go back only when the database was replaced, as by a restore.
-      if (!seen || snapshot.next < seen.next) await this.load();
+      // Transaction numbers go back only when the database's files were replaced by older ones.
+      if (!seen || snapshot.next < seen.next || snapshot.edition !== seen.edition) await this.load();
       else if (snapshot.next > seen.next || seen.running.length > 0) {
         const changed = changedBetween(seen, snapshot);
         const entries = await readEntries(db, changed, FEW_CHANGES);
-        if (entries.length < FEW_CHANGES) for (const entry of entries) this.put(entry);
-        else await streamEntries(db, changed, (entry) => this.put(entry));
+        if (entries.length < FEW_CHANGES) this.put(entries);
+        else await streamEntries(db, changed, (batch) => this.put(batch));
       }
       this.seen = snapshot;
     });
@@ -52,7 +52,7 @@ export class LiveIndex {
       if (wanted.length === 0) return;
       const entries = await readEntries(this.context.db, among(wanted), wanted.length);
       for (const userId of wanted) this.index.remove(userId);
-      for (const entry of entries) this.put(entry);
+      this.put(entries);
     });
   }
 
@@ -63,12 +63,12 @@ export class LiveIndex {
   private async load(): Promise<void> {
     const { db, presence } = this.context;
     const index = new MatchIndex();
-    await streamEntries(db, sql`true`, (entry) => index.put(entry, false));
+    await streamEntries(db, sql`true`, (batch) => index.putAll(batch, () => false));
     for (const userId of presence.everyoneOnline()) index.setOnline(userId, true);
     this.index = index;
   }
 
-  private put(entry: Entry): void {
-    this.index.put(entry, this.context.presence.isOnline(entry.userId));
+  private put(entries: readonly Entry[]): void {
+    this.index.putAll(entries, (userId) => this.context.presence.isOnline(userId));
   }
 }

@@ -29,13 +29,18 @@ const fullest = {
 
 test('over several segments, after edits and removals, any page is that of a plain sort', () => {
   const index = new MatchIndex();
-  const first = [entry(fullest), ...Array.from({ length: 2 * SLOTS + 77 }, () => entry())];
+  // More people of one shape than a segment holds.
+  const alike = { languages: entry().languages, interests: ['music', 'chess'] };
+  const first = [
+    entry(fullest),
+    ...Array.from({ length: 2 * SLOTS + 77 }, (_, number) => entry(number % 2 === 0 ? alike : {})),
+  ];
   for (const person of first) index.put(person, person.online);
   const people = first.flatMap((person, number) => {
     if (number % 7 === 1) {
- index.remove(person.userId);
- return [];
-}
+      index.remove(person.userId);
+      return [];
+    }
     const edited = number % 7 === 2 ? entry({ userId: person.userId }) : person;
     index.put(edited, edited.online);
     return edited;
@@ -53,15 +58,34 @@ test('over several segments, after edits and removals, any page is that of a pla
   );
   const places = (ranks) => ranks.map(({ userId, score }) => [userId, score]);
   fc.assert(
-    fc.property(fc.nat(people.length - 1), anyFilters, fc.constantFrom(0, DAY_MS / 2), (viewer, filters, later) => {
-      const asOf = new Date(now.getTime() + later);
-      const terms = matchTermsOf(people[viewer]);
-      const all = plainRanking(people, terms, filters, asOf);
-      for (const from of [0, 20, 980, all.length >> 1, all.length - 5].filter((n) => all[n])) {
-        const search = { ageGroup: 'adult', terms, asOf, now: asOf, filters, after: all[from - 1], limit: 21 };
-        expect(places(index.search(search))).toEqual(places(all.slice(from, from + 21)));
-      }
-    }),
-    { numRuns: 15, examples: [[0, {}, 0]] },
+    fc.property(
+      fc.nat(people.length - 1),
+      anyFilters,
+      fc.constantFrom(0, DAY_MS / 2),
+      (viewer, filters, later) => {
+        const asOf = new Date(now.getTime() + later);
+        const terms = matchTermsOf(people[viewer]);
+        const all = plainRanking(people, terms, filters, asOf);
+        for (const from of [0, 20, 980, all.length >> 1, all.length - 5].filter((n) => all[n])) {
+          const search = {
+            ageGroup: 'adult',
+            terms,
+            asOf,
+            now: asOf,
+            filters,
+            after: all[from - 1],
+            limit: 21,
+          };
+          expect(places(index.search(search))).toEqual(places(all.slice(from, from + 21)));
+        }
+      },
+    ),
+    {
+      numRuns: 15,
+      examples: [
+        [0, {}, 0],
+        [2, {}, 0],
+      ],
+    },
   );
 });

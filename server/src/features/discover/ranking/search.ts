@@ -6,7 +6,7 @@ import {
   type DiscoverQuery,
   type MatchTerms,
 } from '@sle/core';
-import { enterBest, keepAnyOf, newBitmap, SLOTS, type Bitmap, type Contest } from './bitmaps';
+import { enterBest, keepAnyOf, newBitmap, type Bitmap, type Contest } from './bitmaps';
 import type { IdTable } from './id-table';
 import { studyCode, type Segment } from './segment';
 
@@ -52,18 +52,40 @@ function eligibleIn(segment: Segment, { ageGroup, terms, now, filters }: Search)
   return filtered;
 }
 
+/** A candidate by number. Most are displaced again, so an id is spelled out only for those who stay. */
+type Numbered = Omit<Candidate, 'userId'> & { number: number };
+
+/** The bitmaps of a segment that earn points from one viewer. */
+interface Prospect {
+  segment: Segment;
+  languages: Bitmap[];
+  interests: Bitmap[];
+  /** Nobody in the segment gets more for languages and interests. */
+  mostPoints: number;
+}
+
+function prospectOf(segment: Segment, terms: MatchTerms): Prospect {
+  const { most } = segment;
+  const spoken = segment.speaks.of(terms.learning);
+  const learned = segment.learning.of(terms.speaks);
+  const interests = segment.interests.of(terms.interests);
+  const mostPoints =
+    matchPoints.language * (Math.min(spoken.length, most.speaks) + Math.min(learned.length, most.learning)) +
+    matchPoints.interest * Math.min(interests.length, most.interests);
+  return { segment, languages: spoken.concat(learned), interests, mostPoints };
+}
+
 /**
  * One search. Bitmaps give everyone's points for languages and interests. The point for being
  * active depends on the time, so it is added one by one, to the few who could reach the page.
  */
 export class Shortlist implements Contest {
   /** In order, and at most `limit` long. */
-  readonly best: Candidate[] = [];
+  private readonly best: Numbered[] = [];
   floor = 0;
   /** The place to beat, once the list is full. */
-  private last?: Candidate;
+  private last?: Numbered;
   private segment?: Segment;
-  private firstNumber = 0;
   private readonly activeSince: number;
   /** Set when the level must be that of one of the viewer's languages. */
   private readonly studies?: Set<number>;
@@ -79,20 +101,26 @@ export class Shortlist implements Contest {
     }
   }
 
-  addFrom(segment: Segment, position: number): void {
-    const { speaks, learning, interests } = this.search.terms;
-    this.segment = segment;
-    this.firstNumber = position * SLOTS;
-    const languages = [...segment.speaks.of(learning), ...segment.learning.of(speaks)];
-    enterBest(eligibleIn(segment, this.search), languages, segment.interests.of(interests), this);
+  /** Takes the most promising segments first, and stops at one in which nobody can reach the floor. */
+  drawFrom(segments: readonly Segment[]): Candidate[] {
+    const prospects = segments.map((segment) => prospectOf(segment, this.search.terms));
+    for (const { segment, languages, interests, mostPoints } of prospects.sort(
+      (a, b) => b.mostPoints - a.mostPoints,
+    )) {
+      if (mostPoints < this.floor) break;
+      this.segment = segment;
+      enterBest(eligibleIn(segment, this.search), languages, interests, this);
+    }
+    return this.best.map(({ number, ...rank }) => ({ ...rank, userId: this.ids.idAt(number) }));
   }
 
   enter(slot: number, points: number): void {
     const { segment, search } = this;
     if (!segment) return;
-    const number = this.firstNumber + slot;
     const activeAt = segment.activeAt[slot] ?? 0;
     const score = activeAt >= this.activeSince ? points + matchPoints.recentlyActive : points;
+    if (this.last && score < this.last.score) return;
+    const number = segment.numbers[slot] ?? 0;
     if (this.last && this.compare(score, activeAt, number, this.last) > 0) return;
     if (search.after && this.compare(score, activeAt, number, search.after) <= 0) return;
     if ((segment.suspendedUntil.get(slot) ?? 0) > search.now.getTime()) return;
@@ -103,14 +131,18 @@ export class Shortlist implements Contest {
   private insert(score: number, activeAt: number, number: number, version: number): void {
     const { best } = this;
     const place = best.findLastIndex((rank) => this.compare(score, activeAt, number, rank) > 0) + 1;
-    best.splice(place, 0, { score, activeAt, userId: this.ids.idAt(number), version });
+    best.splice(place, 0, { score, activeAt, number, version });
     if (best.length > this.search.limit) best.pop();
     this.last = best[this.search.limit - 1];
     if (this.last) this.floor = Math.max(0, this.last.score - matchPoints.recentlyActive);
   }
 
   /** Negative if the numbered profile comes before `rank`. */
-  private compare(score: number, activeAt: number, number: number, rank: Rank): number {
-    return rank.score - score || rank.activeAt - activeAt || this.ids.compare(number, rank.userId);
+  private compare(score: number, activeAt: number, number: number, rank: Rank | Numbered): number {
+    return (
+      rank.score - score ||
+      rank.activeAt - activeAt ||
+      this.ids.compare(number, 'userId' in rank ? rank.userId : this.ids.idAt(rank.number))
+    );
   }
 }

@@ -32,22 +32,31 @@ export function studyCode(language: string, level: (typeof learningLevels)[numbe
   return 1 + (languageNumbers.get(language) ?? 0) * learningLevels.length + learningLevels.indexOf(level);
 }
 
+// Shared by all segments: a `Map` for each would be out of the processor's cache whenever it was needed.
+const valueNumbers = new Map<string, number>();
+
 /** A bitmap for each value that someone has, such as each spoken language. */
 class Facet {
-  private readonly bitmaps = new Map<string, Bitmap>();
+  private readonly bitmaps: (Bitmap | undefined)[] = [];
 
   add(slot: number, value: string): void {
-    let bitmap = this.bitmaps.get(value);
-    if (!bitmap) this.bitmaps.set(value, (bitmap = newBitmap()));
-    setBit(bitmap, slot, true);
+    let number = valueNumbers.get(value);
+    if (number === undefined) valueNumbers.set(value, (number = valueNumbers.size));
+    setBit((this.bitmaps[number] ??= newBitmap()), slot, true);
   }
 
   clear(slot: number): void {
-    for (const bitmap of this.bitmaps.values()) setBit(bitmap, slot, false);
+    for (const bitmap of this.bitmaps) if (bitmap) setBit(bitmap, slot, false);
   }
 
   of(values: readonly string[]): Bitmap[] {
-    return values.map((value) => this.bitmaps.get(value)).filter((bitmap) => bitmap !== undefined);
+    const found: Bitmap[] = [];
+    for (const value of values) {
+      const number = valueNumbers.get(value);
+      const bitmap = number === undefined ? undefined : this.bitmaps[number];
+      if (bitmap) found.push(bitmap);
+    }
+    return found;
   }
 }
 
@@ -59,6 +68,10 @@ export class Segment {
   readonly learning = new Facet();
   readonly levels = new Facet();
   readonly interests = new Facet();
+  /** The number that the `IdTable` gave each slot's profile. */
+  readonly numbers = new Int32Array(SLOTS);
+  /** The most of each that any profile here has ever listed. */
+  readonly most = { speaks: 0, learning: 0, interests: 0 };
   readonly activeAt = new Float64Array(SLOTS);
   /** 0 for an empty slot. */
   readonly versions = new Float64Array(SLOTS);
@@ -71,8 +84,9 @@ export class Segment {
   private readonly groups = { teen: newBitmap(), adult: newBitmap() };
   private groupsYear = 0;
 
-  put(slot: number, entry: Entry): void {
+  put(slot: number, number: number, entry: Entry): void {
     this.clear(slot);
+    this.numbers[slot] = number;
     this.versions[slot] = entry.version;
     if (!entry.listed) return;
     setBit(this.showsPresence, slot, entry.activeAt !== null);
@@ -89,6 +103,11 @@ export class Segment {
       this.levels.add(slot, level);
       this.studies[study++] = studyCode(language, level);
     }
+    const { most } = this;
+    const learned = study - slot * STUDIES;
+    most.speaks = Math.max(most.speaks, entry.languages.length - learned);
+    most.learning = Math.max(most.learning, learned);
+    most.interests = Math.max(most.interests, entry.interests.length);
   }
 
   clear(slot: number): void {

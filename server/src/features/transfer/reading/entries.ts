@@ -14,10 +14,7 @@ import { isGarbled } from './garbled';
 import { usualWidth } from './records';
 import type { Sheet } from './sheet';
 
-export interface Entries {
-  entries: ExpressionFields[];
-  skipped: ImportReport['skipped'];
-}
+export type SkippedRow = ImportReport['skipped'][number];
 
 const CODES_BY_NAME = new Map(
   languages.flatMap(({ code, name, nativeName }) =>
@@ -48,8 +45,11 @@ function checkRoles(roles: readonly ColumnRole[], lang: string | undefined): voi
   }
 }
 
-/** The expressions in a sheet, and the rows that give none. */
-export function entriesOf(sheet: Sheet, { lang, columns }: ImportQuery): Entries {
+/** For each row of a sheet, its expression or why it gives none. */
+export function* entriesOf(
+  sheet: Sheet,
+  { lang, columns }: ImportQuery,
+): Generator<ExpressionFields | SkippedRow> {
   const roles = columns ?? sheet.columns.map(({ role }) => role);
   checkRoles(roles, lang);
   const headerWidth = sheet.header?.cells.length ?? Infinity;
@@ -80,11 +80,8 @@ export function entriesOf(sheet: Sheet, { lang, columns }: ImportQuery): Entries
     return issue?.code === 'too_big' ? 'too_long' : 'garbled';
   }
 
-  const result: Entries = { entries: [], skipped: [] };
   for (const { row, cells } of sheet.rows) {
     const entry = read(cells);
-    if (typeof entry === 'string') result.skipped.push({ row, reason: entry });
-    else result.entries.push(entry);
+    yield typeof entry === 'string' ? { row, reason: entry } : entry;
   }
-  return result;
 }
