@@ -23,15 +23,14 @@ export function BlockCard({ block }: { block: Block }): ReactElement {
             {t('discover.blockedOn', { day: formatDay(createdAt) })}
           </AppText>
         </Column>
-        <Button
-          variant="outline"
-          size="small"
-          label={t('discover.unblock')}
-          aria-label={t('discover.unblockName', { name })}
-          busy={busy}
-          onPress={run}
-        />
       </Row>
+      <Button
+        variant="tinted"
+        label={t('discover.unblock')}
+        aria-label={t('discover.unblockName', { name })}
+        busy={busy}
+        onPress={run}
+      />
       <ErrorBanner error={error} />
       <Column gap="none">
         {conversationId !== null && (

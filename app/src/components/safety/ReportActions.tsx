@@ -1,6 +1,7 @@
 import type { QueuedReport, Resolution } from '@sle/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useResolveReport } from '../../hooks/safety/moderation';
 import { confirm } from '../../stores/overlays';
 import { Button, ErrorBanner, ListRow, Row, Sheet, SwitchRow } from '../ui';
@@ -47,7 +48,7 @@ export function ReportActions({ report, name }: { report: QueuedReport; name: st
     });
     if (goAhead) mutate({ action: 'hide' });
   };
-  const shared = { size: 'small', disabled: isPending } as const;
+  const shared = { size: 'small', disabled: isPending, style: styles.action } as const;
   return (
     <>
       <ErrorBanner error={error} />
@@ -72,3 +73,5 @@ export function ReportActions({ report, name }: { report: QueuedReport; name: st
     </>
   );
 }
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });
