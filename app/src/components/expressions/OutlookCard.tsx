@@ -1,28 +1,21 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReviewQueue } from '../../hooks/expressions/review';
+import { formatLocale, formatNumber } from '../../lib/i18n';
 import { Card, NumberTile, Row } from '../ui';
 import { ForecastChart } from './ForecastChart';
 
 /** The load of the next 14 days, and how well the user remembers. */
 export function OutlookCard({ queue, children }: { queue: ReviewQueue; children?: ReactNode }): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { graded, remembered } = queue.recall;
-  const rate = graded > 0 ? (remembered / graded).toLocaleString(i18n.language, { style: 'percent' }) : '–';
+  const rate = graded > 0 ? (remembered / graded).toLocaleString(formatLocale(), { style: 'percent' }) : '–';
   return (
     <Card icon="calendar-outline" title={t('expressions.outlook.title')}>
       <ForecastChart forecast={queue.forecast} />
       <Row>
-        <NumberTile
-          tone="amber"
-          label={t('expressions.outlook.due')}
-          value={queue.dueCount.toLocaleString(i18n.language)}
-        />
-        <NumberTile
-          tone="blue"
-          label={t('expressions.outlook.saved')}
-          value={queue.total.toLocaleString(i18n.language)}
-        />
+        <NumberTile tone="amber" label={t('expressions.outlook.due')} value={formatNumber(queue.dueCount)} />
+        <NumberTile tone="blue" label={t('expressions.outlook.saved')} value={formatNumber(queue.total)} />
         <NumberTile tone="green" label={t('expressions.outlook.recall')} value={rate} />
       </Row>
       {children}
