@@ -4,9 +4,9 @@ import fastify, { type FastifyError, type FastifyInstance, type FastifyReply } f
 import {
   hasZodFastifySchemaValidationErrors,
   jsonSchemaTransform,
-  serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import { version } from '../../../package.json';
 import type { Config } from './config';
 import { invalidInput, notFound, problemFor } from './failures';
@@ -28,6 +28,12 @@ function asRefusal(error: FastifyError): unknown {
   if (error.statusCode === 413) return new Refusal('too_large', 'The request is too large');
   if (error.statusCode && error.statusCode < 500) return new Refusal('invalid', error.message);
   return error;
+}
+
+/** Checks and strips an answer. The schema is compiled when it is first needed, which keeps the start short. */
+function serializerFor(schema: z.ZodType): (answer: unknown) => string {
+  let compiled: z.ZodType | undefined;
+  return (answer) => JSON.stringify((compiled ??= z.compile(schema)).parse(answer));
 }
 
 export function sendProblem(reply: FastifyReply, problem: Problem): FastifyReply {
@@ -60,11 +66,11 @@ export async function createHttp(config: Config, log: Log): Promise<FastifyInsta
     return503OnClosing: false,
   });
   http.setValidatorCompiler(validatorCompiler);
-  http.setSerializerCompiler(serializerCompiler);
+  http.setSerializerCompiler<z.ZodType>(({ schema }) => serializerFor(schema));
   http.setErrorHandler(refuse);
   http.setNotFoundHandler((_request, reply) => sendProblem(reply, notFound('route').problem));
   acceptBodies(http);
-  await protectTransit(http, config);
+  protectTransit(http, config);
 
   await http.register(swagger, {
     openapi: {

@@ -1,10 +1,10 @@
 import type { IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { TLSSocket } from 'node:tls';
-import helmet from '@fastify/helmet';
 import proxyAddress from '@fastify/proxy-addr';
 import { Refusal } from '@sle/core';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Config } from './config';
 
 const SELF = "'self'";
@@ -48,12 +48,14 @@ function refusePlainRequests(http: FastifyInstance, { TRUST_PROXY }: Config): vo
 }
 
 /** Sets the headers that protect the web build and, in production, insists on encryption. */
-export async function protectTransit(http: FastifyInstance, config: Config): Promise<void> {
+export function protectTransit(http: FastifyInstance, config: Config): void {
   const production = config.NODE_ENV === 'production';
-  await http.register(helmet, {
+  // Fastify's plugin for Helmet would build this anew for every request.
+  const setHeaders = helmet({
     contentSecurityPolicy,
     // Other hosts under the operator's domain are not ours to pin.
     strictTransportSecurity: production && { includeSubDomains: false },
   });
+  http.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
   if (production) refusePlainRequests(http, config);
 }

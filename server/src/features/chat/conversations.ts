@@ -12,7 +12,7 @@ import { profiles } from '../people/tables';
 import type { Paging } from './history';
 import { showsSignals } from './signals';
 import { conversationMembers as members, conversations, messages } from './tables';
-import { blockedPartner, correctedSeqs, unreadCount } from './unread';
+import { blockedPartner, correctedSeqs, readTotals, totalsOfChats, unreadCount, type Totals } from './unread';
 import { messageColumns, withCorrections } from './views';
 
 const ownRows = eq(members.userId, sql.placeholder('userId'));
@@ -23,11 +23,11 @@ const newestFirst = [desc(conversations.activeAt), desc(conversations.id)];
 const { userId: partnerId, displayName, avatarUrl, languages, correctionStyle, hidesPresence } = profiles;
 
 const seenSeq = sql<number>`(
-  select case when partner.read_seq > 0 and ${showsSignals(members.partnerId, members.conversationId)} then partner.read_seq else 0 end
+  select case when partner.read_seq > 0 and ${showsSignals(members.partnerId, members.userId, members.conversationId)} then partner.read_seq else 0 end
   from ${members} partner
   where partner.user_id = ${members.partnerId} and partner.conversation_id = ${members.conversationId})`;
 
-const prepare = (db: Database, name: string, which: SQL) =>
+const prepare = (db: Database, name: string, which: SQL, totals = sql<Totals | null>`null`) =>
   db
     .select({
       id: conversations.id,
@@ -42,6 +42,7 @@ const prepare = (db: Database, name: string, which: SQL) =>
       status: users.status,
       profile: { userId: partnerId, displayName, avatarUrl, languages, correctionStyle, hidesPresence },
       last: messageColumns,
+      totals,
     })
     .from(members)
     .innerJoin(conversations, itsConversation)
@@ -68,6 +69,7 @@ const withQuery = perDatabase((db) =>
 );
 
 // The page is chosen first, so that only its own conversations are joined and counted.
+// The totals come with it, so that the stamp never vouches for a change that the page lacks.
 const pageQuery = perDatabase((db) => {
   const page = db
     .select({ id: conversations.id })
@@ -83,14 +85,14 @@ const pageQuery = perDatabase((db) => {
     )
     .orderBy(...newestFirst)
     .limit(sql.placeholder('limit'));
-  return prepare(db, 'page of conversations', sql`${members.conversationId} = any(array${page})`);
+  return prepare(db, 'page of conversations', sql`${members.conversationId} = any(array${page})`, totalsOfChats);
 });
 
 async function select(
   { db, clock, presence }: Context,
   query: typeof oneQuery,
   values: Record<string, unknown>,
-): Promise<(Conversation & { activeAt: Date })[]> {
+): Promise<(Conversation & { activeAt: Date; totals: Totals | null })[]> {
   const rows = await query(db).execute({ ...values, now: clock.now().toISOString() });
   const show = await withCorrections(
     db,
@@ -138,9 +140,17 @@ export async function listConversations(
   context: Context,
   userId: string,
   { cursor, limit }: Paging,
-): Promise<Page<Conversation>> {
+): Promise<Page<Conversation> & Totals> {
   const after = decodeCursor(z.tuple([timeField, idField]), cursor);
   const [activeAt, id] = after ?? [null, null];
-  const rows = await select(context, pageQuery, { userId, activeAt, id, limit: limit + 1 });
-  return pageFrom(rows, limit, (last) => [last.activeAt, last.id]);
+  const readPage = (): ReturnType<typeof select> =>
+    select(context, pageQuery, { userId, activeAt, id, limit: limit + 1 });
+  let rows = await readPage();
+  let totals = rows[0]?.totals;
+  if (!totals) {
+    // No row carried them. Reading the page again keeps it from being older than the stamp.
+    totals = await readTotals(context.db, userId);
+    rows = await readPage();
+  }
+  return { ...pageFrom(rows, limit, (last) => [last.activeAt, last.id]), ...totals };
 }

@@ -17,14 +17,15 @@ import { recordActions } from '../practice/record';
 import { enforceCorrectionLimit } from '../writing/limit';
 import { recountUnread } from './counters';
 import { requireMessage } from './history';
-import { reachablePartner } from './membership';
-import { corrections } from './tables';
+import { memberRow, reachablePartner } from './membership';
+import { conversationMembers as members, corrections, messages } from './tables';
 import { showCorrection } from './views';
 import { inTurn, lockConversation, practiceActionOf, revise } from './writing';
 
 async function lockTarget(tx: Database, authorId: string, targetId: string): Promise<Message> {
-  await lockConversation(tx, (await requireMessage(tx, authorId, targetId)).conversationId);
-  // Read again under the lock, since it may just have been hidden or erased.
+  const ofTarget = tx.select({ id: messages.conversationId }).from(messages).innerJoin(members, memberRow(authorId, messages.conversationId)).where(eq(messages.id, targetId));
+  await lockConversation(tx, ofTarget);
+  // Read under the lock, since it may just have been hidden or erased.
   const target = await requireMessage(tx, authorId, targetId);
   if (target.state !== 'sent') throw notFound('message');
   if (target.senderId === authorId)

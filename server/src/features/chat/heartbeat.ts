@@ -39,6 +39,24 @@ export async function announceChange(
   sockets.send(userIds, 'conversation:changed', { conversationId });
 }
 
+/** `announceChange` to both members of every conversation of the user. */
+export async function announceEverywhere({ db, sockets }: Context, userId: string): Promise<void> {
+  const own = sql`select conversation_id, user_id, partner_id from ${members} where user_id = ${userId}`;
+  // Locking in one order keeps two of these from deadlocking.
+  const { rows } = await db.execute<{ memberId: string; conversationId: string }>(sql`
+    with own as (${own}), held as (
+      select member.user_id, member.conversation_id
+      from own, unnest(array[own.user_id, own.partner_id]) member_id, ${members} member
+      where member.user_id = member_id and member.conversation_id = own.conversation_id
+      order by member.conversation_id, member.user_id for no key update of member
+    )
+    update ${members} set changes = ${oneMoreChange} from held
+    where ${members.userId} = held.user_id and ${members.conversationId} = held.conversation_id
+    returning held.user_id as "memberId", held.conversation_id as "conversationId"`);
+  for (const { memberId, conversationId } of rows)
+    sockets.send([memberId], 'conversation:changed', { conversationId });
+}
+
 /**
  * An event is lost if Redis is away, or if a node dies just after a commit. So each node reads its
  * users' stamps from the database, and tells every device whose stamp has moved.

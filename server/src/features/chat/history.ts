@@ -17,7 +17,11 @@ export interface Paging {
   limit: number;
 }
 
-const inConversation = eq(messages.conversationId, sql.placeholder('conversationId'));
+// Rows prove that the user is a member, so that only an empty answer needs `requireMember`.
+const inConversation = and(
+  eq(messages.conversationId, sql.placeholder('conversationId')),
+  sql`exists (select from ${members} where ${memberRow(sql.placeholder('userId'), sql.placeholder('conversationId'))})`,
+);
 
 const olderQuery = perDatabase((db) =>
   db
@@ -75,8 +79,8 @@ export async function listMessages(
   { cursor, limit, before: start }: Paging & { before?: number },
 ): Promise<Page<Message>> {
   const before = decodeCursor(positionSchema, cursor) ?? start ?? Number.MAX_SAFE_INTEGER;
-  await requireMember(db, userId, conversationId);
-  const rows = await olderQuery(db).execute({ conversationId, before, limit: limit + 1 });
+  const rows = await olderQuery(db).execute({ userId, conversationId, before, limit: limit + 1 });
+  if (rows.length === 0) await requireMember(db, userId, conversationId);
   return pageFrom(await showMessages(db, rows), limit, ({ seq }) => seq);
 }
 
@@ -91,10 +95,11 @@ export async function listChangedMessages(
   { since, anchor, cursor, limit }: Paging & { since: number; anchor?: string },
 ): Promise<Page<Message> & { reset: boolean }> {
   const after = decodeCursor(positionSchema, cursor) ?? since;
+  const chat = { userId, conversationId };
+  const [anchored] = anchor ? await revisionQuery(db).execute({ ...chat, id: anchor }) : [];
+  const lostAnchor = anchor !== undefined && (!anchored || anchored.rev < since);
+  const rows = lostAnchor ? [] : await changedQuery(db).execute({ ...chat, after, limit: limit + 1 });
+  if (rows.length > 0) return { ...pageFrom(await showMessages(db, rows), limit, ({ rev }) => rev), reset: false };
   const conversation = await requireMember(db, userId, conversationId);
-  const [reached] = anchor ? await revisionQuery(db).execute({ conversationId, id: anchor }) : [conversation];
-  const reset = !reached || reached.rev < since;
-  if (reset || after >= conversation.rev) return { items: [], nextCursor: null, reset };
-  const rows = await changedQuery(db).execute({ conversationId, after, limit: limit + 1 });
-  return { ...pageFrom(await showMessages(db, rows), limit, ({ rev }) => rev), reset };
+  return { items: [], nextCursor: null, reset: lostAnchor || conversation.rev < since };
 }

@@ -1,12 +1,11 @@
 import { chatLimits, routes } from '@sle/core';
-import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../platform/context';
 import { countSetting, readSettings } from '../../platform/settings';
 import { listConversations, readConversation, readConversationWith } from './conversations';
 import { serveCorrections } from './corrections-route';
 import { countOlderConversations } from './counters';
-import { announceChange, startHeartbeat } from './heartbeat';
+import { announceChange, announceEverywhere, startHeartbeat } from './heartbeat';
 import { listChangedMessages, listMessages, requireMessage } from './history';
 import { Lanes } from './lanes';
 import { messageLimit } from './limits';
@@ -17,8 +16,7 @@ import { reportableMessages } from './reports';
 import { searchMessages } from './search';
 import { serveSends } from './send';
 import { serveTyping } from './signals';
-import { conversationMembers } from './tables';
-import { markRead, readTotals, setMuted } from './unread';
+import { markRead, setMuted } from './unread';
 
 const settingsSchema = z.object({ MESSAGES_PER_MINUTE: countSetting.default(chatLimits.messagesPerMinute) });
 
@@ -30,11 +28,7 @@ function serveConversations(context: Context, writes: Lanes): void {
     const id = await writes.run(userId, () => openConversation(context, userId, body.userId));
     return readConversation(context, userId, id);
   });
-  router.serve(chat.conversations, async ({ caller, query }) => ({
-    // The stamp is read first, so that it never vouches for a change that the page lacks.
-    ...(await readTotals(context, caller.userId)),
-    ...(await listConversations(context, caller.userId, query)),
-  }));
+  router.serve(chat.conversations, ({ caller, query }) => listConversations(context, caller.userId, query));
   router.serve(chat.conversation, ({ caller, params }) =>
     readConversation(context, caller.userId, params.id),
   );
@@ -74,10 +68,7 @@ function followReach(context: Context): void {
     if (conversationId) await announceChange(context, [blockerId, blockedId], conversationId);
   });
   bus.subscribe('user:adult', async ({ userId }, { local }) => {
-    if (!local) return;
-    const chats = await db.select().from(conversationMembers).where(eq(conversationMembers.userId, userId));
-    for (const { partnerId, conversationId } of chats)
-      await announceChange(context, [userId, partnerId], conversationId);
+    if (local) await announceEverywhere(context, userId);
   });
 }
 

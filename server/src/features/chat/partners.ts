@@ -5,20 +5,20 @@ import type { Id } from './membership';
 import { conversationMembers as members } from './tables';
 
 /**
- * SQL: whether the user has sent a message in the conversation. `offset 0` keeps the planner to reading
- * from its start until it meets one, where it would otherwise gather everything that the user has sent.
+ * SQL: whether the user has received a message in the conversation. Asked this way, the planner reads from
+ * the start until it meets one. Asked whether the partner has sent one, it gathers all that they have sent.
  */
-export function hasWritten(userId: Id, conversationId: Id): SQL<boolean> {
-  return sql`exists (${sql`select from (
-      select sender_id from messages written where written.conversation_id = ${conversationId} order by written.seq offset 0
-    ) in_order where in_order.sender_id = ${userId}`})`;
+export function hasReceived(userId: Id, conversationId: Id): SQL<boolean> {
+  return sql`((${sql`select received.seq from messages received
+    where received.conversation_id = ${conversationId} and received.sender_id <> ${userId}
+    order by received.seq limit 1`}) is not null)`;
 }
 
 /** SQL: a subquery of the ids of the user's partners: people within reach with whom both sides have sent a message. */
 export function partnersOf(userId: Id, now: Date | SQLWrapper): SQL {
   const [self, partner, conversation] = [sql`chat.user_id`, sql`chat.partner_id`, sql`chat.conversation_id`];
   return sql`(${sql`select ${partner} from conversation_members chat
-    where ${self} = ${userId} and ${hasWritten(self, conversation)} and ${hasWritten(partner, conversation)}
+    where ${self} = ${userId} and ${hasReceived(self, conversation)} and ${hasReceived(partner, conversation)}
       and ${withinReach(self, partner, now)}`})`;
 }
 

@@ -5,15 +5,15 @@ import { perDatabase } from '../../platform/db/statement';
 import { createLimiter } from '../../platform/limiter';
 import { withinReach } from '../people/reach';
 import { memberRow, type Id } from './membership';
-import { hasWritten } from './partners';
+import { hasReceived } from './partners';
 import { conversationMembers as members } from './tables';
 
 /**
  * SQL: whether a partner within reach may see the user typing and reading. A stranger may not until
  * the user has replied, and nobody may while the user hides when they are online.
  */
-export function showsSignals(userId: Id, conversationId: Id): SQL<boolean> {
-  return sql`(${hasWritten(userId, conversationId)}
+export function showsSignals(userId: Id, partnerId: Id, conversationId: Id): SQL<boolean> {
+  return sql`(${hasReceived(partnerId, conversationId)}
     and not (${sql`select shown.hides_presence from profiles shown where shown.user_id = ${userId}`}))`;
 }
 
@@ -24,7 +24,7 @@ const audienceQuery = perDatabase((db) =>
     .where(
       and(
         memberRow(sql.placeholder('userId'), sql.placeholder('conversationId')),
-        showsSignals(members.userId, members.conversationId),
+        showsSignals(members.userId, members.partnerId, members.conversationId),
         withinReach(members.userId, members.partnerId, sql.placeholder('now')),
       ),
     )

@@ -1,7 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import type { Database } from '../../platform/db';
-import { perDatabase } from '../../platform/db/statement';
+import { statement } from '../../platform/db/statement';
 import { hasBlocked } from '../people/reach';
 import { afterMarks, countAsRead, unreadCorrections } from './counters';
 import { noteChange, oneMoreChange, stampOfChats } from './heartbeat';
@@ -24,24 +24,22 @@ export const correctedSeqs = sql<number[]>`array(
   select target.seq from ${messages} target
   where target.id = any(array(select target_id from ${unreadCorrections})) order by target.seq limit 20)`;
 
-const totalsQuery = perDatabase((db) =>
-  db
-    .select({
-      totalUnread: sql<number>`coalesce(sum(${unreadCount}) filter (where not ${members.muted}), 0)::int`,
-      stamp: stampOfChats,
-    })
-    .from(members)
-    .innerJoin(conversations, eq(conversations.id, members.conversationId))
-    .where(eq(members.userId, sql.placeholder('userId')))
-    .prepare('totals of chats'),
-);
+export interface Totals {
+  totalUnread: number;
+  stamp: string;
+}
 
-export async function readTotals(
-  { db }: Context,
-  userId: string,
-): Promise<{ totalUnread: number; stamp: string }> {
-  const [totals] = await totalsQuery(db).execute({ userId });
-  return totals ?? { totalUnread: 0, stamp: '0' };
+/** SQL: the `Totals` over all the chats of the placeholder `userId`. It needs no surrounding member. */
+export const totalsOfChats = sql<Totals>`(${sql`select json_build_object(
+    'totalUnread', coalesce(sum(${unreadCount}) filter (where not ${members.muted}), 0), 'stamp', ${stampOfChats})
+  from ${members} join ${conversations} on ${eq(conversations.id, members.conversationId)}
+  where ${members.userId} = ${sql.placeholder('userId')}`})`;
+
+const totalsQuery = statement<{ totals: Totals }>('totals of chats', sql`select ${totalsOfChats} as totals`);
+
+export async function readTotals(db: Database, userId: string): Promise<Totals> {
+  const [row] = await totalsQuery(db, { userId });
+  return row?.totals ?? { totalUnread: 0, stamp: '0' };
 }
 
 /** Gives the mark's new place if it moved. */
@@ -79,15 +77,16 @@ export async function markRead(
   seq: number,
 ): Promise<void> {
   const { db, sockets } = context;
-  await requireMember(db, userId, conversationId);
-  const seenSeq = await db.transaction((tx) => moveMark(tx, userId, conversationId, seq));
+  const partnerId = await signalledPartner(context, userId, conversationId);
+  if (!partnerId) await requireMember(db, userId, conversationId);
+  const seenSeq = await db.transaction(async (tx) => {
+    const moved = await moveMark(tx, userId, conversationId, seq);
+    if (moved !== undefined && partnerId) await noteChange(tx, partnerId, conversationId);
+    return moved;
+  });
   if (seenSeq === undefined) return;
   sockets.send([userId], 'conversation:changed', { conversationId });
-
-  const partnerId = await signalledPartner(context, userId, conversationId);
-  if (!partnerId) return;
-  await noteChange(db, partnerId, conversationId);
-  sockets.send([partnerId], 'conversation:seen', { conversationId, seenSeq });
+  if (partnerId) sockets.send([partnerId], 'conversation:seen', { conversationId, seenSeq });
 }
 
 export async function setMuted(

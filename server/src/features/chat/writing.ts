@@ -5,6 +5,7 @@ import type { Context } from '../../platform/context';
 import { arrayOf, takeTurns, type Database } from '../../platform/db';
 import { notFound } from '../../platform/failures';
 import type { PracticeAction } from '../practice/record';
+import type { Id } from './membership';
 import { conversations } from './tables';
 
 /** A transaction that none of this user's other corrections or new conversations overlaps, on any node. */
@@ -20,7 +21,7 @@ export function inTurn<Result>(
 }
 
 /** Take this before reading a message in order to change it. */
-export async function lockConversation(tx: Database, conversationId: string): Promise<void> {
+export async function lockConversation(tx: Database, conversationId: Id): Promise<void> {
   await tx
     .select({ id: conversations.id })
     .from(conversations)

@@ -1,7 +1,7 @@
 import { and, desc, eq, exists, isNotNull, not, or } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import type { PersonalData, Reportable } from '../../platform/user-content';
-import { hasWritten } from '../chat/partners';
+import { hasReceived } from '../chat/partners';
 import { conversationMembers as members } from '../chat/tables';
 import { inTurn } from '../chat/writing';
 import { writingCorrections as corrections, writingEntries as entries } from './tables';
@@ -49,8 +49,8 @@ export function reportableEntries({ db }: Context): Reportable {
           and(
             eq(members.userId, reporterId),
             eq(members.partnerId, entries.userId),
-            hasWritten(members.userId, members.conversationId),
-            hasWritten(members.partnerId, members.conversationId),
+            hasReceived(members.userId, members.conversationId),
+            hasReceived(members.partnerId, members.conversationId),
           ),
         );
       const [entry] = await db

@@ -24,8 +24,9 @@ export const positionSchema = z.tuple([timeField, idField]);
 type Position = z.infer<typeof positionSchema>;
 
 export const isPublished = and(eq(entries.visibility, 'partners'), not(entries.hidden));
+// As an array, the partners are found once and not again for each entry.
 const ofPartners = (userId: string, now: Date): SQL | undefined =>
-  and(isPublished, sql`${entries.userId} in ${partnersOf(userId, now)}`);
+  and(isPublished, sql`${entries.userId} = any(array${partnersOf(userId, now)})`);
 
 function olderThan(table: typeof entries | typeof corrections, after: Position | undefined): SQL | undefined {
   return after && sql`(${table.createdAt}, ${table.id}) < (${after[0]}::timestamptz, ${after[1]}::uuid)`;
