@@ -15,7 +15,7 @@ import type { Database } from '../../platform/db';
 import { notFound } from '../../platform/failures';
 import { recordActions } from '../practice/record';
 import { enforceCorrectionLimit } from '../writing/limit';
-import { recountUnread } from './counters';
+import { countOneMore } from './counters';
 import { requireMessage } from './history';
 import { memberRow, reachablePartner } from './membership';
 import { conversationMembers as members, corrections, messages } from './tables';
@@ -23,7 +23,11 @@ import { showCorrection } from './views';
 import { inTurn, lockConversation, practiceActionOf, revise } from './writing';
 
 async function lockTarget(tx: Database, authorId: string, targetId: string): Promise<Message> {
-  const ofTarget = tx.select({ id: messages.conversationId }).from(messages).innerJoin(members, memberRow(authorId, messages.conversationId)).where(eq(messages.id, targetId));
+  const ofTarget = tx
+    .select({ id: messages.conversationId })
+    .from(messages)
+    .innerJoin(members, memberRow(authorId, messages.conversationId))
+    .where(eq(messages.id, targetId));
   await lockConversation(tx, ofTarget);
   // Read under the lock, since it may just have been hidden or erased.
   const target = await requireMessage(tx, authorId, targetId);
@@ -72,7 +76,7 @@ export async function correctMessage(
       createdAt: now,
     };
     await tx.insert(corrections).values(row);
-    await recountUnread(tx, conversationId, [target.senderId]);
+    await countOneMore(tx, conversationId, target.senderId);
     await recordActions(tx, [practiceActionOf(author, input, now)], now);
     const made = showCorrection(row);
     return {

@@ -46,6 +46,11 @@ export async function recountUnread(
   for (const userId of userIds) await setCounter(tx, conversationId, userId, fromMarks);
 }
 
+/** Counts a new correction for the member who receives it. The conversation must be locked. */
+export function countOneMore(tx: Database, conversationId: string, userId: string): Promise<void> {
+  return setCounter(tx, conversationId, userId, sql`${counter} + 1`);
+}
+
 /**
  * Call under the conversation's lock, before the mark moves to `seq`. It counts only the messages
  * passed, so a step through a long backlog is cheap, and reading to the end sets 0 whatever it was.

@@ -1,5 +1,6 @@
 import { chatLimits, type ServerEvents } from '@sle/core';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import type { Context } from '../../platform/context';
 import type { Database } from '../../platform/db';
 import { slot, statement } from '../../platform/db/statement';
@@ -41,20 +42,17 @@ export async function announceChange(
 
 /** `announceChange` to both members of every conversation of the user. */
 export async function announceEverywhere({ db, sockets }: Context, userId: string): Promise<void> {
-  const own = sql`select conversation_id, user_id, partner_id from ${members} where user_id = ${userId}`;
-  // Locking in one order keeps two of these from deadlocking.
-  const { rows } = await db.execute<{ memberId: string; conversationId: string }>(sql`
-    with own as (${own}), held as (
-      select member.user_id, member.conversation_id
-      from own, unnest(array[own.user_id, own.partner_id]) member_id, ${members} member
-      where member.user_id = member_id and member.conversation_id = own.conversation_id
-      order by member.conversation_id, member.user_id for no key update of member
-    )
-    update ${members} set changes = ${oneMoreChange} from held
-    where ${members.userId} = held.user_id and ${members.conversationId} = held.conversation_id
-    returning held.user_id as "memberId", held.conversation_id as "conversationId"`);
-  for (const { memberId, conversationId } of rows)
-    sockets.send([memberId], 'conversation:changed', { conversationId });
+  const own = alias(members, 'own');
+  const chats = await db
+    .update(members)
+    .set({ changes: oneMoreChange })
+    .from(own)
+    .where(and(eq(own.userId, userId), memberRow(own.partnerId, own.conversationId)))
+    .returning({ partnerId: own.partnerId, conversationId: own.conversationId });
+  // A stamp is a sum, so one of the user's own rows moves theirs.
+  if (chats[0]) await noteChange(db, userId, chats[0].conversationId);
+  for (const { partnerId, conversationId } of chats)
+    sockets.send([userId, partnerId], 'conversation:changed', { conversationId });
 }
 
 /**

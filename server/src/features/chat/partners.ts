@@ -22,9 +22,9 @@ export function partnersOf(userId: Id, now: Date | SQLWrapper): SQL {
       and ${withinReach(self, partner, now)}`})`;
 }
 
-/** SQL: whether the two are partners. It is symmetric. */
+/** SQL: whether the two are partners. It is symmetric. `offset 0` keeps the planner from listing all of the first's. */
 export function arePartners(a: Id, b: Id, now: Date | SQLWrapper): SQL<boolean> {
-  return sql`exists (${sql`select from ${partnersOf(a, now)} partner where partner.partner_id = ${b}`})`;
+  return sql`exists (${sql`select from ${partnersOf(a, now)} partner where partner.partner_id = ${b} offset 0`})`;
 }
 
 /** The other member of each of the user's conversations, within reach or not. */
