@@ -20,15 +20,18 @@ export function raiseChatAlerts(
     await notifier.showChatAlert({ conversationId: id, title: partner.displayName, body: alertBody(text) });
   }
 
+  function dismiss(conversationId: string): void {
+    if (alerted.delete(conversationId)) notifier.dismissChatAlert(conversationId).catch(() => undefined);
+  }
+
   // An alert that fails loses nothing: the message is in its chat, and counted on the tab.
   const stops = [
     link.on('message:new', (message) => {
       if (!link.inForeground && message.senderId !== userId) alertOf(message).catch(() => undefined);
     }),
     // It was read, here or elsewhere, or it was muted, blocked or erased.
-    link.on('conversation:changed', ({ conversationId }) => {
-      if (alerted.delete(conversationId)) notifier.dismissChatAlert(conversationId).catch(() => undefined);
-    }),
+    link.on('conversation:changed', ({ conversationId }) => dismiss(conversationId)),
+    link.on('message:changed', ({ conversationId, state }) => state === 'hidden' && dismiss(conversationId)),
   ];
   return () => {
     stopped = true;
