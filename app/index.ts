@@ -1,4 +1,4 @@
-import 'intl-pluralrules';
+import './src/services/plural-rules';
 import { registerRootComponent } from 'expo';
 import { i18n } from './src/lib/i18n';
 import { Root } from './src/Root';

@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
 import { currentLanguage, loadLanguage, i18n } from '../lib/i18n';
 import {
@@ -8,6 +7,7 @@ import {
   interfaceLanguages,
   type InterfaceLanguage,
 } from '../lib/interface-languages';
+import { deviceLanguages } from '../services/device-languages';
 import { applyLanguage } from '../services/direction';
 
 export type LanguageSetting = InterfaceLanguage | 'device';
@@ -20,7 +20,7 @@ export const useLanguageStore = create<{ setting?: LanguageSetting }>(() => ({})
 
 function languageFor(setting: LanguageSetting): InterfaceLanguage {
   if (setting !== 'device') return setting;
-  return bestInterfaceLanguage(getLocales().map(({ languageTag }) => languageTag));
+  return bestInterfaceLanguage(deviceLanguages());
 }
 
 async function show(language: InterfaceLanguage): Promise<void> {

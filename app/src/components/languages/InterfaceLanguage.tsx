@@ -1,8 +1,8 @@
-import { useLocales } from 'expo-localization';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider, useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { i18n } from '../../lib/i18n';
+import { useDeviceLanguagesKey } from '../../services/device-languages';
 import { directionProps } from '../../services/direction';
 import { restoreLanguage, useLanguageStore } from '../../stores/interface-language';
 import { InterfaceDirection } from '../ui/direction';
@@ -11,9 +11,7 @@ import { InterfaceDirection } from '../ui/direction';
 export function InterfaceLanguage({ children }: { children: ReactNode }): ReactElement | null {
   const direction = useTranslation(undefined, { i18n }).i18n.dir();
   const ready = useLanguageStore(({ setting }) => setting !== undefined);
-  const preferred = useLocales()
-    .map(({ languageTag }) => languageTag)
-    .join();
+  const preferred = useDeviceLanguagesKey();
   useEffect(() => void restoreLanguage(), [preferred]);
   if (!ready) return null;
   return (

@@ -1,5 +1,5 @@
 import { routes, type Conversation, type ResponseOf } from '@sle/core';
-import { infiniteQueryOptions, type InfiniteData } from '@tanstack/react-query';
+import { hashKey, infiniteQueryOptions, type InfiniteData } from '@tanstack/react-query';
 import { perSession, type Session } from '../session';
 import { coalesced } from './coalesce';
 
@@ -27,6 +27,12 @@ export class ChatList {
       // The persister handles paged queries, but its type only describes plain ones.
       persister: session.persister.persisterFn as never,
     });
+  }
+
+  /** Takes the device's copy, so that the list's first render is its rows and not a skeleton. */
+  async restore(): Promise<void> {
+    const stored = await this.session.persister.retrieveQuery<ConversationPages>(hashKey(chatKeys.list));
+    this.session.queries.setQueryData(chatKeys.list, stored);
   }
 
   readonly refresh = coalesced(async () => {

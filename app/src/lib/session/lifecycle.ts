@@ -5,6 +5,7 @@ import { forgetSavedFiles } from '../../services/files';
 import { readServerUrl, saveServerUrl, standardServerUrl } from '../../services/server-address';
 import { forgetToken, readToken, saveToken } from '../../services/token-store';
 import { useAccountStore } from '../../stores/account';
+import { chatListOf } from '../chat/list';
 import { createApi } from '../http';
 import { problemOf } from '../problems';
 import { openSession, type Session } from '.';
@@ -37,6 +38,7 @@ async function begin(token: string, me: Me): Promise<void> {
     newId: randomUUID,
     onAccountInDoubt: () => void refreshMe(session),
   });
+  await chatListOf(session).restore();
   getState().session?.end();
   setState({ phase: 'signedIn', session, me });
   await adoptMe(session, me);

@@ -1,16 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useLayoutEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { ConversationCard } from '../../components/chat/ConversationCard';
-import { Button, EmptyState, ErrorBanner, ListCell, Loaded, usePullToRefresh } from '../../components/ui';
+import { Button, EmptyState, ErrorBanner, Loaded, usePullToRefresh } from '../../components/ui';
 import { useConversations } from '../../hooks/chat/conversations';
 import { space } from '../../lib/theme';
+
+/** A card and its margin at the standard text size. */
+const ROW_HEIGHT = 80;
 
 export function ChatsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { height } = useWindowDimensions();
   const query = useConversations();
   const pull = usePullToRefresh(query.refetch);
   const discover = (): void => navigation.navigate('Tabs', { screen: 'Discover' });
@@ -31,14 +34,14 @@ export function ChatsScreen(): ReactElement {
   }, [navigation, t]);
 
   return (
-    <FlashList
+    // FlashList would measure and redraw the first rows in several passes, and this list is on the start's path.
+    <FlatList
       {...pull}
       data={query.data?.pages.flatMap(({ items }) => items)}
-      CellRendererComponent={ListCell}
+      initialNumToRender={Math.ceil(height / ROW_HEIGHT)}
+      windowSize={5}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <ConversationCard conversation={item} />}
-      // A chat that moves to the top must come into view.
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
       contentContainerStyle={styles.content}
       ListHeaderComponent={query.data && <ErrorBanner error={query.error} onRetry={query.refetch} />}
