@@ -4,6 +4,7 @@ import { languageSchema } from './languages';
 
 export * from './interests';
 export * from './languages';
+export * from './scripts';
 
 export const catalogRoutes = {
   catalog: {

@@ -1,7 +1,7 @@
 import { chatLimits, directionOf } from '@sle/core';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, TextInput, type TextInputKeyPressEvent } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputKeyPressEvent } from 'react-native';
 import { useComposer } from '../../hooks/chat/composer';
 import { fontSize, size, space, themed, useTheme } from '../../lib/theme';
 import { AppText, Column, IconButton, Row } from '../ui';
@@ -17,6 +17,8 @@ interface ComposerProps {
 const ON_WEB = Platform.OS === 'web';
 // Safari ends a composition before it reports the key, and marks that key only by this code.
 const IME_KEY_CODE = 229;
+// A browser would move the focus to the button, which closes a phone's keyboard after every message.
+const KEEPS_FOCUS: object = ON_WEB ? { onMouseDown: (event: Event) => event.preventDefault() } : {};
 
 /** Enter sends in a browser, unless it has Shift or confirms a word in an input method. */
 function isSendKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
@@ -66,13 +68,15 @@ export const Composer = memo(function Composer({
           }}
           style={[styles.input, focused && styles.focused, { writingDirection: directionOf(text) }]}
         />
-        <IconButton
-          icon="send"
-          variant="primary"
-          label={t('chat.send')}
-          disabled={!canSend}
-          onPress={() => void send()}
-        />
+        <View {...KEEPS_FOCUS}>
+          <IconButton
+            icon="send"
+            variant="primary"
+            label={t('chat.send')}
+            disabled={!canSend}
+            onPress={() => void send()}
+          />
+        </View>
       </Row>
     </Column>
   );

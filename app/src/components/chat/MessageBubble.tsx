@@ -105,7 +105,7 @@ function Bubble({
             {delivery && <DeliveryState state={delivery} />}
           </Row>
         )}
-        {unsent && <UnsentNotice entry={unsent} />}
+        {unsent?.problem && <UnsentNotice entry={unsent} />}
       </Column>
     </View>
   );

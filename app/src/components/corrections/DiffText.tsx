@@ -14,7 +14,7 @@ export function DiffText({ diff }: { diff: readonly DiffPart[] }): ReactElement 
   const writingDirection = directionOf(sideOfDiff(diff, 'corrected'));
   return (
     <View accessible role="group" aria-label={describeDiff(diff)} testID="diff">
-      <AppText aria-hidden style={{ writingDirection }}>
+      <AppText aria-hidden style={{ writingDirection, textAlign: 'auto' }}>
         {diff.map(({ op, text }, index) => (
           <Fragment key={index}>
             {op === 'added' && diff[index - 1]?.op === 'removed' && THIN_SPACE}

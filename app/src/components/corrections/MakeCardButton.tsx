@@ -24,8 +24,8 @@ export function MakeCardButton({
   const { t } = useTranslation();
   const makeCard = useCardFromCorrection();
   const likely = likelyLanguages(useOwnProfile().languages, authorLanguages);
-  function make(): void {
-    const first = langCode ?? guessLanguage(correction.corrected, likely);
+  async function make(): Promise<void> {
+    const first = langCode ?? (await guessLanguage(correction.corrected, likely));
     makeCard(correction, first === undefined ? likely : [...new Set([first, ...likely])]);
   }
   return (
@@ -34,7 +34,7 @@ export function MakeCardButton({
       variant="tinted"
       icon="albums-outline"
       label={t('corrections.makeCard')}
-      onPress={make}
+      onPress={() => void make()}
       style={styles.button}
     />
   );

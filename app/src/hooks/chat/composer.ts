@@ -41,7 +41,7 @@ export function useComposer(conversationId: string, onQueued: () => void): Compo
       await queueMessage(session, conversationId, text);
       // Whatever was typed while the message was being stored stays.
       setText((typed) => (typed.startsWith(text) ? typed.slice(text.length) : typed));
-      typing.tell(conversationId, false);
+      typing.sent(conversationId);
       onQueued();
     } catch {
       toast(t('common.notStored'));

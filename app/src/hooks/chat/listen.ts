@@ -18,7 +18,6 @@ export function useListen(): (text: string, langCodes: string[]) => void {
       toast(t('chat.listening', { language }), other);
       speak(text, code).catch(() => toast(t('chat.noVoice', { language }), other));
     }
-    const guess = guessLanguage(text, langCodes);
-    if (guess !== undefined) read(guess);
+    void guessLanguage(text, langCodes).then((guess) => guess !== undefined && read(guess));
   };
 }

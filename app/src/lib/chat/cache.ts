@@ -192,6 +192,16 @@ export class ChatCache {
   private async apply(id: string, change: ThreadChange): Promise<void> {
     const changed = applyChange(this.held(id), change);
     await this.put(this.confirmed.has(id) ? advanceSynced(changed) : changed);
+    await this.dropDelivered(changed);
+  }
+
+  /** A message whose acknowledgement was lost can run out of time although the server has it. */
+  private async dropDelivered({ messages }: Thread): Promise<void> {
+    const { outbox, userId } = this.session;
+    const isStored = (id: string): boolean =>
+      messages.some(({ senderId, clientId }) => senderId === userId && clientId === id);
+    for (const { id, kind, state } of outbox.entries())
+      if (kind === 'message' && state === 'failed' && isStored(id)) await outbox.remove(id);
   }
 
   private async put(thread: Thread): Promise<void> {

@@ -99,6 +99,19 @@ describe('the outbox', () => {
     await poll(history).toEqual(['late']);
   });
 
+  test('a message that the server stored is not left as failed when the app returns a day later', async () => {
+    const { id, user, open } = await pair();
+    const first = await open();
+    await queueMessage(first.session, id, 'stored');
+    await queueMessage(first.session, id, 'not stored');
+    const clientId = first.session.outbox.entries()[0]!.id;
+    first.session.end();
+    await user.send('stored', { clientId });
+
+    const { session } = await open({ device: first.device, now: () => Date.now() + chatLimits.pendingMs });
+    await poll(session.outbox.entries).toMatchObject([{ state: 'failed', payload: { text: 'not stored' } }]);
+  });
+
   test('100 queued messages wait out the rate limit and all arrive in order', async () => {
     const { id, open, history } = await pair();
     const { session } = await open();

@@ -92,7 +92,14 @@ test('a name that ends in U+202E does not reverse the text after it', () => {
   );
 });
 
-test("a text's language is the candidate that it reads like, or else the first", () => {
-  expect(guessLanguage('Ayer fui a la playa con mis amigos', ['en', 'es-MX'])).toBe('es-MX');
-  expect(guessLanguage('👍', ['uk', 'en'])).toBe('uk');
+test.each([
+  ['Ayer fui a la playa con mis amigos', ['en', 'es-MX'], 'es-MX'],
+  ['👍', ['uk', 'en'], 'uk'],
+  ['I goed home', ['en', 'nl'], 'en'],
+  ['Привіт, як справи?', ['en', 'uk'], 'uk'],
+  ['東京', ['en', 'ja'], 'ja'],
+  ['ありがとう', ['zh', 'ja'], 'ja'],
+  ['Habari za asubuhi, rafiki', ['sw', 'en'], 'sw'],
+])('%j, in one of %j, is taken for %s', async (text, candidates, language) => {
+  expect(await guessLanguage(text, candidates)).toBe(language);
 });

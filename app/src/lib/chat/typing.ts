@@ -29,6 +29,11 @@ export class Typing {
     this.session.link.notify(events.chat.typing, { conversationId, typing });
   }
 
+  /** The message itself ends the partner's indicator, so no signal is needed. */
+  sent(conversationId: string): void {
+    this.lastTold.delete(conversationId);
+  }
+
   follow(): () => void {
     const { link, userId } = this.session;
     const stops = [

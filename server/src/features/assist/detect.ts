@@ -1,4 +1,4 @@
-import { findLanguage, languages, primaryLanguage } from '@sle/core';
+import { findLanguage, isInScriptOf, languages, primaryLanguage } from '@sle/core';
 import { detectAll, supportedLanguages, toISO2 } from 'tinyld/heavy';
 import { VERBATIM } from './verbatim';
 
@@ -22,13 +22,6 @@ const WRITTEN_LIKE_CHINESE = ['ja', 'yue'];
 const ourCode = (code: string): string => (code === 'tl' ? 'fil' : code);
 const detectable = supportedLanguages.map(toISO2).filter((code) => findLanguage(ourCode(code)));
 
-/** The first letter's script, as its Unicode block. Those from Devanagari on have 128 code points. */
-function scriptOf(text = ''): number | 'Latin' {
-  const letter = /\p{L}/u.exec(text)?.[0] ?? '';
-  const code = letter.codePointAt(0) ?? 0;
-  return /\p{Script=Latin}/u.test(letter) ? 'Latin' : code - (code % (code < 0x900 ? 256 : 128));
-}
-
 /** The text's language as a primary subtag, or `und`. */
 export function detectLanguage({ text, hints: tags, unlikely, onlyHints }: Detection): string {
   const hints = [...new Set(tags.map(primaryLanguage))];
@@ -40,8 +33,7 @@ export function detectLanguage({ text, hints: tags, unlikely, onlyHints }: Detec
   const [best] = (only.length > 0 ? detectAll(sample, { only }) : []).toSorted(
     (a, b) => b.accuracy * weight(b.lang) - a.accuracy * weight(a.lang),
   );
-  const sharesScript = (code: string): boolean =>
-    scriptOf(findLanguage(code)?.nativeName) === scriptOf(sample);
+  const sharesScript = (code: string): boolean => isInScriptOf(code, sample);
   if (!best) {
     const others = onlyHints ? [] : languages.map(({ code }) => code);
     const candidates = [...hints.filter((code) => code !== unlikely), ...hints, ...others];

@@ -3,6 +3,7 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { MINUTE_MS } from '@sle/core';
 import { build } from 'esbuild';
 import fc from 'fast-check';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
@@ -32,6 +33,10 @@ test.each([
   ['გამარჯობა', ['en', 'es'], 'ka'],
 ])('"%s" with the hints %j is detected as %s', (text, hints, lang) => {
   expect(detectLanguage({ text, hints, unlikely: 'en' })).toBe(lang);
+});
+
+test('a few Han characters are not checked as the likelier language in another script', () => {
+  expect(detectLanguage({ text: '東京', hints: ['en', 'ja'], onlyHints: true })).toBe('ja');
 });
 
 test('the edits between two texts turn one into the other', () => {
@@ -127,15 +132,16 @@ describe("the model's process", () => {
       writeFileSync(path, '');
     }
     const log = { info: vi.fn(), warn: vi.fn() };
+    const clock = testClock();
     const translator = new LocalModel(
-      { env: {}, clock: testClock(), log },
+      { env: {}, clock, log },
       settings,
       'translation',
       settings.TRANSLATION_MODEL,
       file,
     );
     onTestFinished(() => translator.close());
-    return { translator, log, ask: (text) => translator.run({ text, source: 'es', target: 'en' }) };
+    return { translator, log, clock, ask: (text) => translator.run({ text, source: 'es', target: 'en' }) };
   }
 
   test.each([
@@ -165,12 +171,28 @@ describe("the model's process", () => {
       .toBe('gone');
   });
 
-  test('says why when the optional package is not installed', async () => {
+  async function workerWithoutPackage() {
     const file = join(temporaryFolder(), 'model.mjs');
     const entryPoints = [here('model/model.worker.ts')];
     const external = ['@huggingface/transformers'];
     await build({ entryPoints, external, outfile: file, bundle: true, platform: 'node', format: 'esm' });
-    const { translator, ask, log } = translatorWith({}, { file });
+    return file;
+  }
+
+  test('waits longer after each failed download, and in the end gives up', async () => {
+    const file = await workerWithoutPackage();
+    const { translator, log, clock } = translatorWith({ MODEL_DOWNLOAD: 'on' }, { file, onDisk: false });
+    for (let halfHour = 0; halfHour < 48 * 7; halfHour++) {
+      translator.downloadIfMissing();
+      await vi.waitUntil(() => translator.status().state === 'missing', { timeout: 60_000, interval: 10 });
+      clock.advance(30 * MINUTE_MS);
+    }
+    expect(log.warn).toHaveBeenCalledTimes(6);
+    expect(log.warn.mock.lastCall[0]).toContain('at the next start');
+  });
+
+  test('says why when the optional package is not installed', async () => {
+    const { translator, ask, log } = translatorWith({}, { file: await workerWithoutPackage() });
     await expect(ask('Hola')).rejects.toMatchObject({ reason: 'engine_missing' });
     expect(log.warn.mock.lastCall[0]).toContain("Cannot find package '@huggingface/transformers'");
     expect(translator.status()).toEqual({ state: 'missing' });

@@ -20,8 +20,8 @@ export const modelFiles: Record<Purpose, string[]> = {
   correction: [...DESCRIPTIONS, 'onnx/model_quantized.onnx'],
 };
 
-/** A model that would not load is not tried again sooner, since each try takes seconds of CPU. */
-const RELOAD_AFTER_MS = MINUTE_MS;
+/** The wait after each failure in a row to fetch or load a model. Past the last, only a restart tries again. */
+const RETRY_MINUTES = [1, 10, 60, 6 * 60, 24 * 60];
 
 type Download = NonNullable<TranslatorStatus['download']>;
 
@@ -29,11 +29,30 @@ function tenthsOf({ receivedBytes, totalBytes }: Download): number {
   return totalBytes ? Math.floor((10 * receivedBytes) / totalBytes) : -1;
 }
 
+class Failures {
+  private inARow = 0;
+  private retryAt = -Infinity;
+
+  allowTry(now: Date): boolean {
+    return now.getTime() >= this.retryAt;
+  }
+
+  /** Gives whether it will be tried again. */
+  add(now: Date): boolean {
+    this.retryAt = now.getTime() + (RETRY_MINUTES[this.inARow++] ?? Infinity) * MINUTE_MS;
+    return this.retryAt !== Infinity;
+  }
+
+  clear(): void {
+    this.inARow = 0;
+  }
+}
+
 /** A neural model in a child process, which starts when it is needed and again after it has ended. */
 export class LocalModel<P extends Purpose> {
   private running: ModelProcess | undefined;
   private download: Download | undefined;
-  private failedAt = -Infinity;
+  private readonly failures = { fetched: new Failures(), loaded: new Failures() };
   private closed = false;
 
   constructor(
@@ -46,8 +65,8 @@ export class LocalModel<P extends Purpose> {
 
   status(): TranslatorStatus {
     if (this.download) return { state: 'downloading', download: this.download };
-    const failedLately = this.context.clock.now().getTime() < this.failedAt + RELOAD_AFTER_MS;
-    return { state: this.isOnDisk() && !failedLately && !this.closed ? 'ready' : 'missing' };
+    const mayLoad = !this.closed && this.failures.loaded.allowTry(this.context.clock.now());
+    return { state: mayLoad && this.isOnDisk() ? 'ready' : 'missing' };
   }
 
   /** One job at a time. */
@@ -64,7 +83,8 @@ export class LocalModel<P extends Purpose> {
   downloadIfMissing(): void {
     const { MODEL_DOWNLOAD, HF_ENDPOINT, MODELS_DIR } = this.settings;
     if (MODEL_DOWNLOAD === 'off' || this.download || this.closed || this.isOnDisk()) return;
-    const { log } = this.context;
+    const { log, clock } = this.context;
+    if (!this.failures.fetched.allowTry(clock.now())) return;
     log.info(`Fetching the ${this.purpose} model ${this.name} into ${MODELS_DIR}`);
     this.running?.end();
     this.download = { receivedBytes: 0, totalBytes: 0 };
@@ -102,16 +122,19 @@ export class LocalModel<P extends Purpose> {
       maxMemoryBytes: settings.MODEL_MEMORY_MB * 2 ** 20,
       onProgress: (download) => this.showProgress(download),
     });
-    this.failedAt = -Infinity;
-    running.ready.catch((error: Error) => {
-      running.end();
-      this.failedAt = context.clock.now().getTime();
-      if (this.closed) return;
-      context.log.warn(
-        `The ${purpose} model ${name} could not be ${hub ? 'fetched' : 'loaded'}. ` +
-          `Put its files in MODELS_DIR, or set LLM_URL. ${error.message}`,
-      );
-    });
+    const step = hub ? 'fetched' : 'loaded';
+    running.ready.then(
+      () => this.failures[step].clear(),
+      (error: Error) => {
+        running.end();
+        if (this.closed) return;
+        const when = this.failures[step].add(context.clock.now()) ? 'later' : 'at the next start';
+        context.log.warn(
+          `The ${purpose} model ${name} could not be ${step}, and is tried again ${when}. ` +
+            `Put its files in MODELS_DIR, or set LLM_URL. ${error.message}`,
+        );
+      },
+    );
     return (this.running = running);
   }
 
