@@ -40,7 +40,7 @@ export async function announceChange(
   sockets.send(userIds, 'conversation:changed', { conversationId });
 }
 
-/** `announceChange` to both members of every conversation of the user. */
+/** Announces a change to all of the user's conversations: to each partner, and once to the user, who catches up. */
 export async function announceEverywhere({ db, sockets }: Context, userId: string): Promise<void> {
   const own = alias(members, 'own');
   const chats = await db
@@ -49,10 +49,12 @@ export async function announceEverywhere({ db, sockets }: Context, userId: strin
     .from(own)
     .where(and(eq(own.userId, userId), memberRow(own.partnerId, own.conversationId)))
     .returning({ partnerId: own.partnerId, conversationId: own.conversationId });
+  for (const { partnerId, conversationId } of chats)
+    sockets.send([partnerId], 'conversation:changed', { conversationId });
   // A stamp is a sum, so one of the user's own rows moves theirs.
   if (chats[0]) await noteChange(db, userId, chats[0].conversationId);
-  for (const { partnerId, conversationId } of chats)
-    sockets.send([userId, partnerId], 'conversation:changed', { conversationId });
+  for (const { stamp } of await readStamps(db, { userIds: [userId] }))
+    sockets.send([userId], 'chat:heartbeat', { stamp });
 }
 
 /**

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import type { OwnProfile } from '@sle/core';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import type { Database } from '../../platform/db';
 import { notFound } from '../../platform/failures';
@@ -20,7 +20,10 @@ export async function savePhoto(context: Context, userId: string, file: Buffer):
       .where(eq(profiles.userId, userId))
       .returning({ userId: profiles.userId });
     if (!profile) throw notFound('profile');
-    await tx.insert(photos).values({ userId, jpeg }).onConflictDoUpdate({ target: photos.userId, set: { jpeg } });
+    await tx
+      .insert(photos)
+      .values({ userId, jpeg })
+      .onConflictDoUpdate({ target: photos.userId, set: { jpeg: sql`excluded.jpeg` } });
   });
   return announce(context, userId);
 }
