@@ -28,8 +28,15 @@ async function faultsOn(page, name: string) {
   const text = page.getByText(/\w/).filter({ visible: true });
   const colours = () => text.evaluateAll((all) => all.map((each) => getComputedStyle(each).color).join());
   const before = await colours();
-  await page.emulateMedia({ colorScheme: (await isDark()) ? 'light' : 'dark' });
-  await expect.poll(colours, { interval: 20 }).not.toBe(before);
+  // A page that is rendering can miss the change, so it is repeated until the colours follow.
+  const flip = async () => {
+    await page.emulateMedia({ colorScheme: (await isDark()) ? 'light' : 'dark' });
+    await page.evaluate(
+      () => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done))),
+    );
+    return colours();
+  };
+  await expect.poll(flip).not.toBe(before);
   faults.push(...(await axeFaults(page, ['color-contrast'])));
   return faults.map((fault) => `${name}: ${fault}`);
 }
