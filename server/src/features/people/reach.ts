@@ -16,6 +16,12 @@ export function hasBlocked(blocker: UserId, blocked: UserId): SQL<boolean> {
   return sql`exists (select from blocks reach_block where reach_block.blocker_id = ${blocker} and reach_block.blocked_id = ${blocked})`;
 }
 
+/** SQL: whether either had blocked the other before that time, and still does. */
+export function blockedBefore(a: UserId, b: UserId, time: SQLWrapper): SQL<boolean> {
+  return sql`exists (select from blocks earlier where earlier.created_at < ${time}
+    and (earlier.blocker_id, earlier.blocked_id) in ((${a}::uuid, ${b}::uuid), (${b}::uuid, ${a}::uuid)))`;
+}
+
 /**
  * SQL: the one rule for whether two people may meet. Both have a profile and are in good standing,
  * they are in the same age group, and neither has blocked the other. It is symmetric.

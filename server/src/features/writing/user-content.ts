@@ -1,9 +1,12 @@
+import { ageGroupAt } from '@sle/core';
 import { and, desc, eq, exists, isNotNull, not, or } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import type { PersonalData, Reportable } from '../../platform/user-content';
+import { users } from '../accounts/tables';
 import { hasReceived } from '../chat/partners';
 import { conversationMembers as members } from '../chat/tables';
 import { inTurn } from '../chat/writing';
+import { blockedBefore } from '../people/reach';
 import { writingCorrections as corrections, writingEntries as entries } from './tables';
 import { isPublished, showCorrection } from './views';
 
@@ -38,10 +41,10 @@ export function writingData(context: Context): PersonalData {
 }
 
 /** A partner's published entry, or through one's own entry a partner's correction of it: by default the newest. */
-export function reportableEntries({ db }: Context): Reportable {
+export function reportableEntries({ db, clock }: Context): Reportable {
   return {
-    async find({ userId: reporterId }, targetId, correctionId) {
-      // Partnership without the reach rule, since a block does not prevent a report.
+    async find({ userId: reporterId, membership }, targetId, correctionId) {
+      // Partnership without the reach rule, since a block does not prevent a report of what came before it.
       const chat = db
         .select()
         .from(members)
@@ -51,15 +54,19 @@ export function reportableEntries({ db }: Context): Reportable {
             eq(members.partnerId, entries.userId),
             hasReceived(members.userId, members.conversationId),
             hasReceived(members.partnerId, members.conversationId),
+            not(blockedBefore(reporterId, entries.userId, entries.createdAt)),
           ),
         );
       const [entry] = await db
-        .select()
+        .select({ userId: entries.userId, text: entries.text, adultYear: users.adultYear })
         .from(entries)
+        .innerJoin(users, eq(users.id, entries.userId))
         .where(
           and(eq(entries.id, targetId), or(eq(entries.userId, reporterId), and(isPublished, exists(chat)))),
         );
-      if (!entry) return undefined;
+      const now = clock.now();
+      if (!entry?.adultYear || ageGroupAt(now, entry.adultYear) !== ageGroupAt(now, membership.adultYear))
+        return undefined;
       if (entry.userId !== reporterId)
         return correctionId ? undefined : { userId: entry.userId, texts: [entry.text] };
 

@@ -11,6 +11,8 @@ const server = await startTestServer({ ...llm.env, MODERATOR_EMAILS: 'moderator@
 server.clock.set('2027-03-01T12:00:00Z');
 afterAll(() => server.stop().then(llm.stop));
 
+const report = (user, targetId) => user.post('/reports', { targetType: 'writing', targetId, reason: 'spam' });
+
 async function published(profile = {}) {
   const { a, b } = await startChatting(server, profile, profile);
   const message = await a.send('Hola');
@@ -60,6 +62,9 @@ test('only partners read or correct an entry, and only while it is published', a
   await a.patch(path, { visibility: 'partners' });
   await a.post('/blocks', { userId: b.id });
   expect(await tries(b)).toEqual([404, 404, 0]);
+  server.clock.advance(1000);
+  const later = (await submitEntry(a, { langCode: 'fr' })).body;
+  expect((await report(b, later.id)).status).toBe(404);
 });
 
 test("partners who come to be in different age groups lose each other's entries", async () => {
@@ -73,6 +78,7 @@ test("partners who come to be in different age groups lose each other's entries"
   ]) {
     expect((await reader.get(`/writing/${entryId}`)).status).toBe(404);
     expect((await correctEntry(reader, entryId)).status).toBe(404);
+    expect((await report(reader, entryId)).status).toBe(404);
     expect((await reader.get('/writing/partners')).body.items).toEqual([]);
     expect((await reader.get('/writing/status')).body.toCorrect).toBe(0);
   }

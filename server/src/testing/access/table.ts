@@ -89,7 +89,7 @@ POST /corrections (writing)             401        403  404       404      404  
 POST /reports (user)                    401        403  ok        ok       404    ok      403        401
 POST /reports (message)                 401        403  404       404      404    404     403        401      partner
 POST /reports (own chat)                401        403  404       ok       404    ok      403        401
-POST /reports (writing)                 401        403  404       ok       404    ok      403        401      partner
+POST /reports (writing)                 401        403  404       ok       404    404     403        401      partner
 POST /reports (room)                    401        403  ok        404      404    404     403        401
 GET /moderation/reports                 401        403  403       403      403    403     403        401      moderator
 POST /moderation/reports/:id/resolve    401        403  403       403      403    403     403        401      moderator
