@@ -57,7 +57,9 @@ test('the Translate screen keeps the text through a failure, and saves the resul
   await button(page, 'Save').click();
   await expect
     .poll(async () => (await user.get('/expressions')).body.items)
-    .toMatchObject([{ text: 'Hasta mañana', meaning: 'See you tomorrow', langCode: 'es', source: 'translate' }]);
+    .toMatchObject([
+      { text: 'Hasta mañana', meaning: 'See you tomorrow', langCode: 'es', source: 'translate' },
+    ]);
 });
 
 test('a suggestion that fails costs nothing, and one that finds nothing does not call the text right', async () => {

@@ -41,7 +41,15 @@ const engine = options.model
   ? await candidate(options.model)
   : settings.LLM_URL
     ? createLlm(settings.LLM_URL, settings)
-    : withCorrectionModel(createRuleCorrector(settings), new LocalModel({ env: process.env, clock: systemClock, log: console }, settings, 'correction', settings.CORRECTION_MODEL));
+    : withCorrectionModel(
+        createRuleCorrector(settings),
+        new LocalModel(
+          { env: process.env, clock: systemClock, log: console },
+          settings,
+          'correction',
+          settings.CORRECTION_MODEL,
+        ),
+      );
 const essays = readFileSync(join(folder, `corrections-${options.lang}.jsonl`), 'utf8')
   .trim()
   .split('\n')
@@ -84,5 +92,9 @@ report('F0.5 of the exact edits', (1.25 * count.found) / (0.25 * count.human + m
 report('Sentences without a valid answer', count.failed, '');
 report('Time for a sentence, median', median(times), 'ms');
 report('Memory of this process', process.memoryUsage.rss() / 2 ** 20, 'MB');
-report('Memory of its largest child', Math.max(...childrenOf(process.pid).map(({ megabytes }) => megabytes)), 'MB');
+report(
+  'Memory of its largest child',
+  Math.max(...childrenOf(process.pid).map(({ megabytes }) => megabytes)),
+  'MB',
+);
 await engine.close();

@@ -1,7 +1,13 @@
 import { z } from 'zod';
 import type { ClientEvent, Route } from '../api/contract';
 import { idField, idParams, pageOf, pageQuery } from '../api/fields';
-import { ownProfileSchema, photoLimits, preferencesSchema, profileInputSchema, publicProfileSchema } from './profile';
+import {
+  ownProfileSchema,
+  photoLimits,
+  preferencesSchema,
+  profileInputSchema,
+  publicProfileSchema,
+} from './profile';
 
 const userIdObject = z.object({ userId: idField });
 

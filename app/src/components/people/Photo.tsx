@@ -13,7 +13,9 @@ export function Photo({ path }: { path: string }): ReactElement {
     [serverUrl, path, token],
   );
   // Kept off the disk, where other people's photos would outlast a sign-out.
-  return <Image testID="photo" source={source} cachePolicy="memory" accessibilityLabel="" style={styles.photo} />;
+  return (
+    <Image testID="photo" source={source} cachePolicy="memory" accessibilityLabel="" style={styles.photo} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -24,7 +24,13 @@ export function PhotoField(): ReactElement {
             onPress={choose}
           />
           {hasPhoto && (
-            <Button variant="ghost" size="small" label={t('discover.removePhoto')} disabled={busy} onPress={remove} />
+            <Button
+              variant="ghost"
+              size="small"
+              label={t('discover.removePhoto')}
+              disabled={busy}
+              onPress={remove}
+            />
           )}
         </Column>
       </Row>

@@ -19,7 +19,8 @@ export function ColumnsCard({ columns, roles, onAssign }: ColumnsCardProps): Rea
   const { t } = useTranslation();
   const styles = useStyles();
   const [editing, setEditing] = useState<number>();
-  const nameOf = (index: number): string => columns[index]?.name ?? t('transfer.preview.column', { number: index + 1 });
+  const nameOf = (index: number): string =>
+    columns[index]?.name ?? t('transfer.preview.column', { number: index + 1 });
   const labelOf = (role: ColumnRole = 'unused'): string => t(`transfer.roles.${role}`);
   const unused = roles.flatMap((role, index) => (role === 'unused' ? [nameOf(index)] : []));
   return (
@@ -34,7 +35,10 @@ export function ColumnsCard({ columns, roles, onAssign }: ColumnsCardProps): Rea
               role="button"
               icon="chevron-down"
               label={labelOf(roles[index])}
-              aria-label={t('transfer.preview.columnRole', { column: nameOf(index), role: labelOf(roles[index]) })}
+              aria-label={t('transfer.preview.columnRole', {
+                column: nameOf(index),
+                role: labelOf(roles[index]),
+              })}
               selected={roles[index] !== 'unused'}
               onPress={() => setEditing(index)}
             />

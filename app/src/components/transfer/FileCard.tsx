@@ -20,7 +20,9 @@ export function FileCard({ name, plan }: { name: string; plan: ImportPlan }): Re
     <Card icon="document-text-outline" title={name}>
       {(isFetching || data) && (
         <AppText role="status" tone="soft">
-          {data && !isFetching ? t('transfer.preview.rows', { count: data.rows }) : t('transfer.preview.reading')}
+          {data && !isFetching
+            ? t('transfer.preview.rows', { count: data.rows })
+            : t('transfer.preview.reading')}
         </AppText>
       )}
       <ErrorBanner error={error} onRetry={problem && isTemporary(problem.code) ? refetch : undefined} />

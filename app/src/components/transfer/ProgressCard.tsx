@@ -8,7 +8,9 @@ export function ProgressCard({ run: { fraction, rows, stop } }: { run: ImportRun
   return (
     <Card icon="download-outline" title={t('transfer.progress.title')}>
       <ProgressBar fraction={fraction} label={t('transfer.progress.title')} />
-      <AppText tone="soft">{rows ? t('transfer.progress.saved', rows) : t('transfer.progress.sending')}</AppText>
+      <AppText tone="soft">
+        {rows ? t('transfer.progress.saved', rows) : t('transfer.progress.sending')}
+      </AppText>
       <Button variant="outline" label={t('transfer.progress.stop')} onPress={stop} />
     </Card>
   );

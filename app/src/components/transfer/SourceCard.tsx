@@ -9,7 +9,11 @@ export function SourceCard({ choice }: { choice: SourceChoice }): ReactElement {
   return (
     <Card icon="download-outline" title={t('transfer.source.title')}>
       <AppText tone="soft">{t('transfer.source.intro')}</AppText>
-      <Button icon="document-text-outline" label={t('transfer.source.chooseFile')} onPress={choice.takeFile} />
+      <Button
+        icon="document-text-outline"
+        label={t('transfer.source.chooseFile')}
+        onPress={choice.takeFile}
+      />
       <ErrorBanner error={choice.error} />
       <Input
         multiline

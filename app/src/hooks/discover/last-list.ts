@@ -39,7 +39,9 @@ export function useLastList(queryKey: QueryKey, matches: Match[] | undefined): v
     const last: LastList = {
       queryHash,
       // Nobody is known to be online by the time that this is read.
-      matches: matches.slice(0, MOST_KEPT).map((match) => ({ ...match, profile: { ...match.profile, online: false } })),
+      matches: matches
+        .slice(0, MOST_KEPT)
+        .map((match) => ({ ...match, profile: { ...match.profile, online: false } })),
     };
     storage.cache.set(STORAGE_KEY, last).catch(() => undefined);
   }, [storage, queryHash, matches]);

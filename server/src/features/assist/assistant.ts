@@ -76,7 +76,12 @@ export class Assistant {
         hints.length > 0
           ? await this.detect({ text, hints: [likeliest, ...hints], onlyHints: true })
           : likeliest;
-      const question = { key: ['correct', lang, this.corrector.variant?.(text, lang)], text, sourceLang: lang, targetLang: lang };
+      const question = {
+        key: ['correct', lang, this.corrector.variant?.(text, lang)],
+        text,
+        sourceLang: lang,
+        targetLang: lang,
+      };
       const corrected = await this.corrections.get(userId, question, () =>
         this.corrector.correct(text, lang),
       );

@@ -27,7 +27,9 @@ function startEngines(context: Context, settings: AssistSettings): [Translator, 
   const rules = createRuleCorrector(settings);
   return [
     modelTranslator(localModel('translation', TRANSLATION_MODEL)),
-    CORRECTION_MODEL === 'off' ? rules : withCorrectionModel(rules, localModel('correction', CORRECTION_MODEL)),
+    CORRECTION_MODEL === 'off'
+      ? rules
+      : withCorrectionModel(rules, localModel('correction', CORRECTION_MODEL)),
   ];
 }
 

@@ -85,7 +85,12 @@ const pageQuery = perDatabase((db) => {
     )
     .orderBy(...newestFirst)
     .limit(sql.placeholder('limit'));
-  return prepare(db, 'page of conversations', sql`${members.conversationId} = any(array${page})`, totalsOfChats);
+  return prepare(
+    db,
+    'page of conversations',
+    sql`${members.conversationId} = any(array${page})`,
+    totalsOfChats,
+  );
 });
 
 async function select(

@@ -99,7 +99,8 @@ export async function listChangedMessages(
   const [anchored] = anchor ? await revisionQuery(db).execute({ ...chat, id: anchor }) : [];
   const lostAnchor = anchor !== undefined && (!anchored || anchored.rev < since);
   const rows = lostAnchor ? [] : await changedQuery(db).execute({ ...chat, after, limit: limit + 1 });
-  if (rows.length > 0) return { ...pageFrom(await showMessages(db, rows), limit, ({ rev }) => rev), reset: false };
+  if (rows.length > 0)
+    return { ...pageFrom(await showMessages(db, rows), limit, ({ rev }) => rev), reset: false };
   const conversation = await requireMember(db, userId, conversationId);
   return { items: [], nextCursor: null, reset: lostAnchor || conversation.rev < since };
 }

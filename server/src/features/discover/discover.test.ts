@@ -134,7 +134,10 @@ test('a page is full and right even when the index has not heard of changes', as
   await db.update(users).set({ status: 'suspended' }).where(eq(users.id, suspended));
   await db.update(users).set({ adultYear: 2099 }).where(eq(users.id, teen));
   await db.delete(profiles).where(eq(profiles.userId, erased));
-  await db.update(profiles).set({ interests: ['art'] }).where(eq(profiles.userId, edited));
+  await db
+    .update(profiles)
+    .set({ interests: ['art'] })
+    .where(eq(profiles.userId, edited));
   expect(await listedFor(viewer, 'lang=sw&limit=2')).toEqual(rest.slice(0, 2));
   expect(await listedFor(viewer, 'lang=sw')).toEqual([...rest, edited]);
 });

@@ -62,7 +62,7 @@ export function matchLister(
     const found: Found[] = [];
     // One to spare, since the viewer may be among them.
     let next = { ...search, limit: search.limit + 1 };
-    for (let repairs = 0; ; ) {
+    for (let repairs = 0; ;) {
       const ranks = index.search(next);
       const userIds = ranks.map(({ userId }) => userId);
       const rows = await queries.cards(viewerId, userIds, search.now);

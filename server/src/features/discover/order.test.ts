@@ -85,9 +85,14 @@ async function populate({ own, adultYear, people }) {
     await tx.delete(users).where(ne(users.id, viewer.id));
     await tx.update(users).set({ adultYear });
     await tx.update(profiles).set(own);
-    await tx
-      .insert(users)
-      .values(people.map(({ id, standing, ...rest }) => ({ id, adultYear: rest.adultYear, createdAt: at(0), ...standing })));
+    await tx.insert(users).values(
+      people.map(({ id, standing, ...rest }) => ({
+        id,
+        adultYear: rest.adultYear,
+        createdAt: at(0),
+        ...standing,
+      })),
+    );
     const rest = { displayName: 'Someone', birthYear: 2000, timezone: 'UTC' };
     await tx.insert(profiles).values(people.map(({ id, profile }) => ({ userId: id, ...rest, ...profile })));
   });
@@ -121,7 +126,10 @@ function expectedIn(world, query) {
   const now = server.clock.now();
   const isAdult = ({ adultYear }) => adultYear <= now.getUTCFullYear();
   const eligible = world.people
-    .filter(({ standing: { status, suspendedUntil } }) => status === 'active' || (suspendedUntil && suspendedUntil <= now))
+    .filter(
+      ({ standing: { status, suspendedUntil } }) =>
+        status === 'active' || (suspendedUntil && suspendedUntil <= now),
+    )
     .filter((person) => isAdult(person) === isAdult(world))
     .filter(({ block = 'lifted', profile }) => block === 'lifted' && !profile.hiddenFromDiscover)
     .map(({ id, profile, online }) => ({
@@ -130,12 +138,16 @@ function expectedIn(world, query) {
       online,
       activeAt: profile.hidesPresence ? null : profile.lastActiveAt.getTime(),
     }));
-  return plainRanking(eligible, matchTermsOf(world.own), query, now).map(({ userId, score, reasons }) => ({ userId, score, reasons }));
+  return plainRanking(eligible, matchTermsOf(world.own), query, now).map(({ userId, score, reasons }) => ({
+    userId,
+    score,
+    reasons,
+  }));
 }
 
 async function walk(query) {
   const listed = [];
-  for (let cursor = ''; cursor !== null; ) {
+  for (let cursor = ''; cursor !== null;) {
     const { body } = await viewer.get(`/discover?${new URLSearchParams({ ...query, cursor })}`);
     listed.push(...body.items.map(({ profile: { userId }, score, reasons }) => ({ userId, score, reasons })));
     cursor = body.nextCursor;
@@ -151,9 +163,17 @@ test('through edits, blocks, suspensions and a new year, every page is a plain s
       fc.record({
         own: fc.record(terms),
         adultYear: fc.constantFrom(2014, 2031, 2032),
-        people: fc.uniqueArray(anyPerson, { selector: ({ id }) => id, minLength: 10, maxLength: 40, size: 'max' }),
+        people: fc.uniqueArray(anyPerson, {
+          selector: ({ id }) => id,
+          minLength: 10,
+          maxLength: 40,
+          size: 'max',
+        }),
       }),
-      fc.array(fc.tuple(fc.array(anyChange, { minLength: 2, maxLength: 8 }), anyQuery), { minLength: 3, maxLength: 5 }),
+      fc.array(fc.tuple(fc.array(anyChange, { minLength: 2, maxLength: 8 }), anyQuery), {
+        minLength: 3,
+        maxLength: 5,
+      }),
       async (start, rounds) => {
         const world = structuredClone(start);
         await populate(world);

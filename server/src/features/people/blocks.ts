@@ -20,7 +20,9 @@ export function knows(userId: string, otherId: string, now: Date): SQL<boolean> 
 
 /** The list of blocks shows names, so a stranger out of reach may not go on it. */
 async function mayBlock(db: Database, blockerId: string, blockedId: string, now: Date): Promise<boolean> {
-  const { rows } = await db.execute<{ allowed: boolean }>(sql`select ${knows(blockerId, blockedId, now)} as allowed`);
+  const { rows } = await db.execute<{ allowed: boolean }>(
+    sql`select ${knows(blockerId, blockedId, now)} as allowed`,
+  );
   return rows[0]?.allowed ?? false;
 }
 
@@ -47,11 +49,20 @@ export async function listBlocks(
 ): Promise<Page<Block>> {
   const after = decodeCursor(z.tuple([timeField, idField]), cursor);
   const rows = await db
-    .select({ userId: blocks.blockedId, displayName: profiles.displayName, createdAt: blocks.createdAt,
-      status: users.status, adultYear: users.adultYear, conversationId: conversationMembers.conversationId })
+    .select({
+      userId: blocks.blockedId,
+      displayName: profiles.displayName,
+      createdAt: blocks.createdAt,
+      status: users.status,
+      adultYear: users.adultYear,
+      conversationId: conversationMembers.conversationId,
+    })
     .from(blocks)
     .innerJoin(users, eq(users.id, blocks.blockedId))
-    .leftJoin(conversationMembers, and(eq(conversationMembers.userId, blockerId), eq(conversationMembers.partnerId, blocks.blockedId)))
+    .leftJoin(
+      conversationMembers,
+      and(eq(conversationMembers.userId, blockerId), eq(conversationMembers.partnerId, blocks.blockedId)),
+    )
     .leftJoin(profiles, eq(profiles.userId, blocks.blockedId))
     .where(
       and(
@@ -66,7 +77,12 @@ export async function listBlocks(
   const items = rows.map(({ userId, displayName, conversationId, createdAt, status, adultYear }) => {
     const sameGroup = ageGroupAt(now, adultYear ?? Infinity) === ageGroupAt(now, membership.adultYear);
     const named = sameGroup && status !== 'deleting';
-    return { userId, displayName: named ? displayName : null, conversationId, createdAt: createdAt.toISOString() };
+    return {
+      userId,
+      displayName: named ? displayName : null,
+      conversationId,
+      createdAt: createdAt.toISOString(),
+    };
   });
   return pageFrom(items, limit, (item) => [item.createdAt, item.userId]);
 }

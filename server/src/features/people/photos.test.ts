@@ -12,7 +12,8 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-const plain = (background, width = 60, height = 60) => sharp({ create: { width, height, channels: 3, background } });
+const plain = (background, width = 60, height = 60) =>
+  sharp({ create: { width, height, channels: 3, background } });
 const upload = async (user, picture) => user.put('/me/photo', await picture.toBuffer());
 
 async function download({ token }, path) {
@@ -31,7 +32,10 @@ test('a photo comes back upright and square, without its metadata', async () => 
 
   const { format, width, height, exif, xmp, icc } = await sharp(jpeg).metadata();
   expect({ format, width, height, exif, xmp, icc }).toEqual({ format: 'jpeg', width: 384, height: 384 });
-  const [red, , blue] = await sharp(jpeg).extract({ left: 370, top: 10, width: 1, height: 1 }).raw().toBuffer();
+  const [red, , blue] = await sharp(jpeg)
+    .extract({ left: 370, top: 10, width: 1, height: 1 })
+    .raw()
+    .toBuffer();
   expect(red).toBeGreaterThan(blue);
 });
 
@@ -43,7 +47,9 @@ test('only people within reach see it, until it is removed', async () => {
   const teen = await server.signUp({ birthYear: server.clock.now().getUTCFullYear() - 15 });
   await owner.post('/blocks', { userId: blocked.id });
   const status = async (user) => (await user.get(avatarUrl)).status;
-  expect(await Promise.all([peer, blocked, teen, server.anonymous].map(status))).toEqual([200, 404, 404, 401]);
+  expect(await Promise.all([peer, blocked, teen, server.anonymous].map(status))).toEqual([
+    200, 404, 404, 401,
+  ]);
   expect((await peer.get(`/users/${owner.id}`)).body.avatarUrl).toBe(avatarUrl);
 
   expect((await owner.delete('/me/photo')).body.avatarUrl).toBeNull();

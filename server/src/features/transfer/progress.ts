@@ -18,7 +18,8 @@ export function createProgressBoard(bus: Bus): ProgressBoard {
   const recent = new LRUCache<string, ImportProgress>({ max: 1000 });
   bus.subscribe('import:progress', ({ key, progress }) => void recent.set(key, progress));
   return {
-    post: (userId, clientId, progress) => bus.publish('import:progress', { key: userId + clientId, progress }),
+    post: (userId, clientId, progress) =>
+      bus.publish('import:progress', { key: userId + clientId, progress }),
     read: (userId, clientId) => recent.get(userId + clientId) ?? { done: 0, total: 0 },
   };
 }

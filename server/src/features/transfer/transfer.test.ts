@@ -10,7 +10,8 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-const importFile = (user, file, query = 'lang=es') => user.post(`/expressions/import?${query}`, Buffer.from(file));
+const importFile = (user, file, query = 'lang=es') =>
+  user.post(`/expressions/import?${query}`, Buffer.from(file));
 const savedBy = async (user) =>
   (await everyItem(user, '/expressions?limit=100')).map(({ text, meaning, example, reading, langCode }) => ({
     text,

@@ -70,6 +70,8 @@ export const discover = {
   unblocked: '{{name}} is unblocked',
 } as const;
 
-export const discoverReasons = { chat_policy: 'This person limits who can start a chat with them.',
- photo_unreadable: 'That file could not be read. Choose a JPEG, PNG or WebP picture.',
- photo_too_large: 'That picture is too large. Choose one of up to 10 MB and 50 megapixels.' } as const;
+export const discoverReasons = {
+  chat_policy: 'This person limits who can start a chat with them.',
+  photo_unreadable: 'That file could not be read. Choose a JPEG, PNG or WebP picture.',
+  photo_too_large: 'That picture is too large. Choose one of up to 10 MB and 50 megapixels.',
+} as const;

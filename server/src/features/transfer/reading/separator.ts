@@ -33,6 +33,9 @@ function evidenceFor(body: string, delimiter: string): number {
 /** The declared separator, unless it separates nothing because a spreadsheet saved the file with another. */
 export function chooseSeparator(body: string, declared: string | undefined): string {
   if (declared && sampleRows(body, declared).length > 0) return declared;
-  const ranked = [...WEIGHTS.keys()].map((delimiter) => ({ delimiter, evidence: evidenceFor(body, delimiter) }));
+  const ranked = [...WEIGHTS.keys()].map((delimiter) => ({
+    delimiter,
+    evidence: evidenceFor(body, delimiter),
+  }));
   return ranked.reduce((best, next) => (next.evidence > best.evidence ? next : best)).delimiter;
 }
