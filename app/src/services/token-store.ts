@@ -10,8 +10,9 @@ const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE
  * uninstall and the choice of server does not. One stored alone is the standard server's.
  */
 export async function readToken(serverUrl: string): Promise<string | null> {
-  const [token, issuer = standardServerUrl] =
-    (await SecureStore.getItemAsync(KEY, options))?.split(' ') ?? [];
+  // Android rejects a value that its keystore can no longer decrypt. Signing in again replaces it.
+  const stored = await SecureStore.getItemAsync(KEY, options).catch(() => null);
+  const [token, issuer = standardServerUrl] = stored?.split(' ') ?? [];
   return token && serverUrl && issuer === serverUrl ? token : null;
 }
 
