@@ -88,6 +88,11 @@ test('a review is done offline by keyboard, with an undo and a second look, relo
   await shown(page, 'palabra 0').waitFor();
   await screenshot(page, 'review-second-look');
   await button(page, 'Show answer').click();
+  await button(page, 'Edit palabra 0').click();
+  await field(page, 'Meaning').fill('reworded');
+  await button(page, 'Save').click();
+  await field(page, 'Meaning').waitFor({ state: 'detached' });
+  await shown(page, 'reworded').waitFor();
   await button(page, 'Next').click();
   await shown(page, 'Round complete').waitFor();
   await page.getByRole('group', { name: 'Good: 19' }).waitFor();

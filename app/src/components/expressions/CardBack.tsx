@@ -11,6 +11,7 @@ import { Captioned } from './Captioned';
 import { MistakeDetails } from './MistakeDetails';
 
 const VERDICT_TONES = { right: 'green', close: 'amber', different: 'red' } as const;
+const LONG_MEANING = 80;
 
 /** What flipping a card adds below its expression. `typed` is the user's answer, if they gave one. */
 export function CardBack({ expression, typed }: { expression: Expression; typed: string }): ReactElement {
@@ -27,7 +28,7 @@ export function CardBack({ expression, typed }: { expression: Expression; typed:
       ) : null}
       <View style={styles.rule} />
       {hasOwnMeaning(expression) && (
-        <UserText center variant="subtitle" tone="brand">
+        <UserText center variant={meaning.length > LONG_MEANING ? 'body' : 'subtitle'} tone="brand">
           {meaning}
         </UserText>
       )}

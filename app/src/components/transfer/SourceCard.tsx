@@ -35,4 +35,4 @@ export function SourceCard({ choice }: { choice: SourceChoice }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ pasted: { maxHeight: 200 } });
+const styles = StyleSheet.create({ pasted: { minHeight: 140, maxHeight: 200 } });

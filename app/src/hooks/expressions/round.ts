@@ -3,6 +3,7 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { queueChange, queueGrade } from '../../lib/expressions/changes';
+import { collectionOf } from '../../lib/expressions/collection';
 import type { Workload } from '../../lib/expressions/due';
 import { toast } from '../../stores/overlays';
 import { useSession } from '../account';
@@ -42,6 +43,7 @@ export function useRound({ items, dueCount }: Workload): Round {
   const answered = new Set(answers.map(({ expression }) => expression.id));
   const waiting = items.filter(({ id }) => !answered.has(id));
   const last = answers.at(-1);
+  const missed = answers.filter(({ grade }) => grade === 'again')[secondLooks]?.expression;
   const forget = (answer: Answer): void => setAnswers((all) => all.filter((other) => other !== answer));
 
   async function undo(answer: Answer): Promise<void> {
@@ -60,7 +62,8 @@ export function useRound({ items, dueCount }: Workload): Round {
 
   return {
     current: answers.length < ROUND_SIZE ? waiting[0] : undefined,
-    secondLook: answers.filter(({ grade }) => grade === 'again')[secondLooks]?.expression,
+    // With any edit made since it was graded, but under the same id, which a sync would change.
+    secondLook: missed && { ...(collectionOf(session).view()?.find(missed.id) ?? missed), id: missed.id },
     given: answers.map(({ grade }) => grade),
     total: Math.min(ROUND_SIZE, answers.length + waiting.length),
     stillDue: dueCount - (items.length - waiting.length),

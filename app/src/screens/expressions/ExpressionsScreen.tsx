@@ -7,7 +7,6 @@ import { LanguageFilter } from '../../components/expressions/LanguageFilter';
 import { ListHeader } from '../../components/expressions/ListHeader';
 import {
   Banner,
-  Button,
   Column,
   EmptyState,
   IconButton,
@@ -32,9 +31,7 @@ export function ExpressionsScreen({ navigation }: ScreenProps<'Expressions'>): R
   useLayoutEffect(() => {
     const open = (): void => navigation.navigate('Transfer');
     navigation.setOptions({
-      headerRight: () => (
-        <Button size="small" variant="ghost" label={t('expressions.transfer')} onPress={open} />
-      ),
+      headerRight: () => <IconButton icon="download-outline" label={t('transfer.title')} onPress={open} />,
     });
   }, [navigation, t]);
 
