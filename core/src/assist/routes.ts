@@ -42,7 +42,7 @@ export const suggestionInputSchema = z.object({
 });
 export type SuggestionInput = z.infer<typeof suggestionInputSchema>;
 
-export const allowanceSchema = z.object({
+const allowanceSchema = z.object({
   remaining: z.int().describe('Suggestions left, of 30 in 24 hours'),
 });
 

@@ -16,7 +16,7 @@ export interface Review {
 export type Zone = (time: Date) => number;
 
 /** The first moment of a local date, also where a clock change skips or repeats midnight. */
-export function startOfLocalDay(localDate: string, zone: Zone): Date {
+function startOfLocalDay(localDate: string, zone: Zone): Date {
   const midnight = Date.parse(localDate);
   const [before, after] = [zone(new Date(midnight - DAY_MS)), zone(new Date(midnight + DAY_MS))];
   const early = new Date(midnight - Math.max(before, after) * MINUTE_MS);

@@ -10,7 +10,7 @@ export interface Schedule {
 }
 
 export const newSchedule: Readonly<Schedule> = { ease: 2.5, intervalDays: 0, repetitions: 0 };
-export const LONGEST_INTERVAL_DAYS = 36_500;
+const LONGEST_INTERVAL_DAYS = 36_500;
 
 const EASE_STEP_HUNDREDTHS = 15;
 const LOWEST_EASE_HUNDREDTHS = 130;

@@ -5,9 +5,9 @@ export const safetyLimits = { reportDetail: 1000, reportsPerDay: 50, feedback: 2
 
 export const reportTargetTypes = ['user', 'message', 'room', 'writing'] as const;
 export const reportReasons = ['spam', 'harassment', 'sexual', 'underage', 'other'] as const;
-export const reportStates = ['open', 'dismissed', 'actioned'] as const;
+const reportStates = ['open', 'dismissed', 'actioned'] as const;
 export const reportActions = ['dismiss', 'hide', 'suspend_7d', 'suspend_permanent'] as const;
-export const moderationActions = [...reportActions, 'lift_suspension'] as const;
+const moderationActions = [...reportActions, 'lift_suspension'] as const;
 
 export type ReportTargetType = (typeof reportTargetTypes)[number];
 export type ReportAction = (typeof reportActions)[number];
@@ -21,7 +21,7 @@ export const reportInputSchema = z.object({
 });
 export type ReportInput = z.infer<typeof reportInputSchema>;
 
-export const reportSchema = z.object({
+const reportSchema = z.object({
   id: z.string(),
   reporterId: z.string().nullable().describe('Null once the reporter has deleted their account'),
   targetType: z.enum(reportTargetTypes),

@@ -4,7 +4,7 @@ import { formatDay, formatTime } from '../dates';
 import { i18n } from '../i18n';
 import type { CollectionView } from './view';
 
-export const FORECAST_DAYS = 14;
+const FORECAST_DAYS = 14;
 
 export interface Workload {
   /** The due cards that the device holds, in the order of review. */

@@ -18,7 +18,7 @@ export type Standing = Progress & Pick<PracticeSummary, 'dueCount'>;
 const STORAGE_KEY = 'practice';
 
 /** The user's practice as the server last told it, together with what this device has done since. */
-export class PracticeTally {
+class PracticeTally {
   readonly loaded: Promise<void>;
   private known: Known = { delivered: { counts: {}, undone: {} } };
   private waiting: readonly OutboxEntry[];

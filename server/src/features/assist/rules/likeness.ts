@@ -12,7 +12,7 @@ export function isDeliberate(word: string): boolean {
 const bare = (word: string): string => foldForSearch(word).replaceAll("'", '');
 
 /** Letters to add, drop, change or swap, apart from accents, apostrophes and capitals. */
-export function distance(word: string, other: string): number {
+function distance(word: string, other: string): number {
   const [a, b] = [bare(word), bare(other)];
   const rows = [Array.from({ length: b.length + 1 }, (_, j) => j)];
   const at = (i: number, j: number): number => rows[i]?.[j] ?? Infinity;
