@@ -4,15 +4,17 @@ import { INDEX_JOB } from '../../server/src/features/discover';
 import { addSampleProfiles } from '../../server/src/features/discover/samples';
 import { startTestServer } from '../../server/src/testing/server';
 import { button, screenshot, shown, startBrowser } from '../support/browser';
+import { openTab } from '../support/joining';
 
 const EMPTY = 'No partners yet — widen your filters';
+const MODERATOR = 'staff@example.com';
 
 let server;
 let browser;
 let alex;
 let bea;
 beforeAll(async () => {
-  [server, browser] = await Promise.all([startTestServer(), startBrowser()]);
+  [server, browser] = await Promise.all([startTestServer({ MODERATOR_EMAILS: MODERATOR }), startBrowser()]);
   alex = await server.signUp({ displayName: 'Alex', interests: ['travel', 'music'] });
   bea = await server.signUp({
     displayName: 'Beatriz',
@@ -81,8 +83,10 @@ test('acceptance check 3: blocking takes someone out of Discover, and unblocking
 test('filters are remembered', async () => {
   const page = await browser.open(server, { user: alex });
   await button(page, 'Filters').click();
-  await page.getByRole('checkbox', { name: 'Chess' }).click();
   await screenshot(page, 'discover-filters');
+  await button(page, 'More interests').click();
+  await page.getByRole('checkbox', { name: 'Chess' }).click();
+  await screenshot(page, 'discover-filters-all');
   await card(page, 'Beatriz').waitFor({ state: 'hidden' });
   await page.reload();
   await button(page, 'Filters (1)').waitFor();
@@ -179,6 +183,21 @@ test('the last list shows after a restart without the server, and catches up whe
   await page.unroute(isData);
   await button(page, 'Retry').click();
   await card(page, 'Newcomer').waitFor();
+});
+
+test('pressing the tab reloads the list, which takes a hidden bio off the screen and the device', async () => {
+  const bio = 'Buy followers here';
+  const spammer = await server.signUp({ displayName: 'Spammer', speaks: ['es'], learning: ['en'], bio });
+  const moderator = await server.signUp({ email: MODERATOR });
+  const page = await browser.open(server, { user: alex });
+  const stored = () => page.evaluate(() => Object.values(localStorage).join());
+  await expect.poll(stored).toContain(bio);
+
+  const report = await bea.post('/reports', { targetType: 'user', targetId: spammer.id, reason: 'spam' });
+  await moderator.post(`/moderation/reports/${report.body.id}/resolve`, { action: 'hide' });
+  await openTab(page, 'Discover');
+  await expect.poll(stored).not.toContain(bio);
+  expect(await card(page, 'Spammer').innerText()).not.toContain(bio);
 });
 
 test('scrolling reaches the last page', async () => {

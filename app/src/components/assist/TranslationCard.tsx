@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { changesNothing, primaryLanguage, type TranslationInput } from '@sle/core';
-import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,7 +9,7 @@ import { seedFromTranslation } from '../../lib/assist/seed';
 import { describeOrigin } from '../../lib/assist/wording';
 import { languageName } from '../../lib/languages';
 import { problemOf } from '../../lib/problems';
-import { toast } from '../../stores/overlays';
+import { copyText } from '../../services/clipboard';
 import { LanguagePicker } from '../languages/LanguagePicker';
 import { AppText, Banner, Button, Card, Column, IconButton, Row, Skeleton, UserText } from '../ui';
 import { EngineFailure } from './EngineFailure';
@@ -56,8 +55,7 @@ export function TranslationCard({ asked, onChooseSource }: TranslationCardProps)
       </Column>
     );
   }
-  const copy = (): void =>
-    void setStringAsync(data.result).then((done) => done && toast(t('assist.screen.copied')));
+  const copy = (): void => void copyText(data.result);
   const save = (): void =>
     navigation.navigate('ExpressionEditor', { seed: seedFromTranslation(asked, data, languages) });
   return (

@@ -1,5 +1,5 @@
 import { interests, learningLevels } from '@sle/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useOwnProfile } from '../../hooks/account';
@@ -12,6 +12,8 @@ interface AnyOfProps<Value> {
   labelOf: (value: Value) => string;
   chosen?: Value[];
   onChange: (chosen: Value[]) => void;
+  /** Follows the last option. */
+  children?: ReactNode;
 }
 
 function AnyOf<Value extends string>({
@@ -20,6 +22,7 @@ function AnyOf<Value extends string>({
   labelOf,
   chosen = [],
   onChange,
+  children,
 }: AnyOfProps<Value>): ReactElement {
   const toggle = (value: Value): void =>
     onChange(chosen.includes(value) ? chosen.filter((other) => other !== value) : [...chosen, value]);
@@ -37,10 +40,14 @@ function AnyOf<Value extends string>({
             onPress={() => toggle(value)}
           />
         ))}
+        {children}
       </Row>
     </Column>
   );
 }
+
+/** So few that the sheet's buttons are in view when it opens. */
+const FIRST_INTERESTS = 10;
 
 interface FilterSheetProps {
   filters: MatchFilters;
@@ -51,7 +58,10 @@ interface FilterSheetProps {
 /** The filters that do not fit in the bar. Each change applies at once. */
 export function FilterSheet({ filters, onChange, onClose }: FilterSheetProps): ReactElement {
   const { t } = useTranslation();
-  const ownFirst = [...new Set([...useOwnProfile().interests, ...interests])];
+  const own = useOwnProfile().interests;
+  // Fixed on opening, so that a chip does not move when it is pressed.
+  const [ordered] = useState(() => [...new Set([...(filters.interests ?? []), ...own, ...interests])]);
+  const [shown, setShown] = useState(Math.max(FIRST_INTERESTS, filters.interests?.length ?? 0));
   return (
     <Sheet title={t('discover.filters')} onClose={onClose}>
       <SwitchRow
@@ -68,11 +78,20 @@ export function FilterSheet({ filters, onChange, onClose }: FilterSheetProps): R
       />
       <AnyOf
         label={t('discover.anyInterest')}
-        options={ownFirst}
+        options={ordered.slice(0, shown)}
         labelOf={(interest) => t(`interests.${interest}`)}
         chosen={filters.interests}
         onChange={(chosen) => onChange({ ...filters, interests: chosen })}
-      />
+      >
+        {shown < ordered.length && (
+          <Chip
+            role="button"
+            icon="chevron-down"
+            label={t('discover.moreInterests')}
+            onPress={() => setShown(ordered.length)}
+          />
+        )}
+      </AnyOf>
       <Row>
         <Button
           variant="outline"

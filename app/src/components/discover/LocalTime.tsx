@@ -2,7 +2,7 @@ import { MINUTE_MS, sharedWakingHours, type PublicProfile } from '@sle/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useMinute } from '../../hooks/discover/minute';
+import { useMinute } from '../../hooks/minute';
 import { formatDateTime, utcOffsetAt } from '../../lib/dates';
 import { AppText, Icon, Row } from '../ui';
 

@@ -5,7 +5,7 @@ import { countFilters, type MatchFilters } from '../../hooks/discover/filters';
 import { useMatches } from '../../hooks/discover/matches';
 import { EmptyState } from '../ui';
 import { MatchCard } from './MatchCard';
-import { PagedCards } from './PagedCards';
+import { PagedCards } from '../lists/PagedCards';
 
 interface MatchListProps {
   filters: MatchFilters;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useRooms } from '../../hooks/rooms/rooms';
 import { space } from '../../lib/theme';
-import { PagedCards } from '../discover/PagedCards';
+import { PagedCards } from '../lists/PagedCards';
 import { Button, EmptyState } from '../ui';
 import { RoomCard } from './RoomCard';
 

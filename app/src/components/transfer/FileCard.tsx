@@ -1,4 +1,4 @@
-import { isTemporary } from '@sle/core';
+import { isTemporary, languagesOfKind } from '@sle/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOwnProfile } from '../../hooks/account';
@@ -10,7 +10,7 @@ import { EncodingRow } from './EncodingRow';
 
 export function FileCard({ name, plan }: { name: string; plan: ImportPlan }): ReactElement {
   const { t } = useTranslation();
-  const learning = useOwnProfile().languages.filter(({ kind }) => kind === 'learning');
+  const learning = languagesOfKind(useOwnProfile().languages, 'learning');
   const { options, roles, change } = plan;
   const { data, error, isFetching, refetch } = plan.preview;
   const problem = error ? problemOf(error) : undefined;

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { confirm, toast } from '../../stores/overlays';
 import { useSession } from '../account';
 import { peopleKeys } from './keys';
-import { dropFromPages, usePaged, type PagedQuery } from './paged';
+import { dropFromPages, usePaged, type PagedQuery } from '../paged';
 import type { Action } from './profile';
 
 export function useBlocks(): PagedQuery<Block> {

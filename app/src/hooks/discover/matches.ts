@@ -1,9 +1,12 @@
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import { useNavigation, type ParamListBase } from '@react-navigation/native';
 import { routes, type Match } from '@sle/core';
+import { useEffect } from 'react';
 import { useSession } from '../account';
+import { usePaged, type PagedQuery } from '../paged';
 import type { MatchFilters } from './filters';
 import { peopleKeys } from './keys';
 import { useLastList } from './last-list';
-import { usePaged, type PagedQuery } from './paged';
 
 const flag = (on?: boolean): 'true' | undefined => (on ? 'true' : undefined);
 
@@ -21,5 +24,10 @@ export function useMatches({ lang, online, learnsMine, levels, interests }: Matc
     api(routes.discover.matches, { query: { ...filters, cursor }, signal }),
   );
   useLastList(queryKey, query.data);
+
+  // Only a press of the tab reloads, since coming back from a profile must not reorder the list being read.
+  const tab = useNavigation<BottomTabNavigationProp<ParamListBase>>();
+  const { refetch } = query;
+  useEffect(() => tab.addListener('tabPress', () => void refetch({ cancelRefetch: false })), [tab, refetch]);
   return query;
 }

@@ -1,25 +1,15 @@
-import { routes, type Expression, type Page } from '@sle/core';
+import { languagesOfKind, routes, type Expression, type Page } from '@sle/core';
 import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { collectionOf } from '../../lib/expressions/collection';
 import { isInLanguage } from '../../lib/expressions/due';
 import { expressionKeys } from '../../lib/expressions/keys';
 import { searchExpressions } from '../../lib/expressions/search';
 import { useOwnProfile, useSession } from '../account';
+import { useSettled } from '../settled';
 import { useCollection, type Synced } from './collection';
 
-const TYPING_PAUSE_MS = 250;
 const PAGE_SIZE = 50;
-
-/** A text, once it has stopped changing for a moment. */
-export function useSettled(text: string): string {
-  const [settled, setSettled] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return settled;
-}
 
 interface ExpressionList extends Synced<Expression[]> {
   /** There are more expressions than the device holds, and the server could not be asked. */
@@ -88,6 +78,6 @@ export function useExpression(id: string): UseQueryResult<Expression> {
 /** The profile's languages, those being learned first. */
 export function useLikelyLanguages(): string[] {
   const { languages } = useOwnProfile();
-  const learning = languages.filter(({ kind }) => kind === 'learning');
+  const learning = languagesOfKind(languages, 'learning');
   return [...new Set([...learning, ...languages].map(({ langCode }) => langCode))];
 }

@@ -3,8 +3,8 @@ import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { ExpressionSeed } from '../../screens/expressions/params';
 import { useTranslatedText } from '../assist/translation';
+import { useSettled } from '../settled';
 import type { EditorForm } from './editor';
-import { useSettled } from './expressions';
 
 /**
  * Fills in the language and the meaning of a message, or of the words picked from it, where

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { practiceTallyOf, type Standing } from '../../lib/practice/tally';
 import { useSession } from '../account';
-import { useMinute } from '../discover/minute';
+import { useMinute } from '../minute';
 import type { Synced } from '../expressions/collection';
 
 /** Today's progress, the week and the streak, counting work that has not synced yet. */

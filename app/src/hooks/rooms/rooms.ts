@@ -3,7 +3,7 @@ import { routes, type RoomInput, type RoomSummary, type RoomView } from '@sle/co
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useSession } from '../account';
-import { usePaged, type PagedQuery } from '../discover/paged';
+import { usePaged, type PagedQuery } from '../paged';
 
 const REFRESH_MS = 3000;
 

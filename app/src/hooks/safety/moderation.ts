@@ -13,7 +13,7 @@ import { describeError } from '../../lib/i18n';
 import { problemOf } from '../../lib/problems';
 import { toast } from '../../stores/overlays';
 import { useMe, useSession } from '../account';
-import { usePaged, type PagedQuery } from '../discover/paged';
+import { usePaged, type PagedQuery } from '../paged';
 
 // None of these has a persister: other people's reported words are not stored on a moderator's device.
 const MODERATION = 'moderation';

@@ -13,8 +13,8 @@ import { writingKeys } from '../../lib/writing/keys';
 import { refreshWriting } from '../../lib/writing/refresh';
 import { useSession } from '../account';
 import { allowanceKey } from '../assist/suggestion';
-import { usePaged, type PagedQuery } from '../discover/paged';
-import { useRefetchOnReturn } from '../practice/refetch-on-return';
+import { usePaged, type PagedQuery } from '../paged';
+import { useRefetchOnReturn } from '../refetch-on-return';
 
 export function useEntries(list: 'history' | 'ofPartners'): PagedQuery<WritingEntry> {
   const { api } = useSession();

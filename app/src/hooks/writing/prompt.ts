@@ -3,7 +3,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { writingKeys } from '../../lib/writing/keys';
 import { useSession } from '../account';
-import { useRefetchOnReturn } from '../practice/refetch-on-return';
+import { useRefetchOnReturn } from '../refetch-on-return';
 
 /** Today's prompt, with `entry` once it is answered. Offline it is the last one seen, so check its `localDate`. */
 export function useWritingPrompt(langCode: string): UseQueryResult<TodaysPrompt> {

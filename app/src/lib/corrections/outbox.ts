@@ -1,4 +1,5 @@
 import type { CorrectionInput } from '@sle/core';
+import { utcOffsetAt } from '../dates';
 import type { Session } from '../session';
 
 /** The body of `POST /corrections`, with what the chat needs to show the correction before it is sent. */
@@ -38,7 +39,7 @@ export function queueCorrection(
       corrected,
       note: note || undefined,
       queuedAt: now.toISOString(),
-      utcOffsetMinutes: -now.getTimezoneOffset(),
+      utcOffsetMinutes: utcOffsetAt(now),
       conversationId,
       original,
     },

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReceivedCard } from '../../components/corrections/ReceivedCard';
-import { PagedCards } from '../../components/discover/PagedCards';
+import { PagedCards } from '../../components/lists/PagedCards';
 import { EmptyState } from '../../components/ui';
 import { useReceivedCorrections } from '../../hooks/corrections/received';
 import type { ScreenProps } from '../../navigation/routes';

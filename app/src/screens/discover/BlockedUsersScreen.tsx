@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BlockCard } from '../../components/discover/BlockCard';
-import { PagedCards } from '../../components/discover/PagedCards';
+import { PagedCards } from '../../components/lists/PagedCards';
 import { Column, EmptyState } from '../../components/ui';
 import { useBlocks } from '../../hooks/discover/blocks';
 

@@ -9,7 +9,7 @@ import { UpNextCard } from '../../components/practice/UpNextCard';
 import { Banner, ErrorBanner, Loaded, Page } from '../../components/ui';
 import { useSession } from '../../hooks/account';
 import { useReviewQueue } from '../../hooks/expressions/review';
-import { useRefetchOnReturn } from '../../hooks/practice/refetch-on-return';
+import { useRefetchOnReturn } from '../../hooks/refetch-on-return';
 import { usePracticeSummary } from '../../hooks/practice/summary';
 import { expressionKeys } from '../../lib/expressions/keys';
 import { problemOf } from '../../lib/problems';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PagedCards } from '../../components/discover/PagedCards';
+import { PagedCards } from '../../components/lists/PagedCards';
 import { LogCard } from '../../components/safety/LogCard';
 import { ReceivedFeedbackCard } from '../../components/safety/ReceivedFeedbackCard';
 import { ReportCard } from '../../components/safety/ReportCard';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PagedCards } from '../../components/discover/PagedCards';
+import { PagedCards } from '../../components/lists/PagedCards';
 import { EmptyState } from '../../components/ui';
 import { EntryCard } from '../../components/writing/EntryCard';
 import { useEntries } from '../../hooks/writing/entries';

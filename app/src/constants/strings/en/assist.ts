@@ -13,7 +13,6 @@ export const assist = {
     alreadyIn: 'This seems to be in {{language}} already. Choose another language to translate it into.',
     chooseSource: 'Choose the original’s language',
     copy: 'Copy',
-    copied: 'Copied',
     save: 'Save as expression',
     downloading: 'This server is downloading its translation model: {{received}} of {{total}} MB.',
   },

@@ -11,7 +11,6 @@ export const common = {
   edit: 'Edit',
   delete: 'Delete',
   undo: 'Undo',
-  search: 'Search',
   loading: 'Loading',
   all: 'All',
   discard: 'Discard',

@@ -9,6 +9,7 @@ export const discover = {
   theirLevel: 'Their level',
   theirLevelInMine: 'Their level in my language',
   anyInterest: 'Any of these interests',
+  moreInterests: 'More interests',
   chatting: 'Chatting',
   localTime_one: '{{time}} there · {{count}} shared waking hour',
   localTime_other: '{{time}} there · {{count}} shared waking hours',

@@ -5,7 +5,6 @@ export const expressions = {
   emptyTitle: 'No expressions yet',
   emptyMessage: 'Press and hold a message in a chat to save it, or add one yourself.',
   emptyAction: 'Import from Anki or a spreadsheet',
-  transfer: 'Import / export',
   partial: 'Only the expressions kept on this device are shown until the server can be reached.',
   reviewAll: 'Review now',
   reviewLanguage: 'Review {{language}}',

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import type { QueryKey } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { useSession } from '../account';
+import { useSession } from './account';
 
 /** A tab stays mounted, so its figures are reloaded each time it comes to the front. */
 export function useRefetchOnReturn(queryKey: QueryKey): void {

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { PagedQuery } from '../../hooks/discover/paged';
+import type { PagedQuery } from '../../hooks/paged';
 import { space } from '../../lib/theme';
 import { ErrorBanner, ListCell, Loaded, Skeleton, useBottomPadding, usePullToRefresh } from '../ui';
 
