@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { migrationsFolder } from '../../server/src/paths';
+import { problemFor } from '../../server/src/platform/failures';
 import { chatAs } from '../../server/src/testing/chat';
 import { connectSocket, httpClient } from '../../server/src/testing/clients';
 import { startTestServer } from '../../server/src/testing/server';
@@ -90,6 +91,29 @@ test.each([
   await expect.poll(() => there.socket.connected).toBe(false);
   await expect(connectSocket(second.url, there.token)).rejects.toThrow(code);
   expect((await here.send('Hello?')).error.code).toBe('unreachable');
+});
+
+test("an installation on another of Redis's numbered databases hears nothing of this one", async () => {
+  const { DATABASE_URL, APP_SECRET } = first.context.config;
+  const other = await startTestServer({ DATABASE_URL, APP_SECRET, REDIS_URL: `${redis.url}/1` });
+  onTestFinished(other.stop);
+  const heard = { second: [], other: [] };
+  second.context.bus.subscribe('user:changed', ({ userId }) => void heard.second.push(userId));
+  other.context.bus.subscribe('user:changed', ({ userId }) => void heard.other.push(userId));
+  first.context.bus.publishToOthers('user:changed', { userId: moderator.id });
+  await expect.poll(() => heard.second).toContain(moderator.id);
+  await other.context.redis.ping();
+  expect(heard.other).toEqual([]);
+});
+
+test('a Redis that refuses writes, or a database that does, gives 503', async () => {
+  const { redis: client, db, log } = second.context;
+  await client.config('SET', 'maxmemory', '1');
+  onTestFinished(async () => void (await client.config('SET', 'maxmemory', '0')));
+  expect((await second.anonymous.post('/auth/code', { email: 'late@example.com' })).status).toBe(503);
+
+  const write = db.transaction((tx) => tx.execute(sql`delete from blocks`), { accessMode: 'read only' });
+  expect(await write.catch((error) => problemFor(error, log))).toMatchObject({ code: 'unavailable' });
 });
 
 test('a suspension whose notice is lost stops messages at once, and the socket at the next recheck', async () => {

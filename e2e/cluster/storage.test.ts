@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import { cpSync, rmSync } from 'node:fs';
+import { cpSync, readdirSync, renameSync, rmSync, statSync } from 'node:fs';
+import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { sql } from 'drizzle-orm';
 import { pino } from 'pino';
@@ -40,14 +41,38 @@ async function move(settings) {
   return { complaint, exitCode };
 }
 
-test('a copy of the data folder restores the embedded database', async () => {
+test('a backup that lacks a file which it needs is refused, and left as it is', async () => {
+  for (const [name, complaint] of [
+    ['secret', /^APP_SECRET: /],
+    ['database/PG_VERSION', /^DATA_DIR: Cannot open/],
+  ] as const) {
+    const file = join(server.env.DATA_DIR, name);
+    renameSync(file, `${file}.aside`);
+    await expect(server.resume()).rejects.toThrow(complaint);
+    renameSync(`${file}.aside`, file);
+  }
+});
+
+test('a copy of the files in the data folder restores the embedded database', async () => {
   const { DATA_DIR } = server.env;
   const backup = temporaryFolder();
-  cpSync(DATA_DIR, backup, { recursive: true });
+  for (const name of readdirSync(DATA_DIR, { recursive: true })) {
+    if (statSync(join(DATA_DIR, name)).isFile()) cpSync(join(DATA_DIR, name), join(backup, name));
+  }
   rmSync(DATA_DIR, { recursive: true });
-  cpSync(backup, DATA_DIR, { recursive: true });
-  rmSync(backup, { recursive: true });
+  renameSync(backup, DATA_DIR);
   await expectSameAnswers({});
+});
+
+test("a database in another encoding, or with another program's tables, is refused with the reason", async () => {
+  const psql = (url, command) => execFileSync(postgresProgram('psql'), [url, '--command', command]);
+  psql(postgres.url, `create database latin encoding 'LATIN1' template template0`);
+  const latin = await move({ DATABASE_URL: new URL('latin', postgres.url).href });
+  expect(latin.complaint).toMatch(/^DATABASE_URL: .*must be UTF8.*\n$/);
+
+  const DATABASE_URL = await emptyPostgres();
+  psql(DATABASE_URL, 'create table users (name text)');
+  expect((await move({ DATABASE_URL })).complaint).toMatch(/^DATABASE_URL: .*"users" already exists.*\n$/);
 });
 
 test('moving to PostgreSQL needs a stopped server and an empty database, and loses nothing', async () => {
@@ -63,7 +88,11 @@ test('a dump restores PostgreSQL, and numbering carries on', async () => {
   const dump = execFileSync(postgresProgram('pg_dump'), ['--format=custom', server.env.DATABASE_URL]);
   await server.kill('SIGTERM');
   const DATABASE_URL = await emptyPostgres();
-  execFileSync(postgresProgram('pg_restore'), ['--no-owner', '--dbname', DATABASE_URL], { input: dump });
+  execFileSync(
+    postgresProgram('pg_restore'),
+    ['--no-owner', '--single-transaction', '--dbname', DATABASE_URL],
+    { input: dump },
+  );
   await expectSameAnswers({ DATABASE_URL });
 
   const learner = await server.signIn(life.learner.email);

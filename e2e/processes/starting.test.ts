@@ -1,6 +1,9 @@
 import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import { connect } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { version } from '../../package.json';
 import { emptyDatabase } from '../../server/src/testing/databases';
 import { spawnServer, startServerProcess } from '../support/server-process';
 
@@ -28,6 +31,13 @@ test('every bad setting is named', async () => {
   expect(await refusal({ PORT: 'eighty', SMTP_URL: 'mail' })).toMatch(/^PORT: .*\nSMTP_URL: /);
 });
 
+test('a wrong command or option is named, and --version and help start nothing', async () => {
+  expect(await refusal({}, ['backup'])).toMatch(/^There is no command "backup"/);
+  expect(await refusal({}, ['--profiles', '3'])).toMatch(/^--profiles: /);
+  expect(await text(spawnServer({}, ['--version']).stdout)).toBe(`${version}\n`);
+  expect(existsSync(/\S+operating\.md/.exec(await text(spawnServer({}, ['help']).stdout))[0])).toBe(true);
+});
+
 test('a data folder that cannot be made is named', async () => {
   expect(await refusal({ DATA_DIR: `${server.env.DATA_DIR}/secret/data`, PORT: '0' })).toMatch(/^DATA_DIR: /);
 });
@@ -49,8 +59,32 @@ test('a kill frees the folder and loses nothing that was acknowledged', async ()
   expect((await user.get('/me')).body.profile.displayName).toBe('Still here');
 });
 
-test('SIGTERM stops the server cleanly while a socket is open', async () => {
-  await (await server.signUp()).connect();
-  await server.kill('SIGTERM');
+test('SIGTERM finishes the requests under way, and waits for no connection that is silent', async () => {
+  const user = await server.signUp();
+  const socket = await user.connect();
+  const open = (head: string) => {
+    const link = connect(Number(server.env.PORT), '127.0.0.1').on('error', () => undefined);
+    onTestFinished(() => void link.destroy());
+    link.write(head && `${head}\r\nHost: localhost\r\n\r\n`);
+    return link;
+  };
+  open('');
+  const lostPhone = open(
+    'GET /socket.io/?EIO=4&transport=websocket HTTP/1.1\r\nConnection: Upgrade\r\nUpgrade: websocket\r\n' +
+      'Sec-WebSocket-Version: 13\r\nSec-WebSocket-Key: dGhlIHNhbXBsZSBub25jZQ==',
+  );
+  const body = JSON.stringify({ email: 'late@example.com' });
+  const request = open(
+    `POST /auth/code HTTP/1.1\r\nContent-Type: application/json\r\nContent-Length: ${body.length}\r\nExpect: 100-continue`,
+  );
+  await Promise.all([once(lostPhone, 'data'), once(request, 'data')]);
+
+  const stopped = server.kill('SIGTERM');
+  await expect.poll(() => socket.connected).toBe(false);
+  request.write(body);
+  expect(await text(request)).toMatch(/^HTTP\/1.1 204/);
+  await stopped;
   expect(server.child().exitCode).toBe(0);
+  expect(server.output()).toMatch(/has stopped\n$/);
+  expect(server.output()).not.toContain('unfinished');
 });

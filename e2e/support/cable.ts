@@ -34,6 +34,14 @@ export async function startCable(server: { url: string }) {
   return {
     url: `http://127.0.0.1:${(relay.address() as AddressInfo).port}`,
     cut,
+    /** The open connections fall silent and are never closed, as when a computer loses power. New ones work. */
+    freeze() {
+      for (const socket of sockets)
+        socket
+          .unpipe()
+          .removeAllListeners('error')
+          .on('error', () => undefined);
+    },
     mend: () => void (isCut = false),
   };
 }

@@ -1,5 +1,7 @@
 #!/usr/bin/env node
 import { parseArgs } from 'node:util';
+import { version } from '../../package.json';
+import { operatingManual } from './paths';
 import { StartupError } from './platform/settings';
 
 const HELP = `Usage: social-language-exchange [command]
@@ -10,13 +12,22 @@ Commands:
   demo                Serve with sample profiles, from a data folder of its own
   move-to-postgres    Copy the embedded database in DATA_DIR to DATABASE_URL, with the server stopped
 
-Settings are environment variables, such as PORT and DATA_DIR. docs/operating.md lists them all.`;
+Options:
+  -h, --help          Show this
+  -v, --version       Show the version
 
-function readArguments(): { command: string; help?: boolean; profiles?: string } {
+Settings are environment variables, such as HOST, PORT, DATA_DIR and DATABASE_URL.
+All settings, and how to back up and restore: ${operatingManual}`;
+
+function readArguments(): { command: string; help?: boolean; version?: boolean; profiles?: string } {
   try {
     const { values, positionals } = parseArgs({
       allowPositionals: true,
-      options: { help: { type: 'boolean', short: 'h' }, profiles: { type: 'string' } },
+      options: {
+        help: { type: 'boolean', short: 'h' },
+        version: { type: 'boolean', short: 'v' },
+        profiles: { type: 'string' },
+      },
     });
     return { command: positionals.join(' ') || 'serve', ...values };
   } catch (error) {
@@ -25,8 +36,10 @@ function readArguments(): { command: string; help?: boolean; profiles?: string }
 }
 
 async function main(): Promise<unknown> {
-  const { command, help, profiles } = readArguments();
-  if (help) return console.log(HELP);
+  const { command, profiles, ...asked } = readArguments();
+  if (asked.help || command === 'help') return console.log(HELP);
+  if (asked.version) return console.log(version);
+  if (profiles !== undefined && command !== 'seed') throw new StartupError('--profiles: Only seed takes it');
   switch (command) {
     case 'serve':
       return (await import('./commands/serve')).serve(process.env);

@@ -5,7 +5,7 @@ const inServer = (path: string): string => fileURLToPath(new URL(`../${path}`, i
 
 export const migrationsFolder = inServer('migrations');
 export const webBuildFolder = inServer('../app/dist');
-export const demoFolder = inServer('../.demo');
+export const operatingManual = inServer('../docs/operating.md');
 
 /** The bundle of `<name>.worker.ts`, to run in a worker thread or a child process. */
 export const workerFile = (name: string): string => inServer(`dist/${name}.worker.js`);

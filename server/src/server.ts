@@ -1,12 +1,14 @@
 import { MINUTE_MS } from '@sle/core';
 import type { DestinationStream } from 'pino';
 import { startFeatures } from './features';
+import { tokens } from './features/accounts/tables';
 import { createAuthenticator } from './features/accounts/tokens';
 import { Bus } from './platform/bus';
 import { systemClock, type Clock } from './platform/clock';
 import { readConfig } from './platform/config';
 import type { Context } from './platform/context';
 import { openStore } from './platform/db';
+import { prepareDrain } from './platform/drain';
 import { createHttp } from './platform/http';
 import { Jobs } from './platform/jobs';
 import { createLog } from './platform/log';
@@ -15,10 +17,15 @@ import { configureValidationMessages } from './platform/messages';
 import { Presence } from './platform/presence';
 import { connectRedis } from './platform/redis';
 import { Router } from './platform/router';
-import { createHasher } from './platform/secret';
-import type { Environment } from './platform/settings';
+import { createHasher, hasSecret } from './platform/secret';
+import { StartupError, type Environment } from './platform/settings';
 import { Sockets } from './platform/sockets';
 import { serveWebBuild } from './platform/web';
+
+const WATCH_EVERY_MS = 1000;
+const SECRET_LOST =
+  'APP_SECRET: People are signed in to this database, but DATA_DIR lacks the file "secret" that their sign-ins need. ' +
+  'Put that file back, or set APP_SECRET to its content. Any other value signs everyone out.';
 
 export interface ServerOptions {
   env: Environment;
@@ -43,7 +50,9 @@ async function createContext(options: ServerOptions, onClose: Context['onClose']
   const store = await openStore(config, log);
   onClose(() => store.close());
   const { db } = store;
+  if (!hasSecret(config) && (await db.$count(tokens)) > 0) throw new StartupError(SECRET_LOST);
   const hash = createHasher(config);
+  const jobs = new Jobs(store, log);
 
   const redis = config.REDIS_URL ? await connectRedis(config.REDIS_URL, log) : undefined;
   onClose(() => redis?.disconnect());
@@ -52,14 +61,16 @@ async function createContext(options: ServerOptions, onClose: Context['onClose']
     const subscriber = await connectRedis(config.REDIS_URL, log);
     onClose(() => subscriber.disconnect());
     await bus.listenOn(subscriber);
+    // A connection that only listens would not notice that it has fallen silent.
+    jobs.onEveryNode('watch Redis', WATCH_EVERY_MS, () => void subscriber.ping().catch(() => undefined));
   }
 
-  const jobs = new Jobs(store, log);
   const authenticator = createAuthenticator({ config, db, clock, hash });
   const router = new Router(http, authenticator);
   const sockets = new Sockets(http.server, authenticator, bus, log);
   const presence = new Presence(sockets, bus, jobs);
   jobs.onEveryNode('recheck sockets', MINUTE_MS, () => sockets.recheck());
+  if (store.watch) jobs.onEveryNode('watch database', WATCH_EVERY_MS, store.watch);
   if (store.maintain) jobs.onEveryNode('maintain database', MINUTE_MS, store.maintain);
 
   const services = {
@@ -90,13 +101,14 @@ export async function buildServer(options: ServerOptions): Promise<BuiltServer> 
   };
   try {
     const context = await createContext(options, (cleanUp) => cleanUps.push(cleanUp));
+    const drain = prepareDrain(context.http, context.log);
     await startFeatures(context);
     await serveWebBuild(context.http);
     await context.http.ready();
     context.jobs.start();
     context.onClose(async () => {
       context.sockets.close();
-      await Promise.all([context.http.close(), context.jobs.stop()]);
+      await Promise.all([drain(), context.jobs.stop()]);
     });
     return { context, close };
   } catch (error) {

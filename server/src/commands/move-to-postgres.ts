@@ -25,7 +25,8 @@ export async function moveToPostgres(env: Environment): Promise<void> {
     const counts = await copyDatabase(source.db, target.db).finally(() => source.close());
     for (const [table, count] of Object.entries(counts)) console.log(`${table}: ${count} rows`);
     console.log(
-      'Moved. Start the server with this DATABASE_URL and the same DATA_DIR, which holds its secret.',
+      'Moved. Start the server with this DATABASE_URL and the same DATA_DIR, which holds its secret.\n' +
+        `Once that works, delete ${embeddedFolder(DATA_DIR)}: deleted accounts would stay in it.`,
     );
   } finally {
     await target.close();

@@ -1,11 +1,25 @@
 import { setTimeout } from 'node:timers/promises';
 import type { Context } from '../platform/context';
 import { listen } from '../platform/listen';
+import type { Log } from '../platform/log';
 import type { Environment } from '../platform/settings';
 import { buildServer } from '../server';
 
-// A client that never finishes its request must not hold up a restart.
-const DRAIN_MS = 20_000;
+const STOP_WITHIN_MS = 20_000;
+
+async function stopAndExit(close: () => Promise<void>, log: Log): Promise<never> {
+  try {
+    await Promise.race([
+      close(),
+      setTimeout(STOP_WITHIN_MS).then(() => Promise.reject(new Error('Out of time'))),
+    ]);
+  } catch (err) {
+    log.error({ err }, 'Stopping with work unfinished');
+    process.exit(1);
+  }
+  console.log('Social Language Exchange has stopped');
+  process.exit(0);
+}
 
 /** Serves until the process is told to stop, and returns the address. `prepare` runs before any request. */
 export async function serve(
@@ -25,10 +39,9 @@ export async function serve(
     await close();
     throw error;
   }
-  let stopping: Promise<void> | undefined;
-  const stop = (): Promise<void> =>
-    (stopping ??= Promise.race([close(), setTimeout(DRAIN_MS)]).then(() => process.exit(0)));
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void stop());
+  let stopping: Promise<never> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM'])
+    process.on(signal, () => void (stopping ??= stopAndExit(close, context.log)));
   console.log(`Social Language Exchange is ready at ${address}/app/`);
   return address;
 }

@@ -14,7 +14,8 @@ export interface Topics {
 
 type Listener<Payload> = (payload: Payload, from: { nodeId: string; local: boolean }) => void | Promise<void>;
 
-const CHANNEL = 'social-language-exchange';
+// Redis shares channels between its numbered databases, which may belong to different installations.
+const channelOf = (redis: Redis): string => `social-language-exchange:${redis.options.db ?? 0}`;
 
 /**
  * Tells every node, this one included, that something happened. Publish after the commit.
@@ -36,7 +37,7 @@ export class Bus {
       if (nodeId !== this.nodeId)
         for (const [topic, payload] of batch) void this.deliver(topic, payload, nodeId);
     });
-    await subscriber.subscribe(CHANNEL);
+    await subscriber.subscribe(channelOf(subscriber));
   }
 
   subscribe<Topic extends keyof Topics>(topic: Topic, listener: Listener<Topics[Topic]>): void {
@@ -56,7 +57,9 @@ export class Bus {
   private flush(): void {
     const message = JSON.stringify([this.nodeId, this.unsent]);
     this.unsent = [];
-    this.publisher?.publish(CHANNEL, message).catch((err: unknown) => this.log.debug({ err }, 'Notice lost'));
+    this.publisher
+      ?.publish(channelOf(this.publisher), message)
+      .catch((err: unknown) => this.log.debug({ err }, 'Notice lost'));
   }
 
   private async deliver(topic: string, payload: unknown, nodeId: string): Promise<void> {

@@ -27,6 +27,7 @@ test.each([
   ['TLS_KEY_FILE', { TLS_CERT_FILE: 'cert.pem' }],
   ['TLS_CERT_FILE', { TLS_KEY_FILE: 'key.pem' }],
   ['DATABASE_URL', { REDIS_URL: 'redis://127.0.0.1' }],
+  ['APP_SECRET', { REDIS_URL: 'redis://127.0.0.1', DATABASE_URL: 'postgres://127.0.0.1/db' }],
 ])('%s is asked for when another setting needs it', (name, env) => {
   expect(() => readConfig(env)).toThrow(new RegExp(`^${name}: `));
 });

@@ -34,11 +34,14 @@ const configSchema = z.object({
 /** The settings that every feature shares. A feature reads its own with `readSettings`. */
 export type Config = z.infer<typeof configSchema>;
 
-function mismatches({ TLS_CERT_FILE, TLS_KEY_FILE, REDIS_URL, DATABASE_URL }: Config): string[] {
+function mismatches({ TLS_CERT_FILE, TLS_KEY_FILE, REDIS_URL, DATABASE_URL, APP_SECRET }: Config): string[] {
   return [
     TLS_CERT_FILE && !TLS_KEY_FILE ? 'TLS_KEY_FILE: Set it together with TLS_CERT_FILE' : [],
     TLS_KEY_FILE && !TLS_CERT_FILE ? 'TLS_CERT_FILE: Set it together with TLS_KEY_FILE' : [],
     REDIS_URL && !DATABASE_URL ? 'DATABASE_URL: Nodes that share REDIS_URL must share PostgreSQL too' : [],
+    REDIS_URL && !APP_SECRET
+      ? 'APP_SECRET: Nodes that share REDIS_URL need the same secret. If a server has run before, use the content of its DATA_DIR/secret'
+      : [],
   ].flat();
 }
 

@@ -17,14 +17,18 @@ export function invalidInput(issues: readonly Pick<z.core.$ZodIssue, 'path' | 'm
   return new Refusal('invalid', named.join('; '));
 }
 
-// Socket errors, and PostgreSQL's classes for lost connections, conflicts, exhaustion and shutdown.
-const OUTAGE_CODE = /^(ECONN|EPIPE|ETIMEDOUT|EHOST|ENET|ENOTFOUND|EAI_|08|40|53|57)/;
+// Socket errors, and PostgreSQL's classes for lost connections, conflicts, exhaustion and shutdown,
+// and its codes for a server that a failover has left read-only and for an abandoned transaction.
+const OUTAGE_CODE = /^(ECONN|EPIPE|ETIMEDOUT|EHOST|ENET|ENOTFOUND|EAI_|08|40|53|57|25006|25P03)/;
 // `pg` and `ioredis` give these no code.
 const OUTAGE_MESSAGE = /connection (terminated|is closed|error)|timeout|timed out|isn't writeable/i;
+// Redis is running, and cannot take a write.
+const REDIS_REFUSAL = /^(LOADING|READONLY|OOM|MISCONF|MASTERDOWN|BUSY) /;
 
 function isOutage(cause: unknown): boolean {
   if (!(cause instanceof Error)) return false;
-  return ('code' in cause && OUTAGE_CODE.test(String(cause.code))) || OUTAGE_MESSAGE.test(cause.message);
+  if ('code' in cause && OUTAGE_CODE.test(String(cause.code))) return true;
+  return OUTAGE_MESSAGE.test(cause.message) || REDIS_REFUSAL.test(cause.message);
 }
 
 /** What a caller is told about anything that was thrown while serving them. */

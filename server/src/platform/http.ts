@@ -1,5 +1,5 @@
 import swagger from '@fastify/swagger';
-import { errorStatuses, Refusal, type Problem } from '@sle/core';
+import { errorStatuses, MINUTE_MS, Refusal, type Problem } from '@sle/core';
 import fastify, { type FastifyError, type FastifyInstance, type FastifyReply } from 'fastify';
 import {
   hasZodFastifySchemaValidationErrors,
@@ -62,6 +62,8 @@ export async function createHttp(config: Config, log: Log): Promise<FastifyInsta
     https: readTlsFiles(config),
     trustProxy: config.TRUST_PROXY.length > 0 && config.TRUST_PROXY,
     frameworkErrors: refuse,
+    // Fastify turns off Node's limit, so a body that stops arriving would be held for ever.
+    requestTimeout: 5 * MINUTE_MS,
     forceCloseConnections: 'idle',
     return503OnClosing: false,
   });

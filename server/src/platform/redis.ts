@@ -1,5 +1,5 @@
 import { Redis } from 'ioredis';
-import type { Log } from './log';
+import { reasonFor, type Log } from './log';
 import { StartupError } from './settings';
 
 /** A connection whose commands fail at once while Redis is away, and which comes back by itself. */
@@ -9,14 +9,17 @@ export async function connectRedis(url: string, log: Log): Promise<Redis> {
     enableOfflineQueue: false,
     autoResendUnfulfilledCommands: false,
     commandTimeout: 2000,
+    socketTimeout: 5000,
     retryStrategy: (attempt) => Math.min(attempt * 100, 1000),
   });
-  redis.on('error', (err) => log.warn({ err }, 'Redis is away'));
+  // `connect` itself only says that the connection closed.
+  let firstError: unknown;
+  redis.on('error', (error) => (firstError ??= error));
   try {
     await redis.connect();
-  } catch {
+  } catch (error) {
     redis.disconnect();
-    throw new StartupError('REDIS_URL: Cannot connect to that server');
+    throw new StartupError(`REDIS_URL: Cannot connect (${reasonFor(firstError ?? error)})`);
   }
-  return redis;
+  return redis.on('error', (err) => log.warn({ err }, 'Redis is away'));
 }

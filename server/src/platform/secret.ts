@@ -7,8 +7,15 @@ import { ensureDataDir } from './data-dir';
 /** A keyed hash. Each purpose has its own, so that one kind of hash cannot stand in for another. */
 export type Hasher = (purpose: string, value: string) => string;
 
+const secretFile = (dataDir: string): string => join(dataDir, 'secret');
+
+/** Whether there is a secret already. If not, `createHasher` makes one. */
+export function hasSecret({ APP_SECRET, DATA_DIR }: Config): boolean {
+  return APP_SECRET !== undefined || existsSync(secretFile(DATA_DIR));
+}
+
 function storedSecret(dataDir: string): string {
-  const file = join(dataDir, 'secret');
+  const file = secretFile(dataDir);
   if (!existsSync(file)) {
     ensureDataDir(dataDir);
     // A link appears whole or not at all, and never replaces another node's.

@@ -2,25 +2,28 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { migrationsFolder } from '../../paths';
-import type { Log } from '../log';
+import { reasonFor, type Log } from '../log';
 import { StartupError } from '../settings';
 import { BoundedPool } from './pool';
 import type { Database, Store } from './types';
 
 const MIGRATION_LOCK = 'migrations';
+const PROBE = { text: 'select 1', query_timeout: 5000 };
 
 async function migrateOnce(connectionString: string): Promise<void> {
   const client = new pg.Client({ connectionString, connectionTimeoutMillis: 10_000 });
+  await client.connect().catch((error: unknown) => {
+    throw new StartupError(`DATABASE_URL: Cannot connect (${reasonFor(error)})`);
+  });
   try {
-    await client.connect();
-  } catch (error) {
-    throw new StartupError(
-      `DATABASE_URL: Cannot connect (${error instanceof Error ? error.message : 'unknown cause'})`,
-    );
-  }
-  try {
+    const { rows } = await client.query<{ server_encoding: string }>('show server_encoding');
+    if (rows[0]?.server_encoding !== 'UTF8') throw new Error('its encoding must be UTF8');
     await client.query('select pg_advisory_lock(hashtextextended($1, 1))', [MIGRATION_LOCK]);
     await migrate(drizzle(client), { migrationsFolder });
+  } catch (error) {
+    throw new StartupError(
+      `DATABASE_URL: Cannot set up that database (${reasonFor(error)}). Name one that this user owns and no other program uses.`,
+    );
   } finally {
     await client.end();
   }
@@ -46,6 +49,7 @@ export async function openPostgres(connectionString: string, log: Log): Promise<
   const pool = new BoundedPool(connectionString, 12, log);
   // Locks have connections of their own, so that jobs holding them cannot starve their own queries.
   const lockPool = new BoundedPool(connectionString, 8, log);
+  const probePool = new BoundedPool(connectionString, 1, log);
 
   return {
     db: databaseOver(pool),
@@ -64,8 +68,18 @@ export async function openPostgres(connectionString: string, log: Log): Promise<
         throw error;
       }
     },
+    // A time limit on every query would also end those that are only slow.
+    async watch() {
+      try {
+        await probePool.query(PROBE);
+      } catch (err) {
+        if (err instanceof pg.DatabaseError) return;
+        log.warn({ err }, 'The database does not answer');
+        for (const each of [pool, lockPool]) each.dropConnections();
+      }
+    },
     async close() {
-      await Promise.all([pool.end(), lockPool.end()]);
+      await Promise.all([pool.end(), lockPool.end(), probePool.end()]);
     },
   };
 }
