@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { recountUnread } from '../../server/src/features/chat/counters';
 
 /**
  * Fills an empty conversation with "Line 1" to "Line <count>", a minute apart and long ago. The
@@ -12,4 +13,5 @@ export async function fillChat(server, id: string, senderIds: [string, string], 
       gen_random_uuid()::text, n, n, 'Line ' || n, timestamptz '2026-01-01' + n * interval '1 minute'
     from generate_series(1, ${count}::int) n`);
   await db.execute(sql`update conversations set last_seq = ${count}, rev = ${count} where id = ${id}`);
+  await recountUnread(db, id, senderIds);
 }
