@@ -154,6 +154,20 @@ test('the composer takes an opener, keeps a draft, and sends only on a plain Ent
   expect(await history()).toMatchObject([{ text: '日本\na' }]);
 });
 
+test('a second Enter that comes before the composer is redrawn sends nothing', async () => {
+  const { user, path, history } = await pair();
+  const page = await browser.open(server, { user, path });
+  await composer(page).fill('Once');
+  await composer(page).evaluate(async (field) => {
+    // Only promises settle between these presses, as when a slow phone has several waiting.
+    for (let press = 0; press < 100; press++)
+      await field.dispatchEvent(new KeyboardEvent('keydown', { key: 'Enter', bubbles: true }));
+  });
+  await shown(page, 'Sent').waitFor();
+  await shown(page, 'Pending').waitFor({ state: 'detached' });
+  expect(await history()).toHaveLength(1);
+});
+
 /** Turns the wheel over the history until the text has come into view. */
 async function scrollTo(page, text: string, step: number) {
   await page.mouse.move(200, 400);
@@ -318,7 +332,7 @@ test('with no network the app reloads, and what two tabs send and correct arrive
   ]) {
     await composer(page).fill(text);
     await composer(page).press('Enter');
-    for (const tab of [first, second]) await shown(tab, text).waitFor();
+    for (const tab of [first, second]) await bubble(tab, text).waitFor();
   }
   await shown(second, 'I has a question').click({ button: 'right' });
   await button(second, 'Correct').click();

@@ -18,14 +18,15 @@ interface Composer {
 }
 
 const COUNTER_FROM = chatLimits.message * 0.9;
+const textSchema = messageInputSchema.shape.text;
 
 export function useComposer(conversationId: string, onQueued: () => void): Composer {
   const { t } = useTranslation();
   const session = useSession();
-  const [text, setText] = useDraft(conversationId);
+  const { text, setText, latestText } = useDraft(conversationId);
   const storing = useRef(false);
   const used = countCharacters(text);
-  const checked = messageInputSchema.shape.text.safeParse(text);
+  const checked = textSchema.safeParse(text);
   const typing = typingOf(session);
   useEffect(() => () => typing.tell(conversationId, false), [typing, conversationId]);
 
@@ -35,12 +36,14 @@ export function useComposer(conversationId: string, onQueued: () => void): Compo
   }
 
   async function send(): Promise<void> {
-    if (!checked.success || storing.current) return;
+    // A second press can come before the emptied composer is drawn.
+    const message = latestText();
+    if (storing.current || !textSchema.safeParse(message).success) return;
     storing.current = true;
     try {
-      await queueMessage(session, conversationId, text);
+      await queueMessage(session, conversationId, message);
       // Whatever was typed while the message was being stored stays.
-      setText((typed) => (typed.startsWith(text) ? typed.slice(text.length) : typed));
+      if (latestText().startsWith(message)) setText(latestText().slice(message.length));
       typing.sent(conversationId);
       onQueued();
     } catch {

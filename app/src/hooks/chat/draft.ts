@@ -1,10 +1,17 @@
-import { useEffect, useRef, useState, type Dispatch, type SetStateAction } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useSession } from '../account';
 
 export const DRAFT_PREFIX = 'chat/draft/';
 
+interface Draft {
+  text: string;
+  setText: (text: string) => void;
+  /** The text with any change that has not been drawn yet. */
+  latestText: () => string;
+}
+
 /** What is typed in one chat's composer, kept on the device until it is sent. */
-export function useDraft(conversationId: string): [string, Dispatch<SetStateAction<string>>] {
+export function useDraft(conversationId: string): Draft {
   const { kept } = useSession().storage;
   const key = DRAFT_PREFIX + conversationId;
   const [draft, setDraft] = useState('');
@@ -14,12 +21,11 @@ export function useDraft(conversationId: string): [string, Dispatch<SetStateActi
     void kept.get<string>(key).then((stored) => setDraft((latest.current ??= stored ?? '')));
   }, [kept, key]);
 
-  const change = (next: SetStateAction<string>): void => {
-    const text = typeof next === 'string' ? next : next(latest.current ?? '');
+  function setText(text: string): void {
     latest.current = text;
     setDraft(text);
     // The text stays in the composer, and sending reports a full device.
     (text === '' ? kept.remove(key) : kept.set(key, text)).catch(() => undefined);
-  };
-  return [draft, change];
+  }
+  return { text: draft, setText, latestText: () => latest.current ?? '' };
 }
