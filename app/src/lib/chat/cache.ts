@@ -11,7 +11,8 @@ const STORED_MESSAGES = 100;
 /** Further behind than this many changes, loading the newest page is quicker than catching up. */
 const MOST_CHANGES = 500;
 
-const storageKey = (id: string): string => `chat/thread/${id}`;
+export const THREAD_PREFIX = 'chat/thread/';
+const storageKey = (id: string): string => THREAD_PREFIX + id;
 
 /** A deleted partner's words must leave the device, also those that the server has yet to erase. */
 const lostPartner = (held: Conversation, now: Conversation): boolean => Boolean(held.partner && !now.partner);
@@ -96,6 +97,23 @@ export class ChatCache {
     if (thread && hasGap(thread)) void this.refresh(id);
   }
 
+  /**
+   * Another tab that delivers unsent work stores the result and then empties the outbox. Taking that
+   * result keeps the bubble on screen here, where the link may not be back yet.
+   */
+  async takeDeliveredElsewhere(id: string): Promise<void> {
+    const unsent = new Set(this.session.outbox.entries().map((entry) => entry.id));
+    if (unsent.size === 0) return;
+    const messages = (await this.stored(id))?.messages.filter((message) =>
+      [message, ...message.corrections].some(({ clientId }) => unsent.has(clientId)),
+    );
+    // In memory only: the device's copy may be ahead of this tab.
+    this.session.queries.setQueryData<Thread>(
+      chatKeys.thread(id),
+      (thread) => thread && applyChange(thread, { messages }),
+    );
+  }
+
   /** Changes conversations wherever they are shown, without asking the server. */
   patch(change: (conversation: Conversation) => Conversation): void {
     chatListOf(this.session).patch(change);
@@ -175,9 +193,13 @@ export class ChatCache {
     await this.session.storage.cache.remove(storageKey(id));
   }
 
+  private stored(id: string): Promise<Thread | undefined> {
+    return this.session.storage.cache.get<Thread>(storageKey(id)).catch(() => undefined);
+  }
+
   private async restore(id: string): Promise<void> {
     if (this.thread(id)) return;
-    const stored = await this.session.storage.cache.get<Thread>(storageKey(id)).catch(() => undefined);
+    const stored = await this.stored(id);
     if (this.thread(id)) return;
     this.confirmed.delete(id);
     if (stored) this.session.queries.setQueryData(chatKeys.thread(id), stored);

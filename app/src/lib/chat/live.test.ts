@@ -149,6 +149,25 @@ describe('the outbox', () => {
     await poll(session.outbox.entries).toEqual([]);
     expect(items()[0]!.corrections).toMatchObject([{ own: true, stored: { corrected: 'I went home' } }]);
   });
+
+  test('what another tab delivers stays on screen in a tab whose link is still down', async () => {
+    const { id, partner, open } = await pair();
+    const { id: messageId } = await partner.send('I goed home');
+    const first = await open();
+    await queueMessage(first.session, id, 'Nearly');
+    const target = { conversationId: id, messageId, original: 'I goed home' };
+    await queueCorrection(first.session, target, { corrected: 'I went home' });
+    const second = await open({ device: first.device });
+
+    first.session.link.open();
+    await poll(first.session.outbox.entries).toEqual([]);
+    await second.cache.takeDeliveredElsewhere(id);
+    await second.session.outbox.load();
+    expect(second.items()).toMatchObject([
+      { corrections: [{ stored: { corrected: 'I went home' } }] },
+      { text: 'Nearly', delivery: 'sent' },
+    ]);
+  });
 });
 
 describe('catching up', () => {
