@@ -1,11 +1,11 @@
 import './src/services/plural-rules';
-import { registerRootComponent } from 'expo';
 import { i18n } from './src/lib/i18n';
 import { Root } from './src/Root';
+import { launch } from './src/services/launch';
 import { keepOfflineCopy } from './src/services/offline-copy';
 import { toast } from './src/stores/overlays';
 
-registerRootComponent(Root);
+launch(() => Root);
 keepOfflineCopy((apply) =>
   toast(i18n.t('chat.updateReady'), { label: i18n.t('chat.reload'), onPress: apply }),
 );

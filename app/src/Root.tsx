@@ -1,11 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { InterfaceLanguage } from './components/languages/InterfaceLanguage';
 import { ConfirmDialog } from './components/ui/ConfirmDialog';
+import { InputRoot } from './components/ui/InputRoot';
 import { ToastBar } from './components/ui/ToastBar';
 import { size, themed } from './lib/theme';
 import { AccountGate } from './navigation/AccountGate';
@@ -13,20 +12,18 @@ import { AccountGate } from './navigation/AccountGate';
 export function Root(): ReactElement {
   const styles = useStyles();
   return (
-    <GestureHandlerRootView style={styles.window}>
+    <InputRoot style={styles.window}>
       <InterfaceLanguage>
-        <KeyboardProvider>
-          <View style={styles.column}>
-            <SafeAreaProvider>
-              <AccountGate />
-              <ToastBar />
-              <ConfirmDialog />
-            </SafeAreaProvider>
-          </View>
-        </KeyboardProvider>
+        <View style={styles.column}>
+          <SafeAreaProvider>
+            <AccountGate />
+            <ToastBar />
+            <ConfirmDialog />
+          </SafeAreaProvider>
+        </View>
       </InterfaceLanguage>
       <StatusBar style="auto" />
-    </GestureHandlerRootView>
+    </InputRoot>
   );
 }
 

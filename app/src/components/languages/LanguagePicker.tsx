@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Modal, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { languageName, searchLanguages } from '../../lib/languages';
 import { size, space, themed } from '../../lib/theme';
+import { KeyboardAvoidingView } from '../../services/keyboard';
 import { AppText, EmptyState, IconButton, Input, ListRow, Row, UserText } from '../ui';
 
 interface LanguagePickerProps {

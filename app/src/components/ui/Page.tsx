@@ -1,9 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../lib/theme';
+import { KeyboardAwareScrollView } from '../../services/keyboard';
 
 /** The padding that keeps the end of a page or list clear of the home bar. Inside a tab, the tab bar does that. */
 export function useBottomPadding(): number {

@@ -1,6 +1,5 @@
 import { useLayoutEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ChatMenu } from '../../components/chat/ChatMenu';
 import { PartnerTitle } from '../../components/chat/PartnerTitle';
@@ -8,6 +7,7 @@ import { ThreadView } from '../../components/chat/ThreadView';
 import { Loaded, Page } from '../../components/ui';
 import { useThread } from '../../hooks/chat/thread';
 import type { ScreenProps } from '../../navigation/routes';
+import { KeyboardAvoidingView } from '../../services/keyboard';
 
 export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactElement {
   const { conversationId, sought } = route.params;
