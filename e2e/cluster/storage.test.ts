@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { cpSync, readdirSync, renameSync, rmSync, statSync } from 'node:fs';
 import { join } from 'node:path';
@@ -6,9 +7,11 @@ import { text } from 'node:stream/consumers';
 import { sql } from 'drizzle-orm';
 import { pino } from 'pino';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { openEmbedded } from '../../server/src/platform/db/embedded';
 import { openPostgres } from '../../server/src/platform/db/postgres';
 import { emptyDatabase, temporaryFolder } from '../../server/src/testing/databases';
 import { answersOf, liveALittle } from '../../server/src/testing/sample-life';
+import { steps } from '../../server/src/testing/use-everything';
 import { spawnServer, startServerProcess } from '../support/server-process';
 import { postgresProgram, startPostgres } from '../support/services';
 
@@ -16,12 +19,38 @@ import { postgresProgram, startPostgres } from '../support/services';
 let postgres, server, life, answers;
 
 beforeAll(async () => {
-  [postgres, server] = await Promise.all([startPostgres({ fsync: 'off' }), startServerProcess()]);
+  [postgres, server] = await Promise.all([
+    startPostgres({ fsync: 'off' }),
+    startServerProcess({ MODERATOR_EMAILS: 'staff@example.com' }),
+  ]);
+  await useEveryFeature();
   life = await liveALittle(server);
   answers = await answersOf(life.learner, life.paths);
   await server.kill('SIGTERM');
 });
 afterAll(() => server.stop().finally(postgres.stop));
+
+async function useEveryFeature() {
+  const [user, partner, bystander, moderator] = await Promise.all(
+    [{}, { speaks: ['es'], learning: ['en'] }, {}, { email: 'staff@example.com' }].map(server.signUp),
+  );
+  const mark = () => `w${randomUUID().slice(0, 8)}`;
+  for (const step of Object.values(steps)) await step({ user, partner, bystander, moderator, mark });
+}
+
+/** Every row of every table, as text. */
+async function contentsOf(store) {
+  const { db } = store;
+  await db.execute(sql`set time zone 'UTC'`);
+  const tables = await db.execute(sql`select tablename from pg_tables where schemaname = 'public'`);
+  const contents = {};
+  for (const { tablename } of tables.rows) {
+    const { rows } = await db.execute(sql`select whole::text from ${sql.identifier(tablename)} whole`);
+    contents[tablename] = rows.map(({ whole }) => whole).sort();
+  }
+  await store.close();
+  return contents;
+}
 
 async function expectSameAnswers(settings) {
   Object.assign(server.env, settings);
@@ -81,6 +110,9 @@ test('moving to PostgreSQL needs a stopped server and an empty database, and los
   await server.kill('SIGTERM');
   expect(await move({ DATABASE_URL })).toEqual({ complaint: '', exitCode: 0 });
   expect((await move({ DATABASE_URL })).complaint).toContain('already has accounts');
+  const moved = await contentsOf(await openPostgres(DATABASE_URL, pino({ level: 'silent' })));
+  expect(moved).toEqual(await contentsOf(await openEmbedded(server.env.DATA_DIR)));
+  expect(moved).toMatchObject({ photos: [expect.any(String)] });
   await expectSameAnswers({ DATABASE_URL });
 });
 
