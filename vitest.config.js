@@ -1,11 +1,22 @@
 import { availableParallelism } from 'node:os';
-import { defineConfig } from 'vitest/config';
+import { defaultExclude, defineConfig } from 'vitest/config';
 import { programs } from './scripts/programs.js';
+
+const REPLACES_A_MODULE = 'server/src/platform/db/embedded.test.ts';
+const NEVER_ON_POSTGRES = '**/{audio,batcher,content,match-index,reading,releases,rules}.test.ts';
 
 const project = (name, include, options = {}) => ({
   extends: true,
   test: { name, include: [include], ...options },
 });
+
+/** Its files share a worker's modules, because loading the server takes longer than most of them run. */
+const serverProject = (name, include, { exclude = [], ...options } = {}) =>
+  project(name, include, {
+    isolate: false,
+    exclude: [...defaultExclude, REPLACES_A_MODULE, ...exclude],
+    ...options,
+  });
 
 export default defineConfig({
   test: {
@@ -18,15 +29,17 @@ export default defineConfig({
     projects: [
       project('core', 'core/src/**/*.test.ts'),
       project('device', 'app/src/**/*.test.ts'),
-      project('server', 'server/src/**/*.test.ts'),
-      project('processes', 'e2e/processes/**/*.test.ts'),
+      project('embedded', REPLACES_A_MODULE),
+      serverProject('server', 'server/src/**/*.test.ts'),
+      serverProject('processes', 'e2e/processes/**/*.test.ts'),
       programs.initdb &&
-        project('postgres', 'server/src/**/*.test.ts', {
+        serverProject('postgres', 'server/src/**/*.test.ts', {
+          exclude: [NEVER_ON_POSTGRES],
           env: { TEST_DATABASE: 'postgres' },
           globalSetup: ['e2e/support/postgres-setup.ts'],
         }),
-      programs.chromium && project('browser', 'e2e/browser/**/*.test.ts'),
-      programs.initdb && programs.redis && project('cluster', 'e2e/cluster/**/*.test.ts'),
+      programs.chromium && serverProject('browser', 'e2e/browser/**/*.test.ts'),
+      programs.initdb && programs.redis && serverProject('cluster', 'e2e/cluster/**/*.test.ts'),
       project('faults', `e2e/faults/${programs.initdb && programs.redis ? '*' : 'one-node'}.test.ts`),
     ].filter(Boolean),
   },
