@@ -5,7 +5,7 @@ import type { Bus } from './bus';
 import { admit, bearerToken, type Authenticator, type Caller, type Member } from './caller';
 import { invalidInput, problemFor } from './failures';
 import type { Log } from './log';
-import { eventFrame, forgetHandshake, LinkWriter } from './socket-links';
+import { eventPacket, forgetHandshake, GatheringEngine } from './socket-links';
 
 declare module './bus' {
   interface Topics {
@@ -34,7 +34,6 @@ export class Sockets {
   readonly served = new Map<string, { event: ClientEvent; handler: EventHandler<ClientEvent> }>();
   private readonly io: Server;
   private readonly devicesByUser = new Map<string, Device[]>();
-  private readonly writers = new WeakMap<Socket['conn'], LinkWriter>();
   private readonly listeners = { connect: [] as DeviceListener[], disconnect: [] as DeviceListener[] };
 
   constructor(
@@ -45,10 +44,10 @@ export class Sockets {
   ) {
     this.io = new Server(server, {
       transports: ['websocket'],
+      wsEngine: GatheringEngine,
       serveClient: false,
       maxHttpBufferSize: MAX_EVENT_BYTES,
     });
-    this.io.engine.on('connection', (link: Socket['conn']) => this.writers.set(link, new LinkWriter(link)));
     this.io.use((socket, next) => {
       this.identify(socket).then(next, (error: unknown) => {
         const problem = problemFor(error, log);
@@ -113,11 +112,11 @@ export class Sockets {
   }
 
   private emit(userIds: readonly string[], name: string, payload: unknown): void {
-    let frame: Buffer | undefined;
-    for (const userId of userIds) {
+    // One encoding serves every device.
+    let packet: string | undefined;
+    for (const userId of userIds)
       for (const { socket } of this.devicesOf(userId))
-        this.writers.get(socket.conn)?.add((frame ??= eventFrame(name, payload)));
-    }
+        socket.conn.send((packet ??= eventPacket(name, payload)));
   }
 
   private async identify(socket: Socket): Promise<undefined> {
