@@ -23,7 +23,7 @@ CREATE TABLE "translation_cache" (
 CREATE TABLE "message_senders" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"recent" integer NOT NULL,
-	"counted" boolean DEFAULT false NOT NULL
+	"turn" bigint NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "card_answers" (

@@ -49,7 +49,7 @@ async function createContext(options: ServerOptions, onClose: Context['onClose']
 
   const store = await openStore(config, log);
   onClose(() => store.close());
-  const { db } = store;
+  const { db, hotDb } = store;
   if (!hasSecret(config) && (await db.$count(tokens)) > 0) throw new StartupError(SECRET_LOST);
   const hash = createHasher(config);
   const jobs = new Jobs(store, log);
@@ -79,6 +79,7 @@ async function createContext(options: ServerOptions, onClose: Context['onClose']
     clock,
     log,
     db,
+    hotDb,
     redis,
     hash,
     mailer,

@@ -58,7 +58,7 @@ export class Batcher<Item, Result> {
       const run = this.answer(batch).then(() => {
         for (const { keys } of batch) for (const key of keys) this.busyKeys.delete(key);
         this.running.delete(run);
-        this.schedule();
+        this.start();
       });
       this.running.add(run);
     }

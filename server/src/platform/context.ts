@@ -3,7 +3,7 @@ import type { Redis } from 'ioredis';
 import type { Bus } from './bus';
 import type { Clock } from './clock';
 import type { Config } from './config';
-import type { Database } from './db';
+import type { Store } from './db/types';
 import type { Jobs } from './jobs';
 import type { Log } from './log';
 import type { Mailer } from './mail';
@@ -15,12 +15,11 @@ import type { Sockets } from './sockets';
 import type { UserContent } from './user-content';
 
 /** What every feature is given. */
-export interface Context extends UserContent {
+export interface Context extends UserContent, Pick<Store, 'db' | 'hotDb'> {
   config: Config;
   env: Environment;
   clock: Clock;
   log: Log;
-  db: Database;
   redis: Redis | undefined;
   hash: Hasher;
   mailer: Mailer;

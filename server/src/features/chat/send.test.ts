@@ -7,7 +7,7 @@ import { encodeCursor } from '../../platform/cursor';
 import { practiceDays } from '../practice/tables';
 import { messageLimit } from './limits';
 import { onMessageStored } from './send';
-import { storeMessages } from './store';
+import { MessageStore } from './store';
 
 let server;
 beforeAll(async () => {
@@ -17,7 +17,8 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 const upTo = (count) => Array.from({ length: count }, (_, index) => index + 1);
-const store = (allowed, sends) => storeMessages(server.context, messageLimit(allowed), sends);
+const store = (allowed, sends) =>
+  new MessageStore(server.context, messageLimit(allowed), () => {}).store(sends);
 
 test('a message reaches every device of both members, as typed', async () => {
   const { a, b, id } = await startChatting(server);
@@ -97,7 +98,7 @@ test('the limit and clientId hold for writes that overlap, as those of several n
   const { a, id } = await startChatting(server);
   const [{ caller }] = server.context.sockets.devicesOf(a.id);
   const send = async (clientId) =>
-    (await store(3, [{ sender: caller, input: { clientId, conversationId: id, text: 'Hi' } }])).outcomes[0];
+    (await store(3, [{ sender: caller, input: { clientId, conversationId: id, text: 'Hi' } }]))[0];
   const repeats = await Promise.all(upTo(4).map(() => send('same')));
   expect(repeats.map(({ seq }) => seq)).toEqual([1, 1, 1, 1]);
   const outcomes = await Promise.all(upTo(6).map((n) => send(`${n}`)));
@@ -115,6 +116,23 @@ test('batches that name the same conversations in opposite orders do not deadloc
     upTo(8).flatMap((round) => [store(30, batch('a', round)), store(30, batch('b', round).reverse())]),
   );
   for (const { a } of chats) expect((await a.history()).map(({ seq }) => seq).reverse()).toEqual(upTo(16));
+});
+
+test('the message that meets the goal starts the streak, on each new day too', async ({ onTestFinished }) => {
+  const own = await startTestServer();
+  onTestFinished(() => own.stop());
+  own.clock.set('2027-03-10T12:00:00Z');
+  const [user, partner] = [await own.signUp({ dailyGoal: 3 }), await own.signUp()];
+  const { send } = await chatAs(user, (await user.post('/conversations', { userId: partner.id })).body.id);
+  const streaks = [];
+  for (const day of ['2027-03-10', '2027-03-11']) {
+    own.clock.set(`${day}T12:00:00Z`);
+    for (const n of upTo(4)) {
+      await send(`${n}`);
+      streaks.push((await user.get('/practice')).body.streak.current);
+    }
+  }
+  expect(streaks).toEqual([0, 0, 1, 1, 1, 1, 2, 2]);
 });
 
 test('messages stored before their sender had a counter count towards the limit', async () => {

@@ -4,7 +4,7 @@ import type { Context } from '../../platform/context';
 import { overloaded } from '../../platform/db/backlog';
 import { problemFor } from '../../platform/failures';
 import type { Limit } from './limits';
-import { storeMessages, type Send, type StoredMessage } from './store';
+import { MessageStore, type Send, type StoredMessage } from './store';
 
 type StoredListener = (stored: StoredMessage) => void;
 
@@ -34,26 +34,25 @@ function announce(context: Context, stored: StoredMessage): void {
 }
 
 /** When the database rejects a batch, each half is tried alone, so that only the message at fault fails. */
-async function commit(context: Context, limit: Limit, sends: Send[]): Promise<(Message | Refusal)[]> {
+async function commit(context: Context, store: MessageStore, sends: Send[]): Promise<(Message | Refusal)[]> {
   try {
-    const { outcomes, stored } = await storeMessages(context, limit, sends);
-    for (const each of stored) announce(context, each);
-    return outcomes;
+    return await store.store(sends);
   } catch (error) {
     const problem = problemFor(error, context.log);
     if (sends.length === 1 || problem.code === 'unavailable') return sends.map(() => Refusal.from(problem));
     const half = sends.length >> 1;
     return [
-      ...(await commit(context, limit, sends.slice(0, half))),
-      ...(await commit(context, limit, sends.slice(half))),
+      ...(await commit(context, store, sends.slice(0, half))),
+      ...(await commit(context, store, sends.slice(half))),
     ];
   }
 }
 
 /** Serves `message:send` by group commit: sends that arrive together share a transaction and its disk write. */
 export function serveSends(context: Context, limit: Limit): void {
+  const store = new MessageStore(context, limit, (stored) => announce(context, stored));
   const queue = new Batcher<Send, Message>({
-    run: (sends) => commit(context, limit, sends),
+    run: (sends) => commit(context, store, sends),
     ...(context.config.DATABASE_URL ? POSTGRES_BATCHES : EMBEDDED_BATCHES),
     capacity: WAITING_IN_ALL,
     keysOf: ({ sender, input }) => [sender.userId, input.conversationId],

@@ -1,21 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { foldForSearch, type Message, type MessageInput, type Refusal } from '@sle/core';
+import { LRUCache } from 'lru-cache';
 import type { Member } from '../../platform/caller';
 import type { Context } from '../../platform/context';
 import type { Database } from '../../platform/db';
 import { plainArray } from '../../platform/db/statement';
 import { notFound } from '../../platform/failures';
-import type { PracticeAction } from '../practice/record';
+import { dayOf, meetGoals } from '../practice/record';
 import { readMessages } from './history';
 import { limitReached, type Limit } from './limits';
 import { unreachable } from './membership';
-import {
-  countRecent,
-  insertMessages,
-  lockConversations,
-  lockSenders,
-  type Standing,
-} from './send-statements';
+import { applySends, type SendResult } from './send-statement';
 import { practiceActionOf } from './writing';
 
 export interface Send {
@@ -30,118 +25,113 @@ export interface StoredMessage {
   muted: boolean;
 }
 
-/** Applies the rules to a batch's sends in the order they came, as if each were stored before the next. */
-class Ledger {
-  readonly stored: StoredMessage[] = [];
-  readonly actions: PracticeAction[] = [];
-  private readonly byClientId = new Map<string, Message>();
-  private readonly newest = new Map<string, Message>();
-  private readonly createdAt: string;
+/** A send on its way to the database. */
+interface Attempt {
+  id: string;
+  userId: string;
+  input: MessageInput;
+  /** The local day on which it counts as practice. */
+  day: string | null;
+  outcome?: Message | Refusal;
+}
+
+/** A `clientId` that comes twice waits for the next round, which finds it stored. */
+function withoutRepeats(attempts: Attempt[]): Attempt[] {
+  const seen = new Set<string>();
+  return attempts.filter(({ userId, input }) => seen.size < seen.add(userId + input.clientId).size);
+}
+
+export class MessageStore {
+  /** For each recent sender, a day whose goal is known to be met. A met day stays met. */
+  private readonly metDays = new LRUCache<string, string>({ max: 100_000 });
 
   constructor(
+    private readonly context: Context,
     private readonly limit: Limit,
-    private readonly now: Date,
-    /** For senders near the limit, the times of their messages in its window. */
-    private readonly recent: Map<string, number[]>,
-    private readonly repeated: Map<string, Message>,
-  ) {
-    this.createdAt = now.toISOString();
-  }
+    /** Called once for each new message, after its commit. */
+    private readonly onStored: (stored: StoredMessage) => void,
+  ) {}
 
-  enter({ sender, input }: Send, standing: Standing | undefined): Message | Refusal {
-    const { userId: senderId } = sender;
-    const { clientId, conversationId, text } = input;
-    const first = this.repeated.get(standing?.storedId ?? '') ?? this.byClientId.get(senderId + clientId);
-    if (first) return first;
-    if (!standing?.recipientId) return notFound('conversation');
-    if (!standing.reachable) return unreachable();
-
-    const times = this.recent.get(senderId);
-    const oldest = times?.at(-this.limit.allowed);
-    if (oldest !== undefined) return limitReached(this.limit, oldest, this.now);
-    times?.push(this.now.getTime());
-
-    const last = this.newest.get(conversationId) ?? standing;
-    const message: Message = {
-      id: randomUUID(),
-      conversationId,
-      senderId,
-      clientId,
-      seq: last.seq + 1,
-      rev: last.rev + 1,
-      text,
-      state: 'sent',
-      createdAt: this.createdAt,
-      corrections: [],
-    };
-    this.newest.set(conversationId, message);
-    this.byClientId.set(senderId + clientId, message);
-    this.stored.push({ message, recipientId: standing.recipientId, muted: standing.muted });
-    this.actions.push(practiceActionOf(sender, input, this.now));
-    return message;
-  }
-}
-
-async function recentTimes(
-  tx: Database,
-  senderIds: string[],
-  windowStart: Date,
-): Promise<Map<string, number[]>> {
-  if (senderIds.length === 0) return new Map();
-  const rows = await countRecent(tx, { senderIds, windowStart: windowStart.toISOString() });
-  return new Map(rows.map(({ userId, times }) => [userId, times]));
-}
-
-async function insert(tx: Database, { stored, actions }: Ledger, now: Date): Promise<void> {
-  if (stored.length === 0) return;
-  const column = <Key extends keyof Message>(key: Key): Message[Key][] =>
-    stored.map(({ message }) => message[key]);
-  const values = {
-    ids: plainArray(column('id')),
-    conversationIds: plainArray(column('conversationId')),
-    senderIds: plainArray(column('senderId')),
-    seqs: plainArray(column('seq')),
-    revs: plainArray(column('rev')),
-    clientIds: column('clientId'),
-    texts: column('text'),
-    searchTexts: column('text').map(foldForSearch),
-    now: now.toISOString(),
-  };
-  await insertMessages(tx, values, actions, now);
-}
-
-/**
- * Stores a batch of sends with one commit. `outcomes` has each send's message or refusal, and `stored`
- * the messages that are new: a repeated `clientId` gives the first message and changes nothing.
- */
-export function storeMessages(
-  { db, clock }: Context,
-  limit: Limit,
-  sends: readonly Send[],
-): Promise<{ outcomes: (Message | Refusal)[]; stored: StoredMessage[] }> {
-  const senderIds = sends.map(({ sender }) => sender.userId);
-  return db.transaction(async (tx) => {
-    const [locked] = await lockSenders(tx, { senderIds: plainArray(senderIds), allowed: limit.allowed });
-    const now = clock.now();
-    const nearLimit = new Set(locked?.nearLimit);
-    const toCount = senderIds.filter((id) => nearLimit.has(id));
-    const recent = await recentTimes(tx, toCount, new Date(now.getTime() - limit.windowMs));
-
-    const standings = await lockConversations(tx, {
-      senderIds: plainArray(senderIds),
-      conversationIds: plainArray(sends.map(({ input }) => input.conversationId)),
-      clientIds: sends.map(({ input }) => input.clientId),
-      now: now.toISOString(),
+  /**
+   * Gives each send's message or refusal. A repeated `clientId` gives the first message and changes nothing.
+   * It takes one commit, unless a sender runs into the limit or is sending through another node too.
+   */
+  async store(sends: readonly Send[]): Promise<(Message | Refusal)[]> {
+    const now = this.context.clock.now();
+    const attempts = sends.map(({ sender, input }): Attempt => {
+      const day = dayOf(practiceActionOf(sender, input, now), now);
+      return { id: randomUUID(), userId: sender.userId, input, day, outcome: undefined };
     });
-    standings.sort((a, b) => a.index - b.index);
-    const repeated = await readMessages(
-      tx,
-      standings.flatMap(({ storedId }) => storedId ?? []),
-    );
+    for (let open = attempts; open.length > 0; open = open.filter(({ outcome }) => !outcome)) {
+      const round = withoutRepeats(open);
+      await this.settle(round, await this.commit(round, now), now);
+    }
+    return attempts.flatMap(({ outcome }) => outcome ?? []);
+  }
 
-    const ledger = new Ledger(limit, now, recent, new Map(repeated.map((message) => [message.id, message])));
-    const outcomes = sends.map((send, index) => ledger.enter(send, standings[index]));
-    await insert(tx, ledger, now);
-    return { outcomes, stored: ledger.stored };
-  });
+  /** Meeting a goal takes further statements, so a batch that could meet one needs a transaction. */
+  private async commit(round: Attempt[], now: Date): Promise<SendResult[]> {
+    const { hotDb } = this.context;
+    const write = (db: Database): Promise<SendResult[]> => this.write(db, round, now);
+    if (round.every(({ userId, day }) => this.metDays.get(userId) === day)) return write(hotDb);
+
+    const results = await hotDb.transaction(write);
+    round.forEach(({ userId, day }, index) => {
+      if (day && results[index]?.seq && results[index].reached !== false) this.metDays.set(userId, day);
+    });
+    return results;
+  }
+
+  private async write(db: Database, round: Attempt[], now: Date): Promise<SendResult[]> {
+    const results = await applySends(db, {
+      ids: plainArray(round.map(({ id }) => id)),
+      senderIds: plainArray(round.map(({ userId }) => userId)),
+      conversationIds: plainArray(round.map(({ input }) => input.conversationId)),
+      clientIds: round.map(({ input }) => input.clientId),
+      texts: round.map(({ input }) => input.text),
+      searchTexts: round.map(({ input }) => foldForSearch(input.text)),
+      days: plainArray(round.map(({ day }) => day ?? 'null')),
+      now: now.toISOString(),
+      windowStart: new Date(now.getTime() - this.limit.windowMs).toISOString(),
+      allowed: this.limit.allowed,
+    });
+    await meetGoals(
+      db,
+      round.flatMap(({ userId, day }, index) => (day && results[index]?.reached ? { userId, day } : [])),
+    );
+    return results;
+  }
+
+  /** Sets the outcome of each attempt that the database decided. */
+  private async settle(round: Attempt[], results: SendResult[], now: Date): Promise<void> {
+    const createdAt = now.toISOString();
+    const repeated = new Map<string, Attempt>();
+    results.forEach(({ repeats, recipientId, reachable, muted, seq, rev, oldestMs }, index) => {
+      const attempt = round[index] as Attempt;
+      if (repeats) repeated.set(repeats, attempt);
+      else if (!recipientId) attempt.outcome = notFound('conversation');
+      else if (!reachable) attempt.outcome = unreachable();
+      else if (oldestMs !== null) attempt.outcome = limitReached(this.limit, oldestMs, now);
+      else if (seq !== null) {
+        const { id, userId: senderId, input } = attempt;
+        const { conversationId, clientId, text } = input;
+        const message: Message = {
+          id,
+          conversationId,
+          senderId,
+          clientId,
+          seq,
+          rev,
+          text,
+          state: 'sent',
+          createdAt,
+          corrections: [],
+        };
+        attempt.outcome = message;
+        this.onStored({ message, recipientId, muted });
+      }
+    });
+    for (const first of await readMessages(this.context.db, [...repeated.keys()]))
+      (repeated.get(first.id) as Attempt).outcome = first;
+  }
 }

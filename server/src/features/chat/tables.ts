@@ -1,6 +1,7 @@
 import type { Correction } from '@sle/core';
 import { isNull } from 'drizzle-orm';
 import {
+  bigint,
   boolean,
   index,
   integer,
@@ -126,6 +127,6 @@ export const messageSenders = pgTable('message_senders', {
     .references(() => users.id),
   /** Never below their messages of the last minute, which need counting only once this passes the limit. */
   recent: integer().notNull(),
-  /** Whether `recent` has been set from a count of their messages yet. */
-  counted: boolean().notNull().default(false),
+  /** Rises with each batch that stores messages of theirs, so that one which overlapped it can tell. */
+  turn: bigint({ mode: 'number' }).notNull(),
 });

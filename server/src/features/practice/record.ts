@@ -18,7 +18,7 @@ interface UserDay {
   day: string;
 }
 
-const userDays = sql`unnest(${slot('userIds', 'uuid[]')}, ${slot('days', 'text[]')}) as given (user_id, local_date)`;
+const userDays = sql`unnest(${slot('userIds', 'uuid[]')}, ${slot('days', 'text[]')})`;
 
 function columnsOf(rows: UserDay[]): Record<string, string> {
   return {
@@ -27,16 +27,21 @@ function columnsOf(rows: UserDay[]): Record<string, string> {
   };
 }
 
-/** Follows `with`. Adds one action for each row, and gives the days that reach their goal by it. */
-const addActions = sql`days as (
+/**
+ * Follows `with`. Adds one action for each row of a user's id and a day. `unmet` is those of the days
+ * whose goal was not met before; give the ones that have `reached` it to `meetGoals`, in the same transaction.
+ */
+export function countingActions(rows: SQL): SQL {
+  return sql`days as (
       insert into practice_days (user_id, local_date, actions)
-      select user_id, local_date, count(*) from ${userDays} group by 1, 2 order by 1, 2
+      select user_id, local_date, count(*) from ${rows} as given (user_id, local_date) group by 1, 2 order by 1, 2
       on conflict (user_id, local_date) do update set actions = practice_days.actions + excluded.actions
       returning *
-    )
-    select user_id as "userId", local_date as day from days
-    where not goal_met and actions >= (select daily_goal from profiles where profiles.user_id = days.user_id)
-    order by 1`;
+    ), unmet as materialized (
+      select user_id, local_date, actions >= (select daily_goal from profiles where user_id = days.user_id) as reached
+      from days where not goal_met
+    )`;
+}
 
 const markGoalsMet = statement(
   'mark goals met',
@@ -65,23 +70,23 @@ export async function rebuildStreaks(tx: Database, userIds: string[]): Promise<v
     });
 }
 
-function daysOf(actions: readonly PracticeAction[], now: Date): UserDay[] {
-  return actions.flatMap(({ userId, at, utcOffsetMinutes }) => {
-    const day = localDateAt(at < now ? at : now, utcOffsetMinutes);
-    const isRecent = now.getTime() - at.getTime() < DAY_MS;
-    return isRecent || day >= addDays(localDateAt(now, utcOffsetMinutes), -LATE_DAYS_ALLOWED)
-      ? { userId, day }
-      : [];
-  });
+/** The local day on which an action counts, unless it was synced too late to count. */
+export function dayOf({ at, utcOffsetMinutes }: PracticeAction, now: Date): string | null {
+  const day = localDateAt(at < now ? at : now, utcOffsetMinutes);
+  const isRecent = now.getTime() - at.getTime() < DAY_MS;
+  return isRecent || day >= addDays(localDateAt(now, utcOffsetMinutes), -LATE_DAYS_ALLOWED) ? day : null;
 }
 
-async function meetGoals(tx: Database, reached: UserDay[]): Promise<void> {
+export async function meetGoals(tx: Database, reached: UserDay[]): Promise<void> {
   if (reached.length === 0) return;
   await markGoalsMet(tx, columnsOf(reached));
-  await rebuildStreaks(tx, [...new Set(reached.map(({ userId }) => userId))]);
+  await rebuildStreaks(tx, [...new Set(reached.map(({ userId }) => userId))].sort());
 }
 
-const addActionsAlone = statement<UserDay>('add practice actions', sql`with ${addActions}`);
+const addActions = statement<UserDay>(
+  'add practice actions',
+  sql`with ${countingActions(userDays)} select user_id as "userId", local_date as day from unmet where reached`,
+);
 
 /**
  * Counts practice actions of every kind. Call it in the transaction that first stores the work,
@@ -92,21 +97,9 @@ export async function recordActions(
   actions: readonly PracticeAction[],
   now: Date,
 ): Promise<void> {
-  const days = daysOf(actions, now);
-  if (days.length > 0) await meetGoals(tx, await addActionsAlone(tx, columnsOf(days)));
-}
-
-/** `recordActions` for a hot path: one statement counts the actions and runs the `with` queries that store the work. */
-export function storingWithActions(
-  name: string,
-  withQueries: SQL,
-): (
-  tx: Database,
-  values: Record<string, unknown>,
-  actions: readonly PracticeAction[],
-  now: Date,
-) => Promise<void> {
-  const run = statement<UserDay>(name, sql`with ${withQueries}, ${addActions}`);
-  return async (tx, values, actions, now) =>
-    meetGoals(tx, await run(tx, { ...values, ...columnsOf(daysOf(actions, now)) }));
+  const days = actions.flatMap((action) => {
+    const day = dayOf(action, now);
+    return day ? { userId: action.userId, day } : [];
+  });
+  if (days.length > 0) await meetGoals(tx, await addActions(tx, columnsOf(days)));
 }

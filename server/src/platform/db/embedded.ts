@@ -97,6 +97,7 @@ export async function openEmbedded(dataDir: string): Promise<Store> {
     await migrate(db, { migrationsFolder });
     return {
       db: db as unknown as Database,
+      hotDb: db as unknown as Database,
       unlessLocked: (_name, work) => work(),
       maintain: () => maintain(client),
       async close() {

@@ -14,7 +14,7 @@ const SESSION_SETTINGS = `
 export class BoundedPool extends pg.Pool {
   private readonly streams: Set<Socket>;
 
-  constructor(connectionString: string, max: number, log: Log) {
+  constructor(connectionString: string, max: number, log: Log, settings = '') {
     const streams = new Set<Socket>();
     super({
       connectionString,
@@ -29,7 +29,7 @@ export class BoundedPool extends pg.Pool {
         streams.add(stream);
         return stream;
       },
-      onConnect: (client) => client.query(SESSION_SETTINGS),
+      onConnect: (client) => client.query(`${SESSION_SETTINGS}; ${settings}`),
     });
     this.streams = streams;
     this.on('error', (err) => log.warn({ err }, 'An idle database connection was lost'));

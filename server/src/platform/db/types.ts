@@ -13,6 +13,8 @@ export type Database = PgDatabase<RowsResult>;
 
 export interface Store {
   db: Database;
+  /** The same database, on connections kept for sends, so that no slow request holds them up. */
+  hotDb: Database;
   /** Does the work unless another node is doing work of that name. */
   unlessLocked(name: string, work: () => Promise<void>): Promise<void>;
   /** Housekeeping that the database does not do by itself; called every minute. */
