@@ -1,7 +1,6 @@
 import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
-import { trimIconFont } from './icon-font.js';
 import { expoEnv, filesIn, root, runTool, whenStale } from './workspace.js';
 
 const sharedInputs = ['core/src', 'package.json', 'package-lock.json', 'scripts/builds.js'];
@@ -68,13 +67,12 @@ export async function buildWeb() {
     'app/index.ts',
     'app/app.config.js',
     'app/metro.config.js',
-    'scripts/icon-font.js',
   ];
   await whenStale({ stamp: 'app/dist/.built', inputs }, async () => {
     console.log('Building the web app…');
     runTool('expo/bin/cli', ['export', '--platform', 'web', '--output-dir', 'dist'], {
       cwd: 'app',
-      env: { ...expoEnv, WEB_BASE_PATH: '/app', ICON_FONT: await trimIconFont() },
+      env: { ...expoEnv, WEB_BASE_PATH: '/app' },
     });
     await generateServiceWorker();
     compressWebBuild();
