@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@sle/core';
-import { and, eq, gt, isNotNull, isNull, lte, ne } from 'drizzle-orm';
+import { and, eq, gt, isNull, lte, ne, not, sql, type SQL } from 'drizzle-orm';
 import type { Caller } from '../../platform/caller';
 import type { Context } from '../../platform/context';
 import { takeTurns, type Database } from '../../platform/db';
@@ -8,8 +8,8 @@ import { deletions, tokens, users } from './tables';
 export const ERASURE_JOB = 'erase deleted accounts';
 
 const ADDRESS_REFUSED_MS = 30 * DAY_MS;
-// A request that was admitted just before the deletion can still write, so erasure repeats for this long.
-const SETTLES_AFTER_MS = 3 * MINUTE_MS;
+// A request that was admitted just before the deletion can still write, a slow upload minutes later.
+const REPEATS_AFTER_MS = [MINUTE_MS, 30 * MINUTE_MS];
 
 /** Makes signing in and deleting take turns for one address, and gives the address's keyed hash. */
 async function holdAddress({ hash }: Context, tx: Database, email: string): Promise<string> {
@@ -45,27 +45,32 @@ export async function deleteAccount(context: Context, { userId, email }: Caller)
   void context.jobs.run(ERASURE_JOB);
 }
 
-async function erase(
-  context: Context,
-  { userId, requestedAt }: typeof deletions.$inferSelect,
-): Promise<void> {
-  const startedAt = context.clock.now();
-  for (const part of context.personalData.toReversed()) await part.erase(userId);
-  if (startedAt.getTime() - requestedAt.getTime() >= SETTLES_AFTER_MS) {
-    await context.db.update(deletions).set({ erasedAt: startedAt }).where(eq(deletions.userId, userId));
-  }
+/** SQL: whether no pass of erasure has finished, or none since a repeat fell due. */
+function needsErasing(now: Date): SQL {
+  const repeats = REPEATS_AFTER_MS.map((ms) => {
+    const dueAt = sql`${deletions.requestedAt} + ${`${ms} milliseconds`}::interval`;
+    return sql`${deletions.erasedAt} < ${dueAt} and ${dueAt} <= ${now.toISOString()}::timestamptz`;
+  });
+  return sql`(${sql.join([isNull(deletions.erasedAt), ...repeats], sql` or `)})`;
 }
 
-/** Erases from the start each account whose erasure has not finished, and forgets addresses on day 30. */
+async function erase({ db, clock, personalData }: Context, userId: string): Promise<void> {
+  const startedAt = clock.now();
+  for (const part of personalData.toReversed()) await part.erase(userId);
+  await db.update(deletions).set({ erasedAt: startedAt }).where(eq(deletions.userId, userId));
+}
+
+/** Erases from the start each account whose erasure is due, and forgets addresses on day 30. */
 export async function eraseDeletedAccounts(context: Context): Promise<void> {
   const { db, clock, log } = context;
-  for (const deletion of await db.select().from(deletions).where(isNull(deletions.erasedAt))) {
-    await erase(context, deletion).catch((err: unknown) =>
-      log.error({ err, userId: deletion.userId }, 'An erasure failed and will be tried again'),
+  const now = clock.now();
+  for (const { userId } of await db.select().from(deletions).where(needsErasing(now))) {
+    await erase(context, userId).catch((err: unknown) =>
+      log.error({ err, userId }, 'An erasure failed and will be tried again'),
     );
   }
-  const lapsedAt = new Date(clock.now().getTime() - ADDRESS_REFUSED_MS);
-  await db.delete(deletions).where(and(isNotNull(deletions.erasedAt), lte(deletions.requestedAt, lapsedAt)));
+  const lapsedAt = new Date(now.getTime() - ADDRESS_REFUSED_MS);
+  await db.delete(deletions).where(and(not(needsErasing(now)), lte(deletions.requestedAt, lapsedAt)));
 }
 
 /** When the user asked for deletion, if that was in the last 30 days or their erasure is unfinished. */

@@ -33,7 +33,7 @@ export const deletions = pgTable(
       .references(() => users.id),
     emailHash: text().notNull(),
     requestedAt: moment().notNull(),
-    /** Null until erasure has run to its end for the last time. */
+    /** When the last pass of erasure that ran to its end began. */
     erasedAt: moment(),
   },
   (table) => [index().on(table.emailHash)],
