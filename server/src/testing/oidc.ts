@@ -6,11 +6,12 @@ import { freePort } from '../../../e2e/support/processes';
 /**
  * A real OpenID Connect provider, and the settings of a server that uses it. Whoever visits is signed
  * in as `visitor.email`, or turns the request down when there is none. `outage.answer` takes its place.
+ * Its ID tokens hold only the claims in `visitor.inIdToken`; the UserInfo endpoint has them all.
  */
 export async function startOidcProvider() {
   const [port, PORT] = [await freePort(), String(await freePort())];
   const [issuer, PUBLIC_URL] = [port, PORT].map((number) => `http://127.0.0.1:${number}`);
-  const visitor = { email: undefined, verified: true };
+  const visitor = { email: undefined, verified: true, inIdToken: [] };
   const provider = new Provider(issuer, {
     clients: [
       {
@@ -20,12 +21,17 @@ export async function startOidcProvider() {
       },
     ],
     claims: { openid: ['sub'], email: ['email', 'email_verified'] },
+    conformIdTokenClaims: false,
     pkce: { required: () => true },
     features: { devInteractions: { enabled: false } },
     ttl: { AccessToken: 60, IdToken: 60, Interaction: 60, Session: 60, Grant: 60 },
     findAccount: (_, sub) => ({
       accountId: sub,
-      claims: () => ({ sub, email: sub, email_verified: visitor.verified }),
+      claims(use) {
+        const all = Object.entries({ email: sub, email_verified: visitor.verified });
+        const given = all.filter(([name]) => use === 'userinfo' || visitor.inIdToken.includes(name));
+        return { sub, ...Object.fromEntries(given) };
+      },
     }),
   });
 

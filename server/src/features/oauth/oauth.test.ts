@@ -17,8 +17,8 @@ const start = (returnTo = PHONE) =>
 const finish = (body) => server.anonymous.post('/auth/oauth/finish', body);
 
 /** Signs in at the provider, and gives what the app then holds. */
-async function visit(email, verified = true) {
-  Object.assign(provider.visitor, { email, verified });
+async function visit(email, verified = true, inIdToken = []) {
+  Object.assign(provider.visitor, { email, verified, inIdToken });
   const { body } = await start();
   return { ...body.attempt, answer: await followToPhone(body.url) };
 }
@@ -33,11 +33,14 @@ test('a verified address signs in to the account that has it, once', async () =>
   expect((await finish(returned)).body.error.reason).toBe('oauth_failed');
 });
 
-test('an unverified address signs nobody in', async () => {
-  expect((await finish(await visit('learner@example.com', false))).body.error.reason).toBe(
-    'oauth_unverified',
-  );
-});
+test.each([[[]], [['email']], [['email', 'email_verified']]])(
+  'with %j in the ID token, only a verified address signs in',
+  async (inIdToken) => {
+    const signIn = async (verified) => finish(await visit('learner@example.com', verified, inIdToken));
+    expect((await signIn(true)).status).toBe(200);
+    expect((await signIn(false)).body.error.reason).toBe('oauth_unverified');
+  },
+);
 
 test('SIGNUP_ALLOW holds', async () => {
   expect((await finish(await visit('new@example.com'))).body.onboarded).toBe(false);

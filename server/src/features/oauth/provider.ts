@@ -90,8 +90,8 @@ export class Provider {
       expectedNonce: this.derive('nonce', verifier),
     });
     const claims = tokens.claims();
-    // OpenID Connect lets a provider give the address in either place.
-    return claims && !claims.email
+    // OpenID Connect lets a provider leave either claim to its UserInfo endpoint. Both must come from one place.
+    return claims && (!claims.email || claims.email_verified === undefined)
       ? oidc.fetchUserInfo(configuration, tokens.access_token, claims.sub)
       : { ...claims };
   }
