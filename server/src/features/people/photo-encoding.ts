@@ -1,5 +1,6 @@
 import { photoLimits, Refusal } from '@sle/core';
 import PQueue from 'p-queue';
+import type Sharp from 'sharp';
 
 const SIDE = 384;
 const MOST_WAITING = 16;
@@ -12,14 +13,21 @@ function unreadable(): never {
   throw new Refusal('invalid', 'Send a whole JPEG, PNG or WebP picture', { reason: 'photo_unreadable' });
 }
 
-async function encode(file: Buffer): Promise<Buffer> {
-  // Loaded on first use, since it costs every start time and memory.
+async function loadSharp(): Promise<typeof Sharp> {
   const { default: sharp } = await import('sharp');
   // A stranger's file never reaches the other parsers, such as SVG's.
   sharp.block({ operation: ['VipsForeignLoad'] });
   sharp.unblock({ operation: LOADERS });
   sharp.cache(false);
+  return sharp;
+}
 
+// Loaded on first use, since it costs every start time and memory, and only once: blocking the
+// parsers again would fail a picture that another thread is opening.
+let loading: Promise<typeof Sharp> | undefined;
+
+async function encode(file: Buffer): Promise<Buffer> {
+  const sharp = await (loading ??= loadSharp());
   if (file.length === 0) unreadable();
   const picture = sharp(file, { autoOrient: true, limitInputPixels: false, failOn: 'error' });
   const { width, height } = await picture.metadata().catch(unreadable);

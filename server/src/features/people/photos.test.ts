@@ -1,6 +1,6 @@
 import { photoLimits } from '@sle/core';
 import sharp from 'sharp';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { startTestServer } from '../../testing/server';
 import { peopleData } from './user-content';
 
@@ -75,6 +75,15 @@ test('what is not a whole picture within the limits is refused, and the old phot
   });
   expect(oversized.statusCode).toBe(413);
   expect((await owner.get('/me')).body.profile.avatarUrl).toBe(avatarUrl);
+});
+
+test('an upload does not switch off the parsers that another is using', async () => {
+  await upload(owner, plain('green').png());
+  const block = vi.spyOn(sharp, 'block');
+  onTestFinished(() => block.mockRestore());
+  const answers = await Promise.all(['red', 'blue'].map((colour) => upload(owner, plain(colour).png())));
+  expect(answers.map(({ status }) => status)).toEqual([200, 200]);
+  expect(block).not.toHaveBeenCalled();
 });
 
 test('a profile can be reported across a block but not across age groups, and hiding clears bio and photo', async () => {
