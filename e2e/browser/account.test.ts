@@ -6,7 +6,7 @@ import { saveExpression } from '../../server/src/testing/expressions';
 import { startTestServer } from '../../server/src/testing/server';
 import { button, screenshot, shown, startBrowser } from '../support/browser';
 import { startCable } from '../support/cable';
-import { addLanguage, askForCode, enterCode, giveNameAndYear } from '../support/joining';
+import { addLanguage, askForCode, enterCode, giveNameAndYear, signInAs } from '../support/joining';
 
 let server, browser;
 beforeAll(async () => {
@@ -234,7 +234,7 @@ test('Settings saves the daily goal and sends feedback, and the testing note sta
   await screenshot(staffPage, 'moderation-feedback');
 });
 
-test('signing out offline leaves no token on the device, and revokes it when the network returns', async () => {
+test('signing out offline leaves no token, revokes it when the network returns, and the next sign-in opens Discover', async () => {
   const [user, cable] = await Promise.all([server.signUp(), startCable(server)]);
   const page = await browser.open(cable, { user, path: 'settings' });
   await button(page, 'Sign out').waitFor();
@@ -249,4 +249,7 @@ test('signing out offline leaves no token on the device, and revokes it when the
   cable.mend();
   await expect.poll(async () => (await user.get('/me')).status).toBe(401);
   await expect.poll(() => storedOn(page)).not.toContain('revocations');
+
+  await signInAs(page, server, user.email);
+  expect(await page.getByRole('tab', { selected: true }).innerText()).toContain('Discover');
 });

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { routes, type Me } from '@sle/core';
 import { randomUUID } from 'expo-crypto';
 import { forgetSavedFiles } from '../../services/files';
+import { forgetOpenScreen } from '../../services/opening-screen';
 import { readServerUrl, saveServerUrl, standardServerUrl } from '../../services/server-address';
 import { forgetToken, readToken, saveToken } from '../../services/token-store';
 import { useAccountStore } from '../../stores/account';
@@ -38,6 +39,7 @@ async function begin(token: string, me: Me): Promise<void> {
     newId: randomUUID,
     onAccountInDoubt: () => void refreshMe(session),
   });
+  session.onEnd(forgetOpenScreen);
   await chatListOf(session).restore();
   getState().session?.end();
   setState({ phase: 'signedIn', session, me });

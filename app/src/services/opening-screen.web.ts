@@ -1,0 +1,3 @@
+export function forgetOpenScreen(): void {
+  history.replaceState(null, '', '/app/');
+}
