@@ -116,7 +116,7 @@ test('Say hi opens a chat, unless the other person takes no new ones', async () 
   ]);
 });
 
-test('a blocked person can be reported, and their chat read', async () => {
+test('a blocked person leaves the stored list, can be reported, and their chat read', async () => {
   const [user, pest] = await Promise.all(
     ['Eve', 'Pest'].map((displayName) => server.signUp({ displayName })),
   );
@@ -125,10 +125,17 @@ test('a blocked person can be reported, and their chat read', async () => {
   await socket.emitWithAck('message:send', { clientId: 'one', conversationId, text: 'Buy my course' });
   socket.close();
 
-  const page = await browser.open(server, { user, path: `users/${pest.id}` });
+  const page = await browser.open(server, { user });
+  const storedList = () => page.evaluate((id) => localStorage[`${id}/cache/discover-list`] ?? '', user.id);
+  await expect.poll(storedList).toContain(pest.id);
+  await page.goto(`${server.url}/app/chats`);
+  await card(page, 'Pest').click();
+  await button(page, 'Chat options').click();
   await button(page, 'Report').click();
-  await page.getByRole('radio', { name: /Spam/ }).waitFor();
-  await user.post('/blocks', { userId: pest.id });
+  await page.getByRole('radio', { name: /Spam/ }).click();
+  await button(page, 'Send report').click();
+  await button(page, 'Block this person').click();
+  await expect.poll(storedList).not.toContain(pest.id);
   await page.goto(`${server.url}/app/settings/blocked`);
   await button(page, /^Report/).waitFor();
   await screenshot(page, 'blocked-users-chat');

@@ -1,20 +1,16 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBlockReported } from '../../hooks/safety/report';
-import { toast } from '../../stores/overlays';
+import { useSendBlock } from '../../hooks/discover/blocks';
 import { AppText, Button, Card, EmptyState, ErrorBanner } from '../ui';
 
 /** Offers to block `blockableId`, if there is one. */
 export function ReportSent({ blockableId }: { blockableId?: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const block = useBlockReported();
-  const onSuccess = (): void => {
-    toast(t('safety.report.blocked'));
-    // Their profile, chat or room may lie in between.
-    navigation.dispatch(StackActions.popToTop());
-  };
+  const block = useSendBlock(t('safety.report.blocked'));
+  // Their profile, chat or room may lie in between.
+  const onSuccess = (): void => navigation.dispatch(StackActions.popToTop());
   return (
     <Card>
       <EmptyState

@@ -1,10 +1,11 @@
 import { routes, type Block, type Match, type PublicProfile } from '@sle/core';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { confirm, toast } from '../../stores/overlays';
 import { useSession } from '../account';
 import { peopleKeys } from './keys';
+import { dropFromLastList } from './last-list';
 import { dropFromPages, usePaged, type PagedQuery } from '../paged';
 import type { Action } from './profile';
 
@@ -15,22 +16,30 @@ export function useBlocks(): PagedQuery<Block> {
   );
 }
 
+/** Blocks the user with the given id, and then shows `notice`. */
+export function useSendBlock(notice: string): UseMutationResult<void, Error, string> {
+  const session = useSession();
+  const { api, queries } = session;
+  return useMutation({
+    mutationFn: (userId: string) => api(routes.people.block, { body: { userId } }),
+    onSuccess(_, userId) {
+      const isBlocked = ({ profile }: Match): boolean => profile.userId === userId;
+      dropFromPages(queries, peopleKeys.matches, isBlocked);
+      dropFromLastList(session, isBlocked).catch(() => undefined);
+      void queries.invalidateQueries();
+      toast(notice);
+    },
+  });
+}
+
 /** Asks first. Afterwards it returns to the tabs, since a chat with them may lie in between. */
 export function useBlock({
   userId,
   displayName: name,
 }: Pick<PublicProfile, 'userId' | 'displayName'>): Action {
   const { t } = useTranslation();
-  const { api, queries } = useSession();
   const navigation = useNavigation();
-  const { mutate, isPending, error } = useMutation({
-    mutationFn: () => api(routes.people.block, { body: { userId } }),
-    onSuccess() {
-      dropFromPages<Match>(queries, peopleKeys.matches, ({ profile }) => profile.userId === userId);
-      void queries.invalidateQueries();
-      toast(t('discover.blocked', { name }));
-    },
-  });
+  const { mutate, isPending, error } = useSendBlock(t('discover.blocked', { name }));
 
   async function askThenBlock(): Promise<void> {
     const goAhead = await confirm({
@@ -39,7 +48,7 @@ export function useBlock({
       action: t('discover.block'),
       destructive: true,
     });
-    if (goAhead) mutate(undefined, { onSuccess: () => navigation.dispatch(StackActions.popToTop()) });
+    if (goAhead) mutate(userId, { onSuccess: () => navigation.dispatch(StackActions.popToTop()) });
   }
   return { run: () => void askThenBlock(), busy: isPending, error };
 }

@@ -1,6 +1,7 @@
 import type { Match, Page } from '@sle/core';
 import { hashKey, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import type { Session } from '../../lib/session';
 import { useSession } from '../account';
 
 const STORAGE_KEY = 'discover-list';
@@ -9,6 +10,13 @@ const MOST_KEPT = 60;
 interface LastList {
   queryHash: string;
   matches: Match[];
+}
+
+/** The copy follows the list only while Discover is open, so a block has to edit it too. */
+export async function dropFromLastList({ storage }: Session, gone: (match: Match) => boolean): Promise<void> {
+  const last = await storage.cache.get<LastList>(STORAGE_KEY);
+  if (!last) return;
+  await storage.cache.set(STORAGE_KEY, { ...last, matches: last.matches.filter((match) => !gone(match)) });
 }
 
 /**

@@ -6,11 +6,3 @@ export function useSendReport(): UseMutationResult<FiledReport, Error, ReportInp
   const { api } = useSession();
   return useMutation({ mutationFn: (body: ReportInput) => api(routes.safety.report, { body }) });
 }
-
-export function useBlockReported(): UseMutationResult<void, Error, string> {
-  const { api, queries } = useSession();
-  return useMutation({
-    mutationFn: (userId: string) => api(routes.people.block, { body: { userId } }),
-    onSuccess: () => void queries.invalidateQueries(),
-  });
-}
