@@ -36,6 +36,7 @@ export function PrivacyCard(): ReactElement {
         />
         <SwitchRow
           label={t('account.hidePresence')}
+          detail={t('account.hidePresenceDetail')}
           value={profile.hidesPresence}
           onChange={(hidesPresence) => save.mutate({ hidesPresence })}
         />

@@ -36,6 +36,7 @@ export const account = {
   privacy: 'Privacy',
   hideFromDiscover: 'Hide me from Discover',
   hidePresence: 'Hide when I am online',
+  hidePresenceDetail: 'Also hides your local time and when you were last active.',
   blockedUsers: 'Blocked users',
   turned18: 'I have turned 18',
   turned18Message:
