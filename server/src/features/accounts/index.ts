@@ -54,11 +54,7 @@ export function startAccounts(context: Context): void {
 
   context.personalData.push(accountData(context));
 
-  router.serve(routes.accounts.exportData, ({ caller, reply }) => {
-    void reply.header('cache-control', 'no-store');
-    return exportData(context, caller.userId);
-  });
-
+  router.serve(routes.accounts.exportData, ({ caller }) => exportData(context, caller.userId));
   router.serve(routes.accounts.deleteAccount, ({ caller }) => deleteAccount(context, caller));
 
   jobs.onOneNode(ERASURE_JOB, MINUTE_MS, () => eraseDeletedAccounts(context));
