@@ -1,4 +1,5 @@
-import { MAX_FILLED_ROWS, tooManyRows, type TableRow } from './records';
+import { importLimits } from '@sle/core';
+import { countFilled, MAX_FILLED_ROWS, tooManyRows, type TableRow } from './records';
 
 // Quizlet puts a tab or a comma between term and definition, a line end or a semicolon between cards,
 // and quotes nothing. So only the space that follows it tells a phrase's comma from a separator.
@@ -14,18 +15,21 @@ export function withCardsOnLines(body: string): string {
   return cards.length > 1 && cards.every((card) => separator.test(card)) ? cards.join('\n') : body;
 }
 
-/** Reads lines like `perro,dog, hound`, or gives nothing unless every line is such a pair. */
+/** Reads lines like `perro,dog, hound`, or gives nothing unless most lines are such a pair and none is wider. */
 export function readCommaPairs(body: string, firstRow: number): TableRow[] | undefined {
   if (/(^|,) *"/m.test(body)) return undefined;
   const rows: TableRow[] = [];
   let row = firstRow;
+  let pairs = 0;
   for (const [, line = ''] of body.matchAll(/([^\r\n]*)(?:\r\n?|\n|$)/g)) {
-    if (line.trim() && line !== '```') {
-      const cells = line.split(BARE_COMMA, 3).map((cell) => cell.trim());
-      if (cells.length !== 2 || !cells.every(Boolean)) return undefined;
-      if (rows.push({ row, cells }) > MAX_FILLED_ROWS) throw tooManyRows();
-    }
+    const cut = (at: RegExp): string[] => line.split(at, importLimits.columns).map((cell) => cell.trim());
+    const halves = cut(BARE_COMMA);
+    if (halves.length > 2) return undefined;
+    const isPair = countFilled(halves) === 2;
+    if (isPair) pairs++;
+    const cells = isPair ? halves : cut(/,/);
+    if (cells.some(Boolean) && rows.push({ row, cells }) > MAX_FILLED_ROWS) throw tooManyRows();
     row++;
   }
-  return rows;
+  return pairs >= rows.filter(({ cells }) => countFilled(cells) >= 2).length / 2 ? rows : undefined;
 }

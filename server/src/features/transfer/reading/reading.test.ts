@@ -154,6 +154,16 @@ test.each([
   ]);
 });
 
+test("a title, a definition's second line or an empty one cuts no other card at its comma", () => {
+  const file = 'Week 1\n\nhola, amigo,hello, friend\nperro,dog, hound\n(masculine)\nluna,\nsol, sun';
+  expect(pairs(file)).toEqual([
+    ['hola, amigo', 'hello, friend'],
+    ['perro', 'dog, hound'],
+    ['sol', 'sun'],
+  ]);
+  expect(read(file).skipped).toEqual([5, 6].map((row) => ({ row, reason: 'missing_meaning' })));
+});
+
 test.each(['```csv\nsol,sun, star\n```\n', 'Week 1\n\nsol\tsun, star'])('%j holds one row', (file) => {
   expect(read(file)).toMatchObject({ entries: [{ text: 'sol', meaning: 'sun, star' }], skipped: [] });
 });
