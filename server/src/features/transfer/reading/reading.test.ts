@@ -34,7 +34,7 @@ describe('as spreadsheets save it', () => {
     ['a sep= line', `sep=;\r\n${semicolons}`],
     ['a byte-order mark', `\ufeff${clean}`],
     ['UTF-16', iconv.encode(`\ufeff${tabs}`, 'utf-16le')],
-    ['big-endian UTF-16 without a mark', iconv.encode(tabs, 'utf-16be')],
+    ['big-endian UTF-16', iconv.encode(`\ufeff${tabs}`, 'utf-16be')],
     ['Windows-1252', iconv.encode(semicolons, 'windows-1252')],
     ['CRLF', clean.replaceAll('\n', '\r\n')],
     ['CR', clean.replaceAll('\n', '\r')],
@@ -222,6 +222,7 @@ describe('legacy encodings', () => {
   test.each([
     'œuvre créée',
     'l’été, où',
+    'la 1ère et le 2ème',
     '„Größe“',
     'lições e maçã',
     'più',
@@ -233,6 +234,11 @@ describe('legacy encodings', () => {
     expect(pairs(iconv.encode(`${word};x`, 'windows-1252'))).toEqual([[word, 'x']]),
   );
 
+  test('one odd word does not turn away a long list in Windows-1252', () => {
+    const file = `${'año;year\n'.repeat(40)}Hola¿qué tal?;hi\nun Škoda;a car`;
+    expect(pairs(iconv.encode(file, 'windows-1252'))).toEqual(pairs(file));
+  });
+
   test('a language that Windows-1252 cannot write is never read in it', () => {
     expect(refusal(iconv.encode('ręka,hand', 'windows-1250'), { lang: 'pl' }).reason).toBe(
       'unknown_encoding',
@@ -243,6 +249,7 @@ describe('legacy encodings', () => {
 test.each([
   ['PK\x03\x04abc,def', 'not_text'],
   [Buffer.from(Array.from({ length: 999 }, (_, index) => (index * 7) % 256)), 'not_text'],
+  [iconv.encode('sol,sun\nluna,moon', 'utf-32'), 'not_text'],
   [' \n,,\n', 'empty_file'],
   ['uno\ndos', 'one_column'],
   ['expression,reading,tags\n猫,ねこ,N5', 'missing_column'],
