@@ -6,12 +6,12 @@ const MISDECODED = /Ã[¡-ª¬-º¼Ÿ]|â€|Â[¡¿]|ã[\x81‚ƒ]|(?:[ÐÑ][\x
 // Control codes, and the sign for a byte that could not be decoded.
 const NOT_WRITING = /[\0-\x08\x0e-\x1f\ufffd]/;
 
-// What is left of a word whose letters the file's encoding did not have.
-const ONLY_QUESTION_MARKS = /^\?[? ]*\?$/;
+// What is left of a word whose letters the file's encoding did not have: `???` or `n? h?o`, but no web address.
+const LOST_LETTERS = /^\?[? ]*\?$|(?<![^\s\p{L}])\?+\p{Ll}(?![\w-]*=)/u;
 
 /** Whether a cell was damaged before it got here. */
 export function isGarbled(cell: string): boolean {
-  return NOT_WRITING.test(cell) || MISDECODED.test(cell) || ONLY_QUESTION_MARKS.test(cell);
+  return NOT_WRITING.test(cell) || MISDECODED.test(cell) || LOST_LETTERS.test(cell);
 }
 
 const WESTERN_LANGUAGES = new Set(

@@ -200,6 +200,16 @@ test('skipped rows are numbered as a spreadsheet shows them', () => {
   ]);
 });
 
+test('letters that a spreadsheet saved as question marks are not stored, but questions are', () => {
+  const whole = [
+    ['¿qué?', 'what? which?/who?'],
+    ['vídeo', 'example.com/watch?v=1'],
+  ];
+  const file = ['n? h?o,hello', 'yellow,?ó?ty', ...whole].join('\n');
+  expect(pairs(file)).toEqual(whole);
+  expect(read(file).skipped).toEqual([1, 2].map((row) => ({ row, reason: 'garbled' })));
+});
+
 describe('legacy encodings', () => {
   test.each([
     ['windows-1251', 'да'],
