@@ -1,4 +1,5 @@
 import type { ColumnRole, PreviewQuery } from '@sle/core';
+import { languageNamed } from './language-names';
 import { countFilled, type TableRow } from './records';
 
 const NAMES = {
@@ -31,12 +32,20 @@ export function namesColumns(cells: readonly string[]): boolean {
   return new Set(cells.map(roleNamed).filter(Boolean)).size >= 2;
 }
 
+/** `Spanish,Translation` or `Hanzi,Pinyin,English`, which no card would hold. */
+function namesColumnAndLanguage({ cells }: TableRow): boolean {
+  return cells.some(roleNamed) && cells.some(languageNamed);
+}
+
 /** The index of the header among the rows, or -1. */
 export function findHeader(rows: readonly TableRow[], wish: PreviewQuery['header']): number {
   if (wish === 'no') return -1;
   const index = rows.slice(0, MAX_TITLE_ROWS).findIndex(({ cells }) => namesColumns(cells));
   const header = rows[index];
-  if (!header) return wish === 'yes' ? rows.findIndex(({ cells }) => countFilled(cells) >= 2) : -1;
+  if (!header) {
+    const first = rows.find(({ cells }) => countFilled(cells) >= 2);
+    return first && (wish === 'yes' || namesColumnAndLanguage(first)) ? rows.indexOf(first) : -1;
+  }
 
   // `front,back` below `up,down` and `left,right` is one more card.
   const followsCards =

@@ -1,8 +1,6 @@
 import {
   areUsableRoles,
   expressionFieldsSchema,
-  foldForSearch,
-  languages,
   Refusal,
   type ColumnRole,
   type ExpressionFields,
@@ -11,20 +9,11 @@ import {
   type SkipReason,
 } from '@sle/core';
 import { isGarbled } from './garbled';
+import { languageNamed } from './language-names';
 import { usualWidth } from './records';
 import type { Sheet } from './sheet';
 
 export type SkippedRow = ImportReport['skipped'][number];
-
-const CODES_BY_NAME = new Map(
-  languages.flatMap(({ code, name, nativeName }) =>
-    [name, nativeName].map((known) => [foldForSearch(known), code]),
-  ),
-);
-
-function languageIn(cell: string): string {
-  return CODES_BY_NAME.get(foldForSearch(cell.slice(0, 60))) ?? cell.replaceAll('_', '-');
-}
 
 function checkRoles(roles: readonly ColumnRole[], lang: string | undefined): void {
   if (roles.length < 2) {
@@ -72,7 +61,7 @@ export function* entriesOf(
     const language = cell('language');
     const checked = expressionFieldsSchema.safeParse({
       ...typed,
-      langCode: language ? languageIn(language) : lang,
+      langCode: language ? (languageNamed(language) ?? language.replaceAll('_', '-')) : lang,
     });
     if (checked.success) return checked.data;
     const [issue] = checked.error.issues;

@@ -83,6 +83,13 @@ describe('columns', () => {
     ]);
   });
 
+  test("one known name beside a language's is a header", () => {
+    expect(pairs('Translation,Español\nsun,sol')).toEqual([['sol', 'sun']]);
+    expect(read('Hanzi,Pinyin,English\n你好,nǐ hǎo,hello').entries).toMatchObject([
+      { text: '你好', reading: 'nǐ hǎo', meaning: 'hello' },
+    ]);
+  });
+
   test('cards that only resemble a header are kept', () => {
     expect(pairs('word,palabra\nback,espalda')).toHaveLength(2);
     expect(pairs('up,down\nleft,right\nfront,back\nin,out')).toHaveLength(4);
