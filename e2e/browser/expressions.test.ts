@@ -164,6 +164,10 @@ test('expressions are spoken, searched, filtered, added, edited, deleted and res
   await field(page, 'Reading (optional)').fill('o-ha-LA');
   await button(page, 'Save').click();
   await shown(page, 'o-ha-LA').waitFor();
+  // This cuts the earlier one short, which is no failure.
+  await button(page, 'Play ojalá').click();
+  await expect.poll(spoken).toEqual({ text: 'ojalá', lang: 'es' });
+  expect(await shown(page, /^This device has no voice/).count()).toBe(0);
 
   cable.mend();
   await page.reload();

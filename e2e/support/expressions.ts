@@ -11,11 +11,15 @@ export async function openOnCable(browser, server, user, path: string, options =
   return { page, cable };
 }
 
-/** Gives the browser a Spanish voice only, and returns the way to read what it last spoke. */
+/** Gives the browser only a Spanish voice, which speaks until it is cut short. Returns the way to read what it last spoke. */
 export async function listen(page) {
   await page.evaluate(() => {
     speechSynthesis.getVoices = () => [{ lang: 'es-ES', name: 'Spanish', voiceURI: 'es' }];
-    speechSynthesis.speak = ({ text, lang }) => void (globalThis.spoken = { text, lang });
+    speechSynthesis.speak = (utterance) => {
+      globalThis.spoken = { text: utterance.text, lang: utterance.lang };
+      speechSynthesis.cancel = () =>
+        utterance.dispatchEvent(new SpeechSynthesisErrorEvent('error', { utterance, error: 'interrupted' }));
+    };
   });
   return () => page.evaluate(() => globalThis.spoken);
 }

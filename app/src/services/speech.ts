@@ -4,9 +4,9 @@ import { Platform } from 'react-native';
 import { voiceFor } from '../lib/expressions/voices';
 import { setAudioUse } from './audio-mode';
 
-// Browsers report an utterance that was cut short by the next one as an error.
-const CUT_SHORT = ['interrupted', 'canceled'];
 const VOICES_WAIT_MS = 500;
+
+let latestUtterance = 0;
 
 /** Undefined where a browser lists none, in which case it never answers but may speak all the same. */
 function installedVoices(): Promise<Speech.Voice[] | undefined> {
@@ -32,14 +32,15 @@ async function optionsFor(language: string): Promise<Speech.SpeechOptions> {
 export async function speak(text: string, language: string): Promise<void> {
   const options = await optionsFor(language);
   await setAudioUse({ recording: false });
+  const utterance = ++latestUtterance;
   await Speech.stop();
   await new Promise<void>((resolve, reject) => {
     Speech.speak(text, {
       ...options,
       onDone: () => resolve(),
       onStopped: () => resolve(),
-      onError: (error: Error & { error?: string }) =>
-        CUT_SHORT.includes(error.error ?? '') ? resolve() : reject(error),
+      // A browser reports being cut short by the next one as an error, and expo-speech drops its cause.
+      onError: (error) => (utterance === latestUtterance ? reject(error) : resolve()),
     });
   });
 }
