@@ -6,6 +6,8 @@ import type { FileToSave, PickedFile } from '../lib/transfer/files';
 const SAVED_FOLDER = 'saved';
 /** Where expo-document-picker and expo-image-picker put their copies. */
 const PICKED_FOLDERS = ['DocumentPicker', 'ImagePicker'];
+/** Where expo-audio records on Android and on iOS. A recording stays there if the app is closed on its card. */
+const RECORDED_FOLDERS = ['Audio', 'ExpoAudio'];
 
 /** Hands a file to the user: through the share sheet on a phone, as a download on the web. */
 export async function saveFile({ name, mimeType, content }: FileToSave): Promise<void> {
@@ -24,9 +26,9 @@ export async function pickFile(): Promise<PickedFile | undefined> {
   return { name: asset.name, size: file.size, read: () => file.arrayBuffer() };
 }
 
-/** Deletes the app's own copies of the files that were saved or picked. */
+/** Deletes the app's own copies of the files that were saved, picked or recorded. */
 export function forgetSavedFiles(): void {
-  for (const name of [SAVED_FOLDER, ...PICKED_FOLDERS]) {
+  for (const name of [SAVED_FOLDER, ...PICKED_FOLDERS, ...RECORDED_FOLDERS]) {
     const folder = new Directory(Paths.cache, name);
     if (folder.exists) folder.delete();
   }
