@@ -159,6 +159,9 @@ test('a recorded answer plays beside the spoken model, and never leaves the devi
   await expect.poll(() => practiceOf(user)).toMatchObject({ actions: 1 });
   expect(sent).toEqual([['cardId', 'clientId', 'queuedAt', 'utcOffsetMinutes']]);
 
+  await button(page, 'Record again').click();
+  await button(page, 'Stop recording').waitFor();
+  expect(await button(page, 'Play the model answer').isDisabled()).toBe(true);
   await button(page, 'Next card').click();
   for (let card = 2; card <= 10; card++) await button(page, 'Skip').click();
   await shown(page, /^You answered \W?1\W? card\.$/).waitFor();

@@ -39,9 +39,7 @@ export function CardStep({ card, langCode, isLast, onDone }: CardStepProps): Rea
       </Card>
       {answer.isSuccess ? (
         <>
-          <ModelAnswer card={card} langCode={langCode} typed={typed.trim()}>
-            <RecordControls recorder={recorder} />
-          </ModelAnswer>
+          <ModelAnswer card={card} langCode={langCode} typed={typed.trim()} recorder={recorder} />
           <Button label={t(isLast ? 'decks.finish' : 'decks.next')} onPress={() => onDone(true)} />
         </>
       ) : (

@@ -1,27 +1,22 @@
 import type { PracticeCard } from '@sle/core';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Recorder } from '../../hooks/decks/recorder';
+import { useSpeak } from '../../hooks/expressions/speak';
 import { matchesModel } from '../../lib/decks/compare';
-import { languageName } from '../../lib/languages';
-import { speak } from '../../services/speech';
-import { toast } from '../../stores/overlays';
 import { AppText, Banner, Button, Card, Column, UserText } from '../ui';
+import { RecordControls } from './RecordControls';
 
 interface ModelAnswerProps {
   card: PracticeCard;
   langCode: string;
   typed: string;
-  /** The user's recording, to play beside the model. */
-  children: ReactNode;
+  recorder: Recorder;
 }
 
-export function ModelAnswer({ card, langCode, typed, children }: ModelAnswerProps): ReactElement {
+export function ModelAnswer({ card, langCode, typed, recorder }: ModelAnswerProps): ReactElement {
   const { t } = useTranslation();
-  const play = (): void => {
-    speak(card.modelAnswer, langCode).catch(() =>
-      toast(t('expressions.playFailed', { language: languageName(langCode) })),
-    );
-  };
+  const speak = useSpeak();
   return (
     <Card icon="checkmark-circle-outline" title={t('decks.modelAnswer')}>
       <UserText aria-live="polite" variant="subtitle" tone="green">
@@ -42,8 +37,15 @@ export function ModelAnswer({ card, langCode, typed, children }: ModelAnswerProp
           )}
         </>
       )}
-      <Button variant="tinted" icon="volume-high" label={t('decks.playModel')} onPress={play} />
-      {children}
+      <Button
+        variant="tinted"
+        icon="volume-high"
+        label={t('decks.playModel')}
+        // On iOS, turning to playback ends a recording without saying so.
+        disabled={recorder.phase !== 'idle'}
+        onPress={() => speak(card.modelAnswer, langCode)}
+      />
+      <RecordControls recorder={recorder} />
     </Card>
   );
 }
