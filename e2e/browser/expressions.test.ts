@@ -4,7 +4,7 @@ import { addExpressions } from '../../server/src/testing/expressions';
 import { startLlm } from '../../server/src/testing/llm';
 import { startTestServer } from '../../server/src/testing/server';
 import { button, screenshot, shown, startBrowser } from '../support/browser';
-import { listen, openOnCable } from '../support/expressions';
+import { listen, openOnCable, pressTwice } from '../support/expressions';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -81,7 +81,8 @@ test('a review is done offline by keyboard, with an undo and a second look, relo
     await button(page, /^Good/).waitFor();
     await page.keyboard.press(key);
   }
-  await press('4', 0);
+  await button(page, 'Show answer').click();
+  await pressTwice(button(page, /^Easy/));
   await button(page, 'Undo last grade').click();
   for (let card = 0; card < 20; card++) await press(card === 0 ? '1' : '3', card);
   await shown(page, /^A second look/).waitFor();

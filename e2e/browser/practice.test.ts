@@ -5,6 +5,7 @@ import { startChatting } from '../../server/src/testing/chat';
 import { startTestServer } from '../../server/src/testing/server';
 import { button, screenshot, shown, startBrowser } from '../support/browser';
 import { startCable } from '../support/cable';
+import { pressTwice } from '../support/expressions';
 
 let server, browser;
 beforeAll(async () => {
@@ -51,7 +52,7 @@ async function answerFromHub(page, text: string) {
   await button(page, 'Practice cards').click();
   await button(page, /^Vocabulary/).click();
   await page.getByLabel('Your answer').fill(text);
-  await button(page, 'Show model answer').click();
+  await pressTwice(button(page, 'Show model answer'));
   await shown(page, 'Your answer matches.').waitFor();
   await screenshot(page, 'deck-model-answer');
   await back(page);

@@ -23,3 +23,6 @@ export async function listen(page) {
   });
   return () => page.evaluate(() => globalThis.spoken);
 }
+
+/** Two presses with nothing drawn between them, as on a busy phone. */
+export const pressTwice = (target) => target.evaluate((element) => [1, 2].forEach(() => element.click()));

@@ -22,7 +22,8 @@ export function CardStep({ card, langCode, isLast, onDone }: CardStepProps): Rea
   const session = useSession();
   const recorder = useRecorder();
   const [typed, setTyped] = useState('');
-  const answer = useMutation({ mutationFn: () => queueAnswer(session, card.id) });
+  const [answerId] = useState(() => session.newId());
+  const answer = useMutation({ mutationFn: () => queueAnswer(session, answerId, card.id) });
   const hasAnswer = typed.trim() !== '' || recorder.uri !== undefined;
   const isReady = hasAnswer && recorder.phase === 'idle';
   const reveal = (): void => {

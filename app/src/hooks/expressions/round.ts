@@ -40,6 +40,7 @@ export function useRound({ items, dueCount }: Workload): Round {
   const [answers, setAnswers] = useState<Answer[]>([]);
   const [secondLooks, setSecondLooks] = useState(0);
   const undone = useRef(new WeakSet<Answer>());
+  const gradedAfter = useRef<Answer[]>(undefined);
   const answered = new Set(answers.map(({ expression }) => expression.id));
   const waiting = items.filter(({ id }) => !answered.has(id));
   const last = answers.at(-1);
@@ -68,6 +69,9 @@ export function useRound({ items, dueCount }: Workload): Round {
     total: Math.min(ROUND_SIZE, answers.length + waiting.length),
     stillDue: dueCount - (items.length - waiting.length),
     grade(expression, grade) {
+      // A second press can come before the next card is drawn.
+      if (gradedAfter.current === answers) return;
+      gradedAfter.current = answers;
       // Not every device can vibrate.
       impactAsync(grade === 'again' ? ImpactFeedbackStyle.Medium : ImpactFeedbackStyle.Light).catch(
         () => undefined,

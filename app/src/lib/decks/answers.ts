@@ -14,10 +14,10 @@ export type DeckList = ResponseOf<typeof routes.decks.list>;
 
 export const deckKeys = { all: ['decks'], of: (lang: string) => ['decks', lang] } as const;
 
-/** Resolves once the answer is noted on the device. */
-export function queueAnswer({ outbox, newId, now }: Session, cardId: string): Promise<void> {
+/** Resolves once the answer is noted on the device. One `id` counts once. */
+export function queueAnswer({ outbox, now }: Session, id: string, cardId: string): Promise<void> {
   const payload = { cardId, utcOffsetMinutes: utcOffsetAt(now()) };
-  return outbox.add({ id: newId(), kind: 'cardAnswer', lane: 'decks', payload });
+  return outbox.add({ id, kind: 'cardAnswer', lane: 'decks', payload });
 }
 
 function markAnswered(list: DeckList, cardIds: string[]): DeckList {

@@ -45,7 +45,7 @@ test('unsent work fills the ring, and counts once at every step of syncing', asy
   const { session, tally, drained } = await openDevice(a);
   await tally.refresh();
   await queueMessage(session, id, 'Hola');
-  await queueAnswer(session, 'es-culture-1');
+  await queueAnswer(session, 'answer 1', 'es-culture-1');
   const counts = new Set();
   tally.subscribe(() => counts.add(tally.standing().actions));
 
@@ -60,7 +60,7 @@ test('unsent work fills the ring, and counts once at every step of syncing', asy
   await tally.refresh();
   expect([[...counts], await a.actions()]).toEqual([[2], 2]);
 
-  await queueAnswer(session, 'es-culture-2');
+  await queueAnswer(session, 'answer 2', 'es-culture-2');
   expect(tally.standing()).toMatchObject({ actions: 3, goalMet: true, streak: { current: 1 } });
 });
 
@@ -91,7 +91,7 @@ test('after a restart without the server, the day turns and the streak goes on o
   const first = await openDevice(user);
   await first.tally.refresh();
   startSendingAnswers(first.session);
-  await queueAnswer(first.session, 'es-culture-1');
+  await queueAnswer(first.session, 'answer 1', 'es-culture-1');
   await first.drained();
   first.session.end();
 
@@ -102,7 +102,7 @@ test('after a restart without the server, the day turns and the streak goes on o
   });
   const { session, tally } = await openDevice(user, { device, daysLater: 1 });
   expect(tally.standing()).toMatchObject({ localDate: '2027-03-21', actions: 0, streak: { current: 1 } });
-  await queueAnswer(session, 'es-culture-2');
+  await queueAnswer(session, 'answer 2', 'es-culture-2');
   expect(tally.standing().streak).toEqual({ current: 2, longest: 2 });
 });
 
