@@ -17,7 +17,10 @@ const expressionParams = z.object({
   id: clientIdField.describe('The id, or the clientId that the expression was saved with'),
 });
 
-const dueQuery = pageQuery.extend({ lang: languageField.optional() });
+/** A filter that is left empty, as in `?lang=`, keeps every language. */
+export const languageFilterField = z.union([languageField, z.literal('')]).optional();
+
+const dueQuery = pageQuery.extend({ lang: languageFilterField });
 export type DueQuery = z.infer<typeof dueQuery>;
 
 const expressionQuery = dueQuery.extend({ q: textField(0, expressionLimits.text).optional() });

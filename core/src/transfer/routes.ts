@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Route } from '../api/contract';
 import { clientIdField } from '../api/fields';
-import { languageField } from '../catalog/languages';
+import { languageFilterField } from '../expressions/routes';
 import {
   exportFormats,
   importLimits,
@@ -44,6 +44,6 @@ export const transferRoutes = {
     path: '/expressions/export',
     summary: 'Your expressions as CSV, or as a text file that Anki imports',
     access: 'member',
-    query: z.object({ format: z.enum(exportFormats).default('csv'), lang: languageField.optional() }),
+    query: z.object({ format: z.enum(exportFormats).default('csv'), lang: languageFilterField }),
   },
 } satisfies Record<string, Route>;

@@ -164,6 +164,13 @@ test('pages run newest first within a language and its variants, and survive cha
   });
 });
 
+test('an empty filter keeps everything', async () => {
+  const saved = await saveExpression(user);
+  for (const path of ['/expressions?q=&lang=', '/cards/due?lang='])
+    expect((await user.get(path)).body.items).toEqual([saved]);
+  expect((await user.get('/expressions/export?lang=')).body).toContain(saved.text);
+});
+
 test('fields hold 2,000 characters as people count them', async () => {
   const text = '👩🏽‍🚀'.repeat(2000);
   expect(await saveExpression(user, { text, meaning: text, example: text })).toMatchObject({
