@@ -44,6 +44,13 @@ describe('with LLM_URL', () => {
     expect(response_format.type).toBe('json_schema');
   });
 
+  test("a few words are taken to be in the writer's languages, but not always in the reader's", async () => {
+    const detected = async (text, more = {}) => (await translate(text, more)).body.sourceLang;
+    expect(await detected('I am fine', { target: 'es' })).toBe('en');
+    expect(await detected('Guten Morgen')).toBe('de');
+    expect(await detected('Oi', { hints: ['pt-BR'] })).toBe('pt');
+  });
+
   test('an answer is shared by all users, for its text and target alone', async () => {
     const text = fresh();
     await translate(text);

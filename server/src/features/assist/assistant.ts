@@ -59,7 +59,8 @@ export class Assistant {
     const own = (await readOwnProfile(this.context, userId))?.languages.map(({ langCode }) => langCode) ?? [];
     return this.orUnavailable('Translation unavailable', async () => {
       const unlikely = primaryLanguage(target);
-      const sourceLang = source ?? (await this.detect({ text, hints: [...hints, ...own], unlikely }));
+      const detection = { text, hints: [...hints, ...own], weakHints: hints.length === 0, unlikely };
+      const sourceLang = source ?? (await this.detect(detection));
       const job = { text, target, source: this.translator.detectsSource ? source : sourceLang };
       const question = { key: ['translate', job.source, target], text, sourceLang, targetLang: target };
       const result = await this.translations.get(userId, question, () => this.translator.translate(job));

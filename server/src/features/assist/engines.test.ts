@@ -31,12 +31,22 @@ test.each([
   ['Habari za asubuhi', ['en', 'sw'], 'sw'],
   ['Привіт, як справи?', ['sw'], 'uk'],
   ['გამარჯობა', ['en', 'es'], 'ka'],
+  ['Bonjour', ['en', 'es'], 'fr'],
+  ['Merci beaucoup', ['en', 'es'], 'fr'],
 ])('"%s" with the hints %j is detected as %s', (text, hints, lang) => {
   expect(detectLanguage({ text, hints, unlikely: 'en' })).toBe(lang);
 });
 
-test('a few Han characters are not checked as the likelier language in another script', () => {
-  expect(detectLanguage({ text: '東京', hints: ['en', 'ja'], onlyHints: true })).toBe('ja');
+test.each(['Hello', 'Nice', 'I am fine'])('"%s" is not taken for a language that nobody listed', (text) => {
+  expect(detectLanguage({ text, hints: ['es', 'en'], unlikely: 'es' })).toBe('en');
+});
+
+test.each([
+  ['東京', ['en', 'ja'], 'ja'],
+  ['Bon dia, com estàs?', ['en', 'ca'], 'ca'],
+  ['I am fine', ['en', 'ca'], 'en'],
+])('"%s" is checked, among %j, as %s', (text, hints, lang) => {
+  expect(detectLanguage({ text, hints, onlyHints: true })).toBe(lang);
 });
 
 test('the edits between two texts turn one into the other', () => {
