@@ -1,4 +1,4 @@
-import { diffTexts } from '@sle/core';
+import { diffTexts, splitSentences } from '@sle/core';
 import { VERBATIM } from './verbatim';
 
 /** Replaces the UTF-16 range from `start` up to `end`. */
@@ -8,11 +8,14 @@ export interface Edit {
   text: string;
 }
 
-export const WORD = /[\p{L}\p{M}\p{N}]+(?:['’·-][\p{L}\p{M}\p{N}]+)*/gu;
+export const WORD = /[\p{L}\p{M}\p{N}]+(?:['’·@-][\p{L}\p{M}\p{N}]+)*/gu;
+// Only of letters that have a case, since Japanese or Korean goes on after "Netflix" without a space.
+const CASED_WORD = new RegExp(WORD.source.replaceAll('{L}', '{LC}'), WORD.flags);
 const CAPITALISE_NOUNS = ['de', 'lb'];
 
 export function startsSentence(text: string, index: number): boolean {
-  return /(?:^|[.!?…\n])[^\p{L}\p{N}]*$/u.test(text.slice(Math.max(0, index - 40), index));
+  const sentence = splitSentences(text.slice(Math.max(0, index - 40), index + 1)).at(-1) ?? '';
+  return !/[\p{L}\p{N}]/u.test(sentence.slice(0, -1));
 }
 
 function spans(text: string, pattern: RegExp): Edit[] {
@@ -26,7 +29,7 @@ function spans(text: string, pattern: RegExp): Edit[] {
 /** Words with a capital that the start of a sentence does not explain. */
 function names(text: string, lang: string): Edit[] {
   if (CAPITALISE_NOUNS.includes(lang)) return [];
-  return spans(text, WORD).filter(
+  return spans(text, CASED_WORD).filter(
     (word) =>
       !/^I(?:$|['’])/.test(word.text) && /\p{Lu}/u.test(word.text) && !startsSentence(text, word.start),
   );
@@ -58,14 +61,26 @@ export function editsBetween(original: string, corrected: string): Edit[] {
   return edits.flatMap((edit) => wordByWord(original, edit));
 }
 
-/** Applies the edits that leave names, links and emoji alone. Of two that overlap, the first is taken. */
+const overlap = (a: Edit, b: Edit): boolean => a.start < b.end && b.start < a.end;
+
+/** The names, links and emoji that the edits take out and, unlike a change of word order, do not put back. */
+function lostBy(edits: readonly Edit[], text: string, lang: string): Edit[] {
+  const touched = [...spans(text, VERBATIM), ...names(text, lang)].filter((span) =>
+    edits.some((edit) => overlap(edit, span)),
+  );
+  const added = edits.map((edit) => edit.text).join(' ');
+  return touched.filter((span) => {
+    const timesPutBack = added.split(span.text).length - 1;
+    return timesPutBack < touched.filter((other) => other.text === span.text).length;
+  });
+}
+
+/** Applies the edits that keep names, links and emoji. Of two that overlap, the first is taken. */
 export function applyEdits(text: string, edits: readonly Edit[], lang: string): string {
-  const [verbatim, named] = [spans(text, VERBATIM), names(text, lang)];
-  const touches = (edit: Edit) => (span: Edit) => edit.start < span.end && span.start < edit.end;
+  const lost = lostBy(edits, text, lang);
   let [result, position] = ['', 0];
   for (const edit of edits.toSorted((a, b) => a.start - b.start)) {
-    const losesName = named.filter(touches(edit)).some((name) => !edit.text.includes(name.text));
-    if (edit.start < position || losesName || verbatim.some(touches(edit))) continue;
+    if (edit.start < position || lost.some((span) => overlap(edit, span))) continue;
     result += text.slice(position, edit.start) + edit.text;
     position = edit.end;
   }

@@ -19,6 +19,7 @@ import { LocalModel, modelFiles } from './model/local-model';
 import { translateWith } from './model/translate';
 import { EngineQueue, MAX_WAITING } from './queue';
 import { readAssistSettings } from './settings';
+import { VERBATIM } from './verbatim';
 
 const here = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
@@ -47,6 +48,31 @@ test.each([
   ['I am fine', ['en', 'ca'], 'en'],
 ])('"%s" is checked, among %j, as %s', (text, hints, lang) => {
   expect(detectLanguage({ text, hints, onlyHints: true })).toBe(lang);
+});
+
+test.each([
+  ['看这个https://example.com/a，很有意思', ['https://example.com/a']],
+  ['https://example.comを見てください', ['https://example.com']],
+  ['(https://example.org/wiki/東京).', ['https://example.org/wiki/東京']],
+  [
+    'ana@example.com.br, example.com.ar, @ana or #हिंदी',
+    ['ana@example.com.br', 'example.com.ar', '@ana', '#हिंदी'],
+  ],
+  ['awww.so cute, amig@s, you are #1', null],
+])('in "%s", %j is not language', (text, found) => {
+  expect(text.match(VERBATIM)).toEqual(found);
+});
+
+test.each([
+  ['昨日、Netflixが見ました', '昨日、Netflixを見ました'],
+  ['저는 BTS을 좋아해요', '저는 BTS를 좋아해요'],
+  ['你好，我昨天买iPhone一个了', '你好，我昨天买了一个iPhone'],
+  ['Yesterday I Yuki in the park met', 'Yesterday I met Yuki in the park'],
+  ['I Yuki very much like', 'I very much like Yuki'],
+  ['I meet Mr. Yuki', 'I met Mr. Yuri', 'I met Mr. Yuki'],
+  ['It is Yuki bag, so ask Yuki', "It is Yuki's bag, so ask Yuri", 'It is Yuki bag, so ask Yuki'],
+])('a name is kept, once, when "%s" is corrected to "%s"', (text, reply, expected = reply) => {
+  expect(applyEdits(text, editsBetween(text, reply), 'en')).toBe(expected);
 });
 
 test('the edits between two texts turn one into the other', () => {
@@ -108,6 +134,7 @@ test('M2M100 gets one sentence at a time with its own codes, and never a link or
 test.each([
   ['She has two cat', 'She has two cats.', 'She has two cats'],
   ['Today it is a great day for us', 'Today, it is a wonderful day for us', 'Today it is a great day for us'],
+  ['haha that is so very funny', 'Ha ha, that is so very funny', 'haha that is so very funny'],
   ['What is you name?', 'My name is SmolLM, and I am here to help.', 'What is you name?'],
   [
     'I meet Yuki yesterday at the park 😀',

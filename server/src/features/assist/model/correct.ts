@@ -1,5 +1,6 @@
 import { splitSentences, withSpacingOf } from '@sle/core';
 import { applyEdits, editsBetween, WORD } from '../edits';
+import { isDeliberate } from '../rules/likeness';
 import { hasWords } from '../verbatim';
 
 interface Turn {
@@ -49,7 +50,7 @@ function accept(sentence: string, reply: string): string {
   if (changed > 1 + wordsIn(sentence).length / 4) return sentence;
   return applyEdits(
     sentence,
-    edits.filter(({ removed, added }) => isGrammar(removed, added)),
+    edits.filter(({ removed, added }) => isGrammar(removed, added) && !removed.some(isDeliberate)),
     'en',
   );
 }

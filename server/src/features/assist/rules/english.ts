@@ -13,7 +13,15 @@ const IGNORED_KINDS = [
 ] satisfies LintKind[];
 // `SplitWords` turns "mesage" into "me sage". The others rewrite ordinary chat.
 const RULES_OFF = ['SplitWords', 'AvoidCurses', 'OkToOkay', 'RepeatedWords', 'FillerWords', 'Hedging'];
-const CONTRACTIONS: Record<string, string> = { im: "I'm", ive: "I've", Im: "I'm", Ive: "I've" };
+// Harper offers only other words for these, such as "sated" and "teller".
+const MEANT: Record<string, string> = {
+  im: "I'm",
+  ive: "I've",
+  Im: "I'm",
+  Ive: "I've",
+  sayed: 'said',
+  telled: 'told',
+};
 const BEFORE_PARTICIPLE =
   /(?:\b(?:ha(?:ve|s|d|ving)|is|are|am|was|were|be|been|being|g[eo]t)(?:n['’]t)?|['’](?:ve|s))\s+(?:(?:not|never|already|just|ever|\w+ly)\s+)*$/i;
 // One fix can uncover the next: "he dont" becomes "he don't", and then "he doesn't".
@@ -51,7 +59,8 @@ function toFinding(text: string, rule: string, lint: Lint): Finding {
 async function findingsIn(text: string, dialect = Dialect.American): Promise<Finding[]> {
   const linter = linters.get(dialect) ?? createLinter(dialect);
   linters.set(dialect, linter);
-  const byRule = await (await linter).organizedLints(text, { language: 'plaintext' });
+  // Phones type a curly apostrophe, which some of Harper's rules do not match.
+  const byRule = await (await linter).organizedLints(text.replaceAll('’', "'"), { language: 'plaintext' });
   return Object.entries(byRule).flatMap(([rule, lints]) => lints.map((lint) => toFinding(text, rule, lint)));
 }
 
@@ -66,7 +75,7 @@ async function verbForm(before: string, candidates: string[]): Promise<string | 
 }
 
 async function spelling(word: string, candidates: string[]): Promise<string | undefined> {
-  if (Object.hasOwn(CONTRACTIONS, word)) return CONTRACTIONS[word];
+  if (Object.hasOwn(MEANT, word)) return MEANT[word];
   const fixed = isDeliberate(word) ? undefined : likeliestSpelling(word, candidates);
   if (fixed === undefined) return undefined;
   const inBritain = await findingsIn(word, Dialect.British);

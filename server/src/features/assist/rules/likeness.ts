@@ -4,9 +4,9 @@ export const CAPITALISED = /^\p{Lu}/u;
 const CHAT_WORDS =
   /^(?:lol|lmao|omg|btw|idk|tbh|imo|pls|plz|thx|ok|okey|xd|mdr|ptdr|tqm|porfa|finde|vlw|wow|(?:rs)+|a?(?:[hjх][aeiаеи]){2,}[hjх]?)$|(\p{L})\1\1/iu;
 
-/** Laughter, drawn-out words, numbers, acronyms and chat shorthand, which are spelt that way on purpose. */
+/** Laughter, drawn-out words, numbers, acronyms, stress marks, "amig@s" and chat shorthand are on purpose. */
 export function isDeliberate(word: string): boolean {
-  return CHAT_WORDS.test(word) || /\p{N}|.\p{Lu}/u.test(word);
+  return CHAT_WORDS.test(word) || /[\p{N}@\u0301]|.\p{Lu}/u.test(word);
 }
 
 const bare = (word: string): string => foldForSearch(word).replaceAll("'", '');
@@ -27,9 +27,11 @@ function distance(word: string, other: string): number {
   return at(a.length, b.length);
 }
 
-/** 2 for the same letters in any order, 1 if only their doubling differs, and otherwise 0. */
+/** 2 for the same letters in any order, 1 if only their doubling differs, and otherwise 0. "Tryed" has those of "tried". */
 function sameLetters(word: string, other: string): number {
-  const [a = '', b = ''] = [word, other].map((text) => [...bare(text)].sort().join(''));
+  const [a = '', b = ''] = [word, other].map((text) =>
+    [...bare(text).replace(/yed$/, 'ied')].sort().join(''),
+  );
   const undoubled = (letters: string): string => [...new Set(letters)].join('');
   return Number(a === b) + Number(undoubled(a) === undoubled(b));
 }
