@@ -6,6 +6,7 @@ import { splitIntoParts, splitSentences, withSpacingOf } from './parts';
 test.each([
   [['Hola. ', '¿Qué tal? ', 'Bien\n\n', 'Adiós']],
   [['Mr. Lee paid 3.50 at example.com, e.g. for tea. ', 'Then he left.']],
+  [['i like dogs. ', 'my sister... likes cats. ', 'what about you']],
   [['今日は晴れ。', '「いいね！」', '行こう']],
   [['كيف حالك؟ ', 'بخير']],
 ])('sentences: %j', (sentences) => {

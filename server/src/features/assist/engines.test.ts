@@ -126,6 +126,8 @@ test('M2M100 gets one sentence at a time with its own codes, and never a link or
     ['Olá amigo!', { src_lang: 'pt', tgt_lang: 'tl' }],
     ['Veja hoje.', {}],
   ]);
+  const twoMoods = 'Passei! 🎉 Mas estou doente. 😢';
+  expect(await translateWith(pipeline, { ...job, text: twoMoods })).toBe(twoMoods.toUpperCase());
   await expect(translateWith(pipeline, { ...job, target: 'qu' })).rejects.toMatchObject({
     reason: 'unsupported_language',
   });

@@ -13,6 +13,15 @@ export interface Pipeline {
 const MAX_SENTENCE = 300;
 const M2M100_CODES: Record<string, string> = { fil: 'tl' };
 const UNSPACED = ['zh', 'ja'];
+// In "I passed! 🎉 But…" the emoji belongs to what came before it.
+const OPENING = new RegExp(String.raw`^(?:(?:${VERBATIM.source})\s*)*`, 'iu');
+
+function partsOf(text: string): string[] {
+  return splitSentences(text).flatMap((sentence) => {
+    const [opening = ''] = OPENING.exec(sentence) ?? [];
+    return [opening, sentence.slice(opening.length)];
+  });
+}
 
 /** M2M100 takes language codes. T5 takes a prefix, which its configuration lists for each pair. */
 function direction(pipeline: Pipeline, source: string, target: string): { prefix: string; options: object } {
@@ -25,7 +34,7 @@ function direction(pipeline: Pipeline, source: string, target: string): { prefix
   return { prefix, options: {} };
 }
 
-/** Sentence by sentence. The model would garble links and emoji, so they follow their sentence untouched. */
+/** Sentence by sentence. The model would garble links and emoji, so those inside a sentence follow it. */
 export async function translateWith(pipeline: Pipeline, job: TranslationJob): Promise<string> {
   const [source, target] = [primaryLanguage(job.source ?? 'und'), primaryLanguage(job.target)];
   const { prefix, options } = direction(pipeline, source, target);
@@ -38,18 +47,17 @@ export async function translateWith(pipeline: Pipeline, job: TranslationJob): Pr
     return translated;
   }
 
-  let result = '';
-  for (const sentence of splitSentences(job.text)) {
-    if (!hasWords(sentence)) {
-      result += sentence;
-      continue;
-    }
+  async function translateSentence(sentence: string): Promise<string> {
     const pieces: string[] = [];
     const words = sentence.replace(VERBATIM, ' ').replace(/\s+/g, ' ').trim();
     for (const piece of splitIntoParts(words, MAX_SENTENCE)) pieces.push(await translatePiece(piece.trim()));
-    const translated = [...pieces, ...(sentence.match(VERBATIM) ?? [])].join(' ');
-    const needsSpace = /\S$/.test(sentence) && !UNSPACED.includes(target);
-    result += withSpacingOf(sentence, translated) + (needsSpace ? ' ' : '');
+    return [...pieces, ...(sentence.match(VERBATIM) ?? [])].join(' ');
+  }
+
+  let result = '';
+  for (const part of partsOf(job.text)) {
+    result += hasWords(part) ? withSpacingOf(part, await translateSentence(part)) : part;
+    if (/\S$/.test(part) && !UNSPACED.includes(target)) result += ' ';
   }
   return result.trim();
 }
