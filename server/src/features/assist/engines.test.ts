@@ -237,6 +237,23 @@ describe("the model's process", () => {
     expect(translator.status()).toEqual({ state: 'missing' });
   });
 
+  test("says why a model that loads cannot run, without quoting the user's text", async () => {
+    const file = await workerWithoutPackage();
+    const library = join(dirname(file), 'node_modules/@huggingface/transformers');
+    mkdirSync(library, { recursive: true });
+    writeFileSync(
+      join(library, 'index.js'),
+      `const run = async (text) => { throw new Error('Missing inputs for ' + text); };
+      run.tokenizer = { language_codes: ['de', 'en', 'es'], encode: () => [] };
+      exports.env = {};
+      exports.pipeline = async () => run;`,
+    );
+    await expect(translatorWith({}, { file }).ask('Un secreto')).rejects.toMatchObject({
+      reason: 'engine_failed',
+      message: 'Error: Missing inputs for This is a test.',
+    });
+  });
+
   test('asks the hub only when downloads are on, and survives its refusal', async () => {
     const asked = [];
     const hub = createServer((request, response) =>

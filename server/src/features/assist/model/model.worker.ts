@@ -10,6 +10,8 @@ import { translateWith, type Pipeline } from './translate';
 
 type Work = (job: TranslationJob) => Promise<string>;
 
+const SAMPLE: TranslationJob = { text: 'This is a test.', source: 'en', target: 'de' };
+
 const send = (message: ModelMessage): void => void process.send?.(message);
 
 /** transformers.js writes each file aside and then renames it, so a killed download leaves these behind. */
@@ -50,9 +52,11 @@ async function answer(work: Work, job: TranslationJob): Promise<ModelMessage> {
       memoryBytes: process.memoryUsage.rss(),
     };
   } catch (error) {
-    // Any other error's message could quote the text.
-    const { reason, message } = error instanceof EngineError ? error : new EngineError('engine_failed');
-    return { type: 'failure', reason, message };
+    if (error instanceof EngineError)
+      return { type: 'failure', reason: error.reason, message: error.message };
+    // This error's message could quote the text, so the operator is told what a sample does.
+    const message = await work(SAMPLE).then(() => 'The model failed on one text', String);
+    return { type: 'failure', reason: 'engine_failed', message };
   }
 }
 
