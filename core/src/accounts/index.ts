@@ -7,7 +7,15 @@ import { asciiDigits } from '../text/characters';
 
 export const CODE_LENGTH = 6;
 
-export const emailField = z.string().trim().toLowerCase().max(254).check(z.email());
+// Beyond zod's own: `&`, `=` and punycode endings. Not `%` or `!`, by which a mail server may route to another domain.
+const EMAIL = /^[\w'+&=-]+(\.[\w'+&=-]+)*@([A-Za-z0-9][A-Za-z0-9-]*\.)+([A-Za-z]{2,}|xn--[a-z0-9-]+)$/;
+
+export const emailField = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .check(z.email({ pattern: EMAIL }));
 
 const codeField = z
   .string()

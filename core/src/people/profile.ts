@@ -53,14 +53,16 @@ function isTimeZone(name: string): boolean {
   }
 }
 
+// Spaces, format characters, Hangul fillers and the blank of Braille.
+const INVISIBLE = /^[\s\p{Cf}\u115f\u1160\u2800\u3164\uffa0]+$/u;
+
 const timezoneField = z.string().trim().max(64).refine(isTimeZone, breaks('timezone'));
 const dailyGoalField = z.int().min(1).max(profileLimits.dailyGoal);
 
 export const profileInputSchema = z.object({
-  displayName: textField(2, profileLimits.name).refine(
-    (name) => !/[\p{Cc}\u2028\u2029]/u.test(name),
-    breaks('oneLine'),
-  ),
+  displayName: textField(2, profileLimits.name)
+    .refine((name) => !/[\p{Cc}\u2028\u2029]/u.test(name), breaks('oneLine'))
+    .refine((name) => !INVISIBLE.test(name), breaks('required')),
   birthYear: z.int().refine((year) => year >= 1900 && year <= 9999, breaks('birthYear')),
   hadBirthday: z.boolean().nullish().describe('Whether the birthday of the year of joining had passed'),
   bio: textField(0, profileLimits.bio).nullish(),
