@@ -36,3 +36,6 @@ export const languageField = z
     (tag) => /^[a-z]{2,3}(-[a-z0-9]{2,8}){0,3}$/i.test(tag) && findLanguage(tag) !== undefined,
     breaks('language'),
   );
+
+/** A filter that is left empty, as in `?lang=`, keeps every language. */
+export const languageFilterField = z.union([languageField, z.literal('')]).optional();

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Route } from '../api/contract';
 import { pageOf, pageQuery } from '../api/fields';
 import { interestField } from '../catalog/interests';
-import { languageField } from '../catalog/languages';
+import { languageFilterField } from '../catalog/languages';
 import { learningLevels, publicProfileSchema } from '../people/profile';
 import { matchReasonsSchema } from './match';
 
@@ -27,10 +27,7 @@ function listField<Item extends string>(
 }
 
 const discoverQuery = pageQuery.extend({
-  lang: z
-    .union([languageField, z.literal('')])
-    .optional()
-    .describe('Keeps people who speak this language'),
+  lang: languageFilterField.describe('Keeps people who speak this language'),
   online: flagField.describe('`true` keeps people who are online now'),
   learnsMine: flagField.describe('`true` keeps people who are learning a language that you speak'),
   level: listField(z.enum(learningLevels)).describe(

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Route } from '../api/contract';
 import { clientIdField, idField, pageOf, pageQuery, textField } from '../api/fields';
-import { languageField } from '../catalog/languages';
+import { languageFilterField } from '../catalog/languages';
 import {
   cardSchema,
   expressionChangesSchema,
@@ -16,9 +16,6 @@ import { holdingLimits, holdingSchema } from './holding';
 const expressionParams = z.object({
   id: clientIdField.describe('The id, or the clientId that the expression was saved with'),
 });
-
-/** A filter that is left empty, as in `?lang=`, keeps every language. */
-export const languageFilterField = z.union([languageField, z.literal('')]).optional();
 
 const dueQuery = pageQuery.extend({ lang: languageFilterField });
 export type DueQuery = z.infer<typeof dueQuery>;
