@@ -29,7 +29,7 @@ export function GoalCard({
           >
             {() => (
               <AppText bold adjustsFontSizeToFit numberOfLines={1}>
-                {t('common.counter', { used: actions, max: dailyGoal })}
+                {t('common.counter', { used: Math.min(actions, dailyGoal), max: dailyGoal })}
               </AppText>
             )}
           </CircularProgress>

@@ -101,6 +101,6 @@ const useStyles = themed(({ colors }) =>
       backgroundColor: colors.surface,
     },
     content: { gap: space.xs, paddingHorizontal: space.md, paddingTop: space.sm },
-    title: { flex: 1 },
+    title: { flex: 1, minWidth: 0 },
   }),
 );
