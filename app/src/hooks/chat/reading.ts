@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { newestSeq, type Thread } from '../../lib/chat/thread';
 import { firstUnread } from '../../lib/chat/timeline';
 import { useHistory, type History } from './history';
@@ -37,7 +37,7 @@ function useUnseenCorrections({ conversation, messages }: Thread, inView: number
 /** Where a chat opens, what in it is new to the user, and how far they have read. */
 export function useReading(thread: Thread, catchingUp: boolean, sought?: { seq: number }): Reading {
   const history = useHistory(thread);
-  const { jumpTo, items } = history;
+  const { jumpTo, items, visit } = history;
   const { opened, settled } = useOpening(thread.conversation, catchingUp);
   const { readSeq, unread, lastMessage } = opened;
   const unreadFrom = unread > 0 && (lastMessage?.seq ?? 0) > readSeq ? readSeq + 1 : undefined;
@@ -49,10 +49,13 @@ export function useReading(thread: Thread, catchingUp: boolean, sought?: { seq: 
     if (openAt !== undefined) jumpTo({ seq: openAt, why: 'unread' });
   }, [jumpTo, openAt]);
 
-  const [inView, setInView] = useState<number[]>([]);
+  const [view, setView] = useState<{ visit: number; seqs: number[] }>();
+  const onInView = useCallback((seqs: number[]) => setView({ visit, seqs }), [visit]);
+  // What was in view before a jump says nothing of where it leads.
+  const inView = view?.visit === visit ? view.seqs : [];
   const [furthest, setFurthest] = useState(0);
   // While the unread messages are being fetched, the latest ones are on screen but not yet read.
-  const awaitsUnread = openAt !== undefined && history.visit === 0 && thread.firstSeq > openAt;
+  const awaitsUnread = openAt !== undefined && visit === 0 && thread.firstSeq > openAt;
   const readTo = awaitsUnread ? 0 : Math.min(newestSeq(thread), Math.max(0, ...inView));
   if (settled && readTo > furthest) setFurthest(readTo);
   useReadMark(thread, furthest);
@@ -62,8 +65,8 @@ export function useReading(thread: Thread, catchingUp: boolean, sought?: { seq: 
   return {
     history,
     firstUnreadKey: firstUnread(items, opened)?.key,
-    corrected: settled && inView.length > 0 ? corrected : [],
+    corrected: settled && view ? corrected : [],
     dismissCorrected,
-    onInView: setInView,
+    onInView,
   };
 }
