@@ -63,7 +63,11 @@ export function useListPosition(
     scrollToLatest,
     listProps: {
       onLayout: ({ nativeEvent }) => nativeEvent.layout.height > 0 && setLaidOut(true),
-      onScrollToIndexFailed: () => void (measured.current = false),
+      onScrollToIndexFailed({ highestMeasuredFrameIndex: index }) {
+        measured.current = false;
+        // Only rows near the view are drawn, so a place beyond them is reached in steps.
+        if (index > 0) list.current?.scrollToIndex({ index, animated: false });
+      },
       onScroll({ nativeEvent: { contentOffset } }) {
         offset.current = contentOffset.y;
         setFollowing(!newer.more && contentOffset.y < FOLLOW_WITHIN);

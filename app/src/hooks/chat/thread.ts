@@ -15,6 +15,9 @@ export function useThread(conversationId: string): UseQueryResult<Thread> {
   });
 }
 
+/** Both terms only rise, so of two copies of a conversation the later has the greater sum. */
+const progressOf = ({ rev, readSeq }: Conversation): number => rev + readSeq;
+
 /**
  * The conversation as it was when the chat was opened, so that what was unread stays marked while
  * it is read. The device's copy stands in until the first catch-up has ended, which is `settled`.
@@ -28,7 +31,11 @@ export function useOpening(
     opened: list.find(conversation.id) ?? conversation,
     settled: false,
   });
-  if (!opening.settled && !catchingUp) setOpening({ opened: conversation, settled: true });
+  if (!opening.settled && !catchingUp) {
+    // When the catch-up has failed, the chats list may know more than the thread.
+    const isBehind = progressOf(conversation) < progressOf(opening.opened);
+    setOpening({ opened: isBehind ? opening.opened : conversation, settled: true });
+  }
   return opening;
 }
 
