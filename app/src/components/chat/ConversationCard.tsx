@@ -1,17 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Conversation } from '@sle/core';
-import { isToday } from 'date-fns/isToday';
+import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSession } from '../../hooks/account';
 import { usePartnerTyping, useUnsent } from '../../hooks/chat/conversations';
+import { useMinute } from '../../hooks/minute';
 import { formatDay, formatTime } from '../../lib/dates';
 import { radius, space, themed } from '../../lib/theme';
 import { Avatar } from '../people/Avatar';
 import { AppText, Card, Column, Row, UserText } from '../ui';
 import { DeliveryState } from './DeliveryState';
 import { MutedMark } from './MutedMark';
+
+function TimeOrDay({ time }: { time: string | number }): string {
+  const now = useMinute();
+  return isSameDay(time, now) ? formatTime(time) : formatDay(time, now);
+}
 
 export function ConversationCard({ conversation }: { conversation: Conversation }): ReactElement {
   const { t } = useTranslation();
@@ -20,7 +26,7 @@ export function ConversationCard({ conversation }: { conversation: Conversation 
   const { userId } = useSession();
   const { id, partner, lastMessage, unread, readSeq, muted, correctedSeqs = [] } = conversation;
   const typing = usePartnerTyping(id);
-  const { unsent, anyFailed } = useUnsent(id);
+  const { unsent, anyFailed } = useUnsent(conversation);
   const time = unsent?.queuedAt ?? lastMessage?.createdAt;
 
   function preview(): string {
@@ -48,7 +54,7 @@ export function ConversationCard({ conversation }: { conversation: Conversation 
           {muted && <MutedMark />}
           {time !== undefined && (
             <AppText variant="caption" tone={unread > 0 ? 'brand' : 'soft'}>
-              {isToday(time) ? formatTime(time) : formatDay(time)}
+              <TimeOrDay time={time} />
             </AppText>
           )}
         </Row>
@@ -61,7 +67,7 @@ export function ConversationCard({ conversation }: { conversation: Conversation 
           >
             {preview()}
           </UserText>
-          {unsent && <DeliveryState state={anyFailed ? 'failed' : 'pending'} />}
+          {(unsent || anyFailed) && <DeliveryState state={anyFailed ? 'failed' : 'pending'} />}
           {unread > 0 && (
             <View
               role="img"

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMessageLanguages } from '../../hooks/chat/languages';
 import { looksTheSame, type TimelineItem } from '../../lib/chat/timeline';
-import { formatDay, formatTime } from '../../lib/dates';
-import { radius, size, space, themed } from '../../lib/theme';
+import { formatTime } from '../../lib/dates';
+import { size, space, themed } from '../../lib/theme';
 import { InlineTranslation } from '../assist/InlineTranslation';
 import { AppText, Column, Icon, Row, UserText } from '../ui';
 import { BubbleCorrection } from './BubbleCorrection';
+import { DaySeparator } from './DaySeparator';
 import { DeliveryState } from './DeliveryState';
 import { Holdable } from './Holdable';
 import type { Held } from './MessageActions';
@@ -49,13 +50,7 @@ function Bubble({
   ];
   return (
     <View id={key}>
-      {startsDay && (
-        <View style={styles.day}>
-          <AppText bold variant="caption" tone="neutral">
-            {formatDay(time)}
-          </AppText>
-        </View>
-      )}
+      {startsDay && <DaySeparator time={time} />}
       {startsUnread && (
         <Row style={styles.divider}>
           <View style={styles.rule} />
@@ -121,14 +116,6 @@ export const MessageBubble = memo(
 
 const useStyles = themed(({ colors, tones }) =>
   StyleSheet.create({
-    day: {
-      alignSelf: 'center',
-      marginVertical: 12,
-      paddingHorizontal: 12,
-      paddingVertical: space.xs,
-      borderRadius: radius.full,
-      backgroundColor: colors.sunken,
-    },
     divider: { paddingVertical: 12, paddingHorizontal: space.md },
     rule: { flex: 1, height: 1, backgroundColor: colors.brand },
     item: { alignItems: 'flex-start', paddingHorizontal: 12, paddingVertical: 1.5 },

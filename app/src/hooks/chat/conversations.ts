@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import type { Conversation } from '@sle/core';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { chatListOf, type ConversationPages } from '../../lib/chat/list';
@@ -18,13 +19,21 @@ export function usePartnerTyping(conversationId: string): boolean {
 
 const ignoreChanges = () => (): void => undefined;
 
-/** A chat's newest unsent message, and whether any has failed. A send redraws no list that is out of sight. */
-export function useUnsent(conversationId: string): { unsent?: OutboxEntry<'message'>; anyFailed: boolean } {
+interface Unsent {
+  /** The chat's last message, if that is still in the outbox. */
+  unsent?: OutboxEntry<'message'>;
+  anyFailed: boolean;
+}
+
+/** A send redraws no list that is out of sight. */
+export function useUnsent({ id, lastMessage }: Conversation): Unsent {
   const { outbox } = useSession();
   const subscribe = useIsFocused() ? outbox.subscribe : ignoreChanges;
-  const waiting = (): OutboxEntry<'message'>[] => unsentIn(outbox.entries(), conversationId, 'message');
+  const waiting = (): OutboxEntry<'message'>[] => unsentIn(outbox.entries(), id, 'message');
+  const comesLast = ({ state, queuedAt }: OutboxEntry): boolean =>
+    state === 'pending' || !lastMessage || queuedAt > Date.parse(lastMessage.createdAt);
   return {
-    unsent: useSyncExternalStore(subscribe, () => waiting().at(-1)),
+    unsent: useSyncExternalStore(subscribe, () => waiting().filter(comesLast).at(-1)),
     anyFailed: useSyncExternalStore(subscribe, () => waiting().some(({ state }) => state === 'failed')),
   };
 }
