@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
+import { chatLimits } from '@sle/core';
 import { afterAll, afterEach, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { startTestServer } from '../../server/src/testing/server';
 import { button, screenshot, shown, startBrowser } from '../support/browser';
@@ -135,6 +137,9 @@ test('the composer takes an opener, keeps a draft, and sends only on a plain Ent
   const page = await browser.open(server, { user, path });
   await button(page, /We both picked Travel/).waitFor();
   await screenshot(page, 'chat-openers');
+  await composer(page).focus();
+  await button(page, /We both picked Travel/).waitFor({ state: 'detached' });
+  await composer(page).blur();
   await button(page, /We both picked Travel/).click();
   await page.reload();
   await expect.poll(() => composer(page).inputValue()).toContain('Travel');
@@ -193,6 +198,9 @@ test('a chat opens at its first unread message, and pages both ways without jump
   await page.getByRole('tab', { name: 'Chats' }).getByText('51').first().waitFor();
   await screenshot(page, 'chats');
 
+  // On a slow network the latest message is in view while the first unread ones load.
+  const slowly = (route) => setTimeout(1000).then(() => route.continue());
+  await page.route(/messages\?before=132/, slowly, { times: 1 });
   await page.getByTestId('conversation').click();
   await expect.poll(() => inView(page, 'New messages')).toBe(true);
   await expect.poll(unread).toBeLessThan(51);
@@ -222,6 +230,46 @@ test('a chat opens at its first unread message, and pages both ways without jump
   await expect.poll(unread).toBe(0);
   await say('¿Sigues ahí?');
   await expect.poll(() => inView(page, '¿Sigues ahí?')).toBe(true);
+});
+
+test('offline, a chat opens at its unread message above 60 queued ones, which fail after a day', async () => {
+  const { id, user, say } = await pair();
+  const cable = await startCable(server);
+  const page = await browser.open(cable, { user, path: 'chats' });
+  await page.clock.install();
+  await page.reload();
+  await expect.poll(() => page.evaluate('Object.keys(localStorage).join()')).toContain(`thread/${id}`);
+  await say('Buenas noches');
+  await page.getByLabel('1 unread').waitFor();
+  cable.cut();
+  await page.context().setOffline(true);
+  await page.evaluate(
+    ([prefix, conversationId]) => {
+      for (let order = 0; order < 60; order++) {
+        const entry = { id: `${order}`, kind: 'message', lane: `chat/${conversationId}`, state: 'pending' };
+        const payload = { conversationId, text: `Queued ${order}` };
+        localStorage.setItem(
+          prefix + order,
+          JSON.stringify({ ...entry, payload, order, queuedAt: Date.now() }),
+        );
+      }
+      dispatchEvent(new StorageEvent('storage', { key: prefix }));
+    },
+    [`${user.id}/kept/outbox/`, id],
+  );
+
+  await page.getByTestId('conversation').getByText('You: Queued 59').click();
+  await expect.poll(() => inView(page, 'Buenas noches')).toBe(true);
+  await page.clock.fastForward(chatLimits.pendingMs);
+  await bubble(page, 'Queued 0').getByText('Not sent', { exact: true }).waitFor();
+  await shown(page, 'Today').waitFor({ state: 'detached' });
+  expect(await shown(page, 'New messages').count()).toBe(1);
+  await screenshot(page, 'chat-expired');
+
+  await page.getByLabel(/back$/i).click();
+  await reconnect(page, cable);
+  await say('¿Sigues ahí?');
+  await page.getByTestId('conversation').filter({ hasText: '¿Sigues ahí?' }).getByText('Not sent').waitFor();
 });
 
 test('search and an announced correction both lead to an old message', async () => {

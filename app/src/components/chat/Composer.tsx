@@ -36,9 +36,11 @@ export const Composer = memo(function Composer({
   const { colors } = useTheme();
   const [focused, setFocused] = useState(false);
   const { text, setText, used, error, canSend, send } = useComposer(conversationId, onQueued);
+  // On a small phone, the openers would push the field behind the keyboard.
+  const offersOpeners = partnerToGreet !== undefined && text === '' && !focused;
   return (
     <Column gap="xs">
-      {partnerToGreet !== undefined && text === '' && <Openers partnerId={partnerToGreet} onPick={setText} />}
+      {offersOpeners && <Openers partnerId={partnerToGreet} onPick={setText} />}
       {(used !== undefined || error !== undefined) && (
         <Row>
           <AppText role="alert" variant="small" tone="red" style={styles.error}>
