@@ -3,6 +3,7 @@ import { problemOf } from '../problems';
 import { perSession, type Session } from '../session';
 import { coalesced } from './coalesce';
 import { chatKeys, chatListOf } from './list';
+import { isMoot } from './moot';
 import { advanceSynced, applyChange, hasGap, newestPart, shownMessages, startThread } from './thread';
 import type { Thread, ThreadChange } from './thread';
 
@@ -214,16 +215,12 @@ export class ChatCache {
   private async apply(id: string, change: ThreadChange): Promise<void> {
     const changed = applyChange(this.held(id), change);
     await this.put(this.confirmed.has(id) ? advanceSynced(changed) : changed);
-    await this.dropDelivered(changed);
+    await this.dropMoot(changed);
   }
 
-  /** A message whose acknowledgement was lost can run out of time although the server has it. */
-  private async dropDelivered({ messages }: Thread): Promise<void> {
+  private async dropMoot(thread: Thread): Promise<void> {
     const { outbox, userId } = this.session;
-    const isStored = (id: string): boolean =>
-      messages.some(({ senderId, clientId }) => senderId === userId && clientId === id);
-    for (const { id, kind, state } of outbox.entries())
-      if (kind === 'message' && state === 'failed' && isStored(id)) await outbox.remove(id);
+    for (const entry of outbox.entries()) if (isMoot(entry, thread, userId)) await outbox.remove(entry.id);
   }
 
   private async put(thread: Thread): Promise<void> {

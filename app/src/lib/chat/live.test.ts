@@ -150,6 +150,25 @@ describe('the outbox', () => {
     expect(items()[0]!.corrections).toMatchObject([{ own: true, stored: { corrected: 'I went home' } }]);
   });
 
+  test.for(['hidden', 'erased'])(
+    'an unsent correction leaves the device when its message is %s',
+    async (how) => {
+      const { id, partner, open } = await pair();
+      const { id: messageId } = await partner.send('Rude words');
+      const { session, cache, stored } = await open();
+      if (how === 'erased') await partner.delete('/me');
+      else await server.context.reportables.get('message').hide(messageId, partner.id);
+
+      const target = { conversationId: id, messageId, original: 'Rude words' };
+      await queueCorrection(session, target, { corrected: 'Kind words' });
+      await poll(session.outbox.entries).toMatchObject([{ state: 'failed' }]);
+      await cache.catchUp(id);
+      expect(session.outbox.entries()).toEqual([]);
+      session.link.open();
+      await poll(stored).not.toContain('Rude words');
+    },
+  );
+
   test('what another tab delivers stays on screen in a tab whose link is still down', async () => {
     const { id, partner, open } = await pair();
     const { id: messageId } = await partner.send('I goed home');
