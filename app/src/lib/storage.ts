@@ -9,6 +9,8 @@ export interface DeviceStorage {
 
 // Android allows about 6 MB in all and Safari 2.5 million characters; the rest is left for unsent work.
 const CACHE_CHARACTERS = 1_900_000;
+// Android stores a value of over 2 MB but cannot read it back. A character takes up to 3 bytes.
+const LONGEST_COPY = 600_000;
 /** How much of the cache the cards may take. The other copies share what the cards leave. */
 export const CARDS_CHARACTERS = 1_500_000;
 export const CARDS_PREFIX = 'cards/';
@@ -134,7 +136,8 @@ export class AccountStorage {
 
   private async remember(key: string, text: string): Promise<void> {
     // An older copy must not outlive a newer one that did not fit.
-    if ((await this.evictFor(key, text)) && !this.closed)
+    if (text.length > LONGEST_COPY) await this.device.multiRemove([key]);
+    else if ((await this.evictFor(key, text)) && !this.closed)
       await this.device.setItem(key, text).catch(() => this.device.multiRemove([key]));
   }
 }

@@ -58,6 +58,15 @@ test('a full device gives up its cache for unsent work', async () => {
   expect(await storage.cache.get('history')).toBeUndefined();
 });
 
+test('a copy too large for a phone to read back is dropped, and evicts no other', async () => {
+  const { cache } = new AccountStorage(memoryStorage(), 'a');
+  for (const length of [700_000, 2_000_000]) {
+    for (const chat of ['quiet', 'flooded']) await cache.set(chat, 'Hola');
+    await cache.set('flooded', '語'.repeat(length));
+    expect(await cache.keys()).toEqual(['quiet']);
+  }
+});
+
 test('an entry expires behind one that never does', async () => {
   const outbox = await openOutbox(memoryStorage(), offline);
   outbox.register('patient', { deliver: offline });
