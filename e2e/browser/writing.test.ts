@@ -1,3 +1,4 @@
+import { DAY_MS } from '@sle/core';
 import { afterAll, expect, test } from 'vitest';
 import { startChatting } from '../../server/src/testing/chat';
 import { startLlm } from '../../server/src/testing/llm';
@@ -52,7 +53,7 @@ async function partners() {
 
 test('a second entry for the day is refused and stays a draft, and the first is edited from the history', async () => {
   const user = await server.signUp();
-  const page = await browser.open(server, { user, path: 'writing' });
+  const page = await browser.open(server, { user, path: 'writing', serviceWorkers: 'block' });
   const field = page.getByRole('textbox', { name: 'Your entry' }).filter({ visible: true });
   await field.fill('Esto lo escribí en otro teléfono.');
   const { id } = (await submitEntry(user)).body;
@@ -66,6 +67,13 @@ test('a second entry for the day is refused and stays a draft, and the first is 
   await field.fill('Yo beber un té cada mañana.');
   await button(page, 'Save').click();
   await expect.poll(async () => (await user.get(`/writing/${id}`)).body.text).toMatch(/^Yo beber/);
+
+  // The next day, a device that cannot fetch the new prompt does not take yesterday's entry for today's.
+  await page.route('**/writing/prompt?*', (route) => route.abort());
+  await page.clock.setSystemTime(Date.now() + DAY_MS);
+  await page.goto(`${server.url}/app/writing`);
+  await button(page, 'Submit entry').waitFor();
+  expect(await shown(page, /^You have written today/).count()).toBe(0);
 });
 
 test('a correction made offline is sent once, and a reported entry leaves the screen when it is hidden', async () => {

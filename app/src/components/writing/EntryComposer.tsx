@@ -1,33 +1,38 @@
 import { useNavigation } from '@react-navigation/native';
-import { directionOf, writingLimits, type TodaysPrompt } from '@sle/core';
+import { directionOf, localDateAt, writingLimits, type TodaysPrompt } from '@sle/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useMinute } from '../../hooks/minute';
 import { useComposing } from '../../hooks/writing/compose';
 import { useWritingDraft, type DraftStore } from '../../hooks/writing/draft';
 import { useWritingPrompt } from '../../hooks/writing/prompt';
+import { utcOffsetAt } from '../../lib/dates';
 import { Banner, Button, Card, ErrorBanner, Input, Loaded, SwitchRow, UserText } from '../ui';
 
-function EntryForm({
-  langCode,
-  today,
-  store,
-}: {
+interface EntryFormProps {
   langCode: string;
   today: TodaysPrompt;
+  /** Today's prompt could not be fetched, and `today` is an earlier one. */
+  standsIn: boolean;
   store: DraftStore;
-}): ReactElement {
+}
+
+function EntryForm({ langCode, today, standsIn, store }: EntryFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { draft, change, invalid, submit, submitting, error } = useComposing(langCode, today, store);
   const [askAi, setAskAi] = useState(true);
   const [publish, setPublish] = useState(false);
-  const { entry } = today;
+  const entry = standsIn ? null : today.entry;
   const { shortest: min, longest: max } = writingLimits;
   const earlier = draft && draft.prompt.id !== today.id ? draft : undefined;
   return (
     <>
-      <Card title={t(earlier ? 'writing.earlierPrompt' : 'writing.todaysPrompt')} icon="create-outline">
+      <Card
+        title={t(earlier || standsIn ? 'writing.earlierPrompt' : 'writing.todaysPrompt')}
+        icon="create-outline"
+      >
         <UserText variant="subtitle">{(earlier?.prompt ?? today).text}</UserText>
         {earlier ? (
           <Button
@@ -84,7 +89,7 @@ function EntryForm({
   );
 }
 
-/** Today's prompt and the draft for it. Offline, a draft's own prompt stands in for one that is not cached. */
+/** Today's prompt and the draft for it. Offline, the last one seen or the draft's own stands in. */
 export function EntryComposer({ langCode }: { langCode: string }): ReactElement {
   const prompt = useWritingPrompt(langCode);
   const store = useWritingDraft(langCode);
@@ -92,9 +97,17 @@ export function EntryComposer({ langCode }: { langCode: string }): ReactElement 
     ? { ...store.stored.prompt, translation: null, localDate: '', entry: null }
     : undefined;
   const data = store.stored === undefined ? undefined : (prompt.data ?? ofDraft);
+  const now = useMinute();
+  const isPast = (data?.localDate ?? '') < localDateAt(new Date(now), utcOffsetAt(now));
+  const standsIn = isPast && prompt.isError;
   return (
     <Loaded query={{ ...prompt, data }}>
-      {(today) => <EntryForm langCode={langCode} today={today} store={store} />}
+      {(today) => (
+        <>
+          {standsIn && <ErrorBanner error={prompt.error} onRetry={prompt.refetch} />}
+          <EntryForm langCode={langCode} today={today} standsIn={standsIn} store={store} />
+        </>
+      )}
     </Loaded>
   );
 }
