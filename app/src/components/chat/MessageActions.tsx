@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Conversation, Correction } from '@sle/core';
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +8,7 @@ import { useListen } from '../../hooks/chat/listen';
 import { useSaveFromChat } from '../../hooks/chat/save-expression';
 import type { TimelineItem } from '../../lib/chat/timeline';
 import { radius, space, themed } from '../../lib/theme';
-import { toast } from '../../stores/overlays';
+import { copyText } from '../../services/clipboard';
 import { Sheet, UserText } from '../ui';
 import { ActionRows } from './ActionRows';
 
@@ -42,11 +41,6 @@ export function MessageActions({
   const langCodes = useMessageLanguages(partner, own);
   const text = correction?.corrected ?? item.text;
 
-  const copy = async (): Promise<void> => {
-    const copied = await setStringAsync(text).catch(() => false);
-    toast(t(copied ? 'chat.copied' : 'chat.notCopied'));
-  };
-
   return (
     <Sheet title={t(correction ? 'corrections.actions' : 'chat.actions')} onClose={onClose}>
       <View style={styles.quote}>
@@ -76,7 +70,7 @@ export function MessageActions({
             },
           { icon: 'bookmark-outline', label: t('chat.saveExpression'), run: () => save(text, correction) },
           { icon: 'volume-high-outline', label: t('chat.listen'), run: () => listen(text, langCodes) },
-          { icon: 'copy-outline', label: t('chat.copy'), run: copy },
+          { icon: 'copy-outline', label: t('chat.copy'), run: () => copyText(text) },
           message &&
             (!own || correction) && {
               icon: 'flag-outline',

@@ -1,10 +1,10 @@
 import { chatLimits, countCharacters, routes, type Message } from '@sle/core';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 import { chatCacheOf } from '../../lib/chat/cache';
 import { chatKeys } from '../../lib/chat/list';
 import { searchHeld } from '../../lib/chat/search';
 import { useSession } from '../account';
+import { useSettled } from '../settled';
 
 interface ChatSearch {
   /** What the results are for; empty while there is nothing to look for. */
@@ -18,16 +18,10 @@ interface ChatSearch {
   loadMore: () => void;
 }
 
-const PAUSE_MS = 250;
-
 export function useChatSearch(id: string, typed: string): ChatSearch {
   const session = useSession();
   const tooLong = countCharacters(typed) > chatLimits.search;
-  const [sought, setSought] = useState('');
-  useEffect(() => {
-    const timer = setTimeout(() => setSought(tooLong ? '' : typed.trim()), PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [typed, tooLong]);
+  const sought = useSettled(tooLong ? '' : typed.trim());
 
   const query = useInfiniteQuery({
     queryKey: chatKeys.search(id, sought),

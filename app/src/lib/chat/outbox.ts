@@ -10,7 +10,7 @@ declare module '../outbox/types' {
   }
 }
 
-const laneOf = (conversationId: string): string => `chat/${conversationId}`;
+export const laneOf = (conversationId: string): string => `chat/${conversationId}`;
 
 /** Resolves once the message is safely on the device. */
 export function queueMessage(session: Session, conversationId: string, text: string): Promise<void> {
@@ -55,7 +55,7 @@ export function registerCouriers(session: Session): void {
   session.outbox.register('correction', {
     async deliver(entry) {
       const { conversationId, original, ...body } = entry.payload;
-      await session.api(routes.chat.correct, { body: { ...queueing(entry), ...body } });
+      await session.api(routes.chat.correct, { body: { ...body, ...queueing(entry) } });
       // The unsent copy stays on screen until the corrected message has come.
       await cache.refresh(conversationId);
     },

@@ -1,9 +1,12 @@
 import type { CorrectionInput } from '@sle/core';
-import { utcOffsetAt } from '../dates';
+import { laneOf } from '../chat/outbox';
 import type { Session } from '../session';
 
-/** The body of `POST /corrections`, with what the chat needs to show the correction before it is sent. */
-export interface QueuedCorrection extends CorrectionInput {
+/** What was written, with what the chat needs to show it before it is sent. */
+export interface QueuedCorrection extends Pick<
+  CorrectionInput,
+  'targetType' | 'targetId' | 'corrected' | 'note'
+> {
   conversationId: string;
   original: string;
 }
@@ -22,26 +25,14 @@ export interface CorrectionTarget {
 
 /** Resolves once the correction is stored on the device. It is sent in order with the chat's messages. */
 export function queueCorrection(
-  session: Pick<Session, 'outbox' | 'newId' | 'now'>,
+  session: Pick<Session, 'outbox' | 'newId'>,
   { conversationId, messageId, original }: CorrectionTarget,
   { corrected, note }: Pick<CorrectionInput, 'corrected' | 'note'>,
 ): Promise<void> {
-  const clientId = session.newId();
-  const now = new Date(session.now());
   return session.outbox.add({
-    id: clientId,
+    id: session.newId(),
     kind: 'correction',
-    lane: `chat/${conversationId}`,
-    payload: {
-      clientId,
-      targetType: 'message',
-      targetId: messageId,
-      corrected,
-      note: note || undefined,
-      queuedAt: now.toISOString(),
-      utcOffsetMinutes: utcOffsetAt(now),
-      conversationId,
-      original,
-    },
+    lane: laneOf(conversationId),
+    payload: { targetType: 'message', targetId: messageId, corrected, note, conversationId, original },
   });
 }
