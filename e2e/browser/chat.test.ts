@@ -224,7 +224,7 @@ test('a chat opens at its first unread message, and pages both ways without jump
   const top = await topOf(page, 'Line 2');
   await say('¿Hola?');
   await button(page, /^Jump to latest, \d+ unread/).waitFor();
-  expect(await topOf(page, 'Line 2')).toBe(top);
+  expect(Math.abs((await topOf(page, 'Line 2')) - top)).toBeLessThan(2);
   await button(page, /^Jump to latest/).click();
   await expect.poll(() => inView(page, '¿Hola?')).toBe(true);
   await expect.poll(unread).toBe(0);

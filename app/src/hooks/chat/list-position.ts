@@ -43,6 +43,11 @@ export function useListPosition(
     return () => cancelAnimationFrame(frame);
   }, [list, placed, laidOut, index, place]);
 
+  useEffect(() => {
+    // Rows that were measured before the list would count as in view only once the browser is idle.
+    if (placed && laidOut) list.current?.recordInteraction();
+  }, [list, placed, laidOut]);
+
   const newestKey = items[0]?.key;
   useHeldPosition(list, newestKey, !following);
   const scrollToLatest = useCallback(() => {
