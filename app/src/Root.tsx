@@ -1,15 +1,15 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useColorScheme, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { InterfaceLanguage } from './components/languages/InterfaceLanguage';
 import { ConfirmDialog } from './components/ui/ConfirmDialog';
 import { InputRoot } from './components/ui/InputRoot';
 import { ToastBar } from './components/ui/ToastBar';
-import { size, themed } from './lib/theme';
+import { CurrentTheme, size, themed, themes } from './lib/theme';
 import { AccountGate } from './navigation/AccountGate';
 
-export function Root(): ReactElement {
+function Frame(): ReactElement {
   const styles = useStyles();
   return (
     <InputRoot style={styles.window}>
@@ -24,6 +24,14 @@ export function Root(): ReactElement {
       </InterfaceLanguage>
       <StatusBar style="auto" />
     </InputRoot>
+  );
+}
+
+export function Root(): ReactElement {
+  return (
+    <CurrentTheme value={useColorScheme() === 'dark' ? themes.dark : themes.light}>
+      <Frame />
+    </CurrentTheme>
   );
 }
 

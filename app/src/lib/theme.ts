@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
 
 export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
 export const radius = { sm: 8, md: 12, lg: 16, full: 999 } as const;
@@ -75,8 +75,10 @@ const dark: Theme = {
 
 export const themes = { light, dark };
 
+export const CurrentTheme = createContext(light);
+
 export function useTheme(): Theme {
-  return themes[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  return use(CurrentTheme);
 }
 
 /** Makes a hook that gives a component's styles for the current theme, built once per theme. */

@@ -1,6 +1,7 @@
 import type { Me } from '@sle/core';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useMemo, type ReactElement } from 'react';
+import { AfterPaint } from '../components/ui';
 import { SignedIn } from '../hooks/account';
 import { useDeviceSignals } from '../hooks/device-signals';
 import type { Session } from '../lib/session';
@@ -18,13 +19,20 @@ function screenFor({ status, profile }: Me): ReactElement {
   return profile ? <MemberStack /> : <OnboardingScreen />;
 }
 
-function SignedInApp({ session, me }: { session: Session; me: Me }): ReactElement {
+function DeviceSignals({ session }: { session: Session }): null {
   useDeviceSignals(session);
+  return null;
+}
+
+function SignedInApp({ session, me }: { session: Session; me: Me }): ReactElement {
   useEffect(() => clearOverlays, []);
   const signedIn = useMemo(() => ({ session, me }), [session, me]);
   return (
     <SignedIn value={signedIn}>
       <QueryClientProvider client={session.queries}>{screenFor(me)}</QueryClientProvider>
+      <AfterPaint>
+        <DeviceSignals session={session} />
+      </AfterPaint>
     </SignedIn>
   );
 }

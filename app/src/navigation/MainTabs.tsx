@@ -57,6 +57,7 @@ export function MainTabs(): ReactElement {
         const title = t(`tabs.${name}`);
         const spoken = t('tabs.position', { name: title, position: index + 1, total: TABS.length });
         const component = features.find((feature) => feature.tabs?.[name])?.tabs?.[name];
+        const Action = features.find((feature) => feature.tabActions?.[name])?.tabActions?.[name];
         return (
           component && (
             <Tabs.Screen
@@ -65,6 +66,7 @@ export function MainTabs(): ReactElement {
               component={component}
               options={{
                 title,
+                headerRight: Action && (() => <Action />),
                 // On iOS the library would add a tab's position in English.
                 tabBarAccessibilityLabel: Platform.OS === 'ios' ? spoken : undefined,
                 tabBarBadge: badgeFor(badges[name]),

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { AfterPaint } from '../components/ui';
 import { useTheme, type Theme } from '../lib/theme';
 import { BackButton } from './BackButton';
 import { features, screens } from './features';
@@ -46,7 +47,9 @@ export function MemberStack(): ReactElement {
           />
         ))}
       </Stack.Navigator>
-      {features.map(({ Background }, index) => Background && <Background key={index} />)}
+      <AfterPaint>
+        {features.map(({ Background }, index) => Background && <Background key={index} />)}
+      </AfterPaint>
     </NavigationContainer>
   );
 }

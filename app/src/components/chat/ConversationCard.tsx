@@ -10,7 +10,7 @@ import { useMinute } from '../../hooks/minute';
 import { formatDay, formatTime } from '../../lib/dates';
 import { radius, space, themed } from '../../lib/theme';
 import { Avatar } from '../people/Avatar';
-import { AppText, Card, Column, Row, UserText } from '../ui';
+import { AfterPaint, AppText, Card, Column, Row, UserText } from '../ui';
 import { DeliveryState } from './DeliveryState';
 import { MutedMark } from './MutedMark';
 
@@ -54,7 +54,10 @@ export function ConversationCard({ conversation }: { conversation: Conversation 
           {muted && <MutedMark />}
           {time !== undefined && (
             <AppText variant="caption" tone={unread > 0 ? 'brand' : 'soft'}>
-              <TimeOrDay time={time} />
+              {/* The first date to be formatted loads the system's locale data. */}
+              <AfterPaint>
+                <TimeOrDay time={time} />
+              </AfterPaint>
             </AppText>
           )}
         </Row>

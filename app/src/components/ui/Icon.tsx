@@ -1,8 +1,8 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { use, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from '../../lib/theme';
+import { InterfaceDirection } from './direction';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -17,8 +17,7 @@ const POINTS_ALONG_THE_TEXT = /-(forward|back|undo)|^send/;
 /** Decoration: whatever holds it carries the label. */
 export function Icon({ name, size = 20, color }: IconProps): ReactElement {
   const { colors } = useTheme();
-  const { i18n } = useTranslation();
-  const mirrored = POINTS_ALONG_THE_TEXT.test(name) && i18n.dir() === 'rtl';
+  const mirrored = use(InterfaceDirection) === 'rtl' && POINTS_ALONG_THE_TEXT.test(name);
   return (
     <Ionicons
       aria-hidden

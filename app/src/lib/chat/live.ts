@@ -45,14 +45,15 @@ export function followChats(session: Session): () => void {
     catchUp();
   }
 
+  /** Catching up once events are being heard leaves no moment that neither of them covers. */
+  function startFollowing(): void {
+    void list.refresh();
+    cache.refreshShown();
+  }
+
   registerCouriers(session);
   const stops = [
-    link.onConnection((connected) => {
-      if (!connected) return cache.linkDropped();
-      // Catching up after the link is back leaves no moment that neither of them covers.
-      void list.refresh();
-      cache.refreshShown();
-    }),
+    link.onConnection((connected) => (connected ? startFollowing() : cache.linkDropped())),
     list.onFetched(() => void keepReady()),
     link.on('chat:heartbeat', ({ stamp }) => {
       keepUpWith(stamp);
@@ -76,5 +77,6 @@ export function followChats(session: Session): () => void {
     typingOf(session).follow(),
     () => clearInterval(recheck),
   ];
+  if (link.connected) startFollowing();
   return () => stops.forEach((stop) => stop());
 }

@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useLayoutEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { ConversationCard } from '../../components/chat/ConversationCard';
-import { Button, EmptyState, ErrorBanner, Loaded, usePullToRefresh } from '../../components/ui';
+import { EmptyState, ErrorBanner, Loaded, usePullToRefresh } from '../../components/ui';
 import { useConversations } from '../../hooks/chat/conversations';
 import { space } from '../../lib/theme';
 
 /** A card and its margin at the standard text size. */
-const ROW_HEIGHT = 80;
+const ROW_HEIGHT = 82;
+const HEADER_AND_TABS = 120;
 
 export function ChatsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -18,27 +19,12 @@ export function ChatsScreen(): ReactElement {
   const pull = usePullToRefresh(query.refetch);
   const discover = (): void => navigation.navigate('Tabs', { screen: 'Discover' });
 
-  useLayoutEffect(() => {
-    navigation.setOptions({
-      headerRight: () => (
-        <Button
-          size="small"
-          variant="ghost"
-          icon="create-outline"
-          label={t('corrections.mine.title')}
-          onPress={() => navigation.navigate('MyCorrections')}
-          style={styles.corrections}
-        />
-      ),
-    });
-  }, [navigation, t]);
-
   return (
     // FlashList would measure and redraw the first rows in several passes, and this list is on the start's path.
     <FlatList
       {...pull}
       data={query.data?.pages.flatMap(({ items }) => items)}
-      initialNumToRender={Math.ceil(height / ROW_HEIGHT)}
+      initialNumToRender={Math.ceil((height - HEADER_AND_TABS) / ROW_HEIGHT)}
       windowSize={5}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <ConversationCard conversation={item} />}
@@ -65,5 +51,4 @@ export function ChatsScreen(): ReactElement {
 const styles = StyleSheet.create({
   content: { padding: space.md },
   error: { marginBottom: space.sm },
-  corrections: { marginEnd: space.xs },
 });

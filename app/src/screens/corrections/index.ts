@@ -1,8 +1,10 @@
+import { MyCorrectionsButton } from '../../components/corrections/MyCorrectionsButton';
 import type { Feature } from '../../navigation/feature';
 import { CorrectionEditorScreen } from './CorrectionEditorScreen';
 import { MyCorrectionsScreen } from './MyCorrectionsScreen';
 
 export const correctionsFeature: Feature = {
+  tabActions: { Chats: MyCorrectionsButton },
   screens: {
     CorrectionEditor: {
       component: CorrectionEditorScreen,
