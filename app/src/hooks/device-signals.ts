@@ -1,3 +1,4 @@
+import type { Me } from '@sle/core';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
@@ -7,8 +8,8 @@ import { refreshMe } from '../lib/session/lifecycle';
 import { watchNetwork } from '../services/network';
 import { watchOtherTabs } from '../services/other-tabs';
 
-/** Tells the session when the app or the network returns, and when another tab changes the outbox. */
-export function useDeviceSignals(session: Session): void {
+/** Keeps the link open for a member. Tells the session when the app or the network returns, and when another tab changes the outbox. */
+export function useDeviceSignals(session: Session, { profile, status }: Me): void {
   useEffect(() => {
     const follow = (foreground: boolean): void => {
       focusManager.setFocused(foreground);
@@ -30,4 +31,11 @@ export function useDeviceSignals(session: Session): void {
     ];
     return () => stops.forEach((stop) => stop());
   }, [session]);
+
+  const isMember = profile !== null && status === 'active';
+  useEffect(() => {
+    if (!isMember) return;
+    session.link.open();
+    return () => session.link.close();
+  }, [session, isMember]);
 }

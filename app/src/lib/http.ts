@@ -1,6 +1,5 @@
 import { problemSchema, Refusal, type InputOf, type Problem, type ResponseOf, type Route } from '@sle/core';
-import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
-import { z } from 'zod';
+import { create, isAxiosError, type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import { noConnection } from './problems';
 
 type Part<R, Name extends keyof Route> =
@@ -41,19 +40,15 @@ function asJson(body: unknown): unknown {
   }
 }
 
-const answerSchema = z.object({ error: problemSchema });
-
 /** An answer that is not the server's own, such as a proxy's or a captive portal's, counts as no answer. */
 function refusalFor(error: unknown): Refusal {
-  const answer = isAxiosError(error) ? answerSchema.safeParse(asJson(error.response?.data)) : undefined;
-  return answer?.success ? Refusal.from(answer.data.error) : noConnection();
+  const answer = isAxiosError(error) ? asJson(error.response?.data) : undefined;
+  const problem = problemSchema.safeParse((answer as { error?: unknown } | undefined)?.error);
+  return problem.success ? Refusal.from(problem.data) : noConnection();
 }
 
 export function createApi({ serverUrl, token, onRefusal }: ApiOptions): Api {
-  const http = axios.create({
-    baseURL: serverUrl,
-    headers: token ? { Authorization: `Bearer ${token}` } : {},
-  });
+  let http: AxiosInstance | undefined;
 
   async function call(
     route: Route,
@@ -64,6 +59,7 @@ export function createApi({ serverUrl, token, onRefusal }: ApiOptions): Api {
       ...options
     }: CallOptions & { params?: Record<string, string>; query?: object; body?: unknown } = {},
   ): Promise<unknown> {
+    http ??= create({ baseURL: serverUrl, headers: token ? { Authorization: `Bearer ${token}` } : {} });
     try {
       const { data, status, headers } = await http.request<unknown>({
         method: route.method,

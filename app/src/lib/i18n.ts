@@ -1,7 +1,7 @@
 import { isolate, ruleBehind, type Problem } from '@sle/core';
 import { createInstance, type ParseKeys } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { translations } from '../constants/strings';
 import { en } from '../constants/strings/en';
 import { asInterfaceLanguage, interfaceLanguages, type InterfaceLanguage } from './interface-languages';
@@ -61,7 +61,7 @@ export async function loadLanguage(language: InterfaceLanguage): Promise<void> {
   i18n.addResourceBundle(language, 'languages', languageNames);
 }
 
-z.config({
+const zodConfig: z.core.$ZodConfig = {
   // Compiling schemas needs `new Function`, which a content security policy forbids.
   jitless: true,
   customError: (issue) => {
@@ -70,7 +70,9 @@ z.config({
       ? i18n.t(`rules.${broken.rule}`, { min: 0, max: 0, ...broken.values })
       : i18n.t('errors.invalid');
   },
-});
+};
+// zod's way to be configured before it has loaded, which the first frame need not wait for.
+Object.assign(((globalThis as { __zod_globalConfig?: object }).__zod_globalConfig ??= {}), zodConfig);
 
 /** A refusal in the user's words: by its reason where a feature has words for that, and otherwise by its code. */
 export function describeProblem({ code, reason }: Problem): string {

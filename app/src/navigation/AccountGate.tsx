@@ -2,7 +2,7 @@ import type { Me } from '@sle/core';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { AfterPaint } from '../components/ui';
-import { SignedIn } from '../hooks/account';
+import { SignedIn, useMe, useSession } from '../hooks/account';
 import { useDeviceSignals } from '../hooks/device-signals';
 import type { Session } from '../lib/session';
 import { restoreSession } from '../lib/session/lifecycle';
@@ -19,8 +19,8 @@ function screenFor({ status, profile }: Me): ReactElement {
   return profile ? <MemberStack /> : <OnboardingScreen />;
 }
 
-function DeviceSignals({ session }: { session: Session }): null {
-  useDeviceSignals(session);
+function DeviceSignals(): null {
+  useDeviceSignals(useSession(), useMe());
   return null;
 }
 
@@ -31,7 +31,7 @@ function SignedInApp({ session, me }: { session: Session; me: Me }): ReactElemen
     <SignedIn value={signedIn}>
       <QueryClientProvider client={session.queries}>{screenFor(me)}</QueryClientProvider>
       <AfterPaint>
-        <DeviceSignals session={session} />
+        <DeviceSignals />
       </AfterPaint>
     </SignedIn>
   );

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { emailField } from '../accounts';
-import { profileInputSchema } from '../people';
+import { emailField } from '../accounts/routes';
+import { profileInputSchema } from '../people/profile';
 import { timeField } from './fields';
 
 test('a time is read as UTC, whatever its offset', () => {

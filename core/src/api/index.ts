@@ -1,23 +1,20 @@
-import { accountRoutes, type AccountServerEvents } from '../accounts';
-import { catalogRoutes } from '../catalog';
-import { chatEvents, chatRoutes, type ChatServerEvents } from '../chat';
-import { discoverRoutes } from '../discover';
-import { expressionRoutes } from '../expressions';
-import { oauthRoutes } from '../oauth';
-import { peopleEvents, peopleRoutes, type PeopleServerEvents } from '../people';
-import { practiceRoutes } from '../practice';
-import { assistRoutes } from '../assist';
-import { deckRoutes } from '../decks';
-import { notificationRoutes } from '../notifications';
-import { roomRoutes, roomEvents, type RoomServerEvents } from '../rooms';
-import { safetyRoutes, type SafetyServerEvents } from '../safety';
-import { transferRoutes } from '../transfer';
-import { writingRoutes } from '../writing';
-
-export * from './contract';
-export * from './errors';
-export * from './fields';
-export * from './validation';
+import { accountRoutes, type AccountServerEvents } from '../accounts/routes';
+import { catalogRoutes } from '../catalog/routes';
+import { chatEvents, type ChatServerEvents } from '../chat/events';
+import { chatRoutes } from '../chat/routes';
+import { discoverRoutes } from '../discover/routes';
+import { expressionRoutes } from '../expressions/routes';
+import { oauthRoutes } from '../oauth/routes';
+import { peopleEvents, peopleRoutes, type PeopleServerEvents } from '../people/routes';
+import { practiceRoutes } from '../practice/routes';
+import { assistRoutes } from '../assist/routes';
+import { deckRoutes } from '../decks/routes';
+import { notificationRoutes } from '../notifications/routes';
+import { roomEvents, type RoomServerEvents } from '../rooms/events';
+import { roomRoutes } from '../rooms/routes';
+import { safetyRoutes, type SafetyServerEvents } from '../safety/routes';
+import { transferRoutes } from '../transfer/routes';
+import { writingRoutes } from '../writing/routes';
 
 /** Every REST route, by feature. The server, the app and the OpenAPI document all read these. */
 export const routes = {

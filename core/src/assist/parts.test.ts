@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { splitCharacters } from '../text';
+import { splitCharacters } from '../text/characters';
 import { splitIntoParts, splitSentences, withSpacingOf } from './parts';
 
 test.each([

@@ -1,4 +1,4 @@
-import { splitCharacters } from '../text';
+import { splitCharacters } from '../text/characters';
 
 // A line break, a full stop of an unspaced script, or other end punctuation before a space.
 const SENTENCE_END = /\n\s*|[。！？]+[」』”）]*\s*|[.!?…؟।۔።]["'”»)]*\s+/g;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { clientIdField, idField, textField, timeField, utcOffsetField } from '../api/fields';
-import { diffSchema } from '../corrections';
+import { diffSchema } from '../corrections/diff';
 import { publicProfileSchema } from '../people/profile';
 import { chatLimits } from './limits';
 

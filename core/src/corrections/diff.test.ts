@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { splitCharacters } from '../text';
-import { changesNothing, diffTexts, letterRuns, sideOfDiff } from '.';
+import { splitCharacters } from '../text/characters';
+import { diffTexts, sideOfDiff } from './diff';
+import { letterRuns } from './emphasis';
+import { changesNothing } from './unchanged';
 
 const MARKS = { same: ['', ''], removed: ['[-', ']'], added: ['[+', ']'] };
 const marked = (original: string, corrected: string) =>

@@ -1,5 +1,5 @@
 import { diffArrays } from 'diff';
-import { splitCharacters } from '../text';
+import { splitCharacters } from '../text/characters';
 import type { DiffPart } from './diff';
 
 export interface LetterRun {

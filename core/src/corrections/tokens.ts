@@ -1,4 +1,4 @@
-import { splitCharacters } from '../text';
+import { splitCharacters } from '../text/characters';
 
 // Thai, Lao, Tibetan, Myanmar, Khmer, kana and Han, which are written without spaces between words.
 const UNSPACED =

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Route } from '../api/contract';
 import { clientIdField, pageOf, pageQuery, textField, timeField, utcOffsetField } from '../api/fields';
-import { languageField } from '../catalog/languages';
+import { languageField } from '../catalog/fields';
 
 export const deckThemes = ['vocabulary', 'pronunciation', 'sentence', 'culture'] as const;
 export type DeckTheme = (typeof deckThemes)[number];

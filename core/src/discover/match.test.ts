@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { DAY_MS } from '../practice';
+import { DAY_MS } from '../practice/days';
 import { isTwoWayMatch, matchReasons, matchScore, matchTermsOf } from './match';
 
 const now = new Date('2030-05-10T12:00:00Z');

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Route } from '../api/contract';
 import { pageOf, pageQuery } from '../api/fields';
 import { interestField } from '../catalog/interests';
-import { languageFilterField } from '../catalog/languages';
+import { languageFilterField } from '../catalog/fields';
 import { learningLevels, publicProfileSchema } from '../people/profile';
 import { matchReasonsSchema } from './match';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { clientIdField, textField, timeField, utcOffsetField } from '../api/fields';
-import { languageField } from '../catalog/languages';
+import { languageField } from '../catalog/fields';
 import { foldForSearch } from '../text/fold';
 import { grades } from './sm2';
 

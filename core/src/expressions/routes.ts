@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Route } from '../api/contract';
 import { clientIdField, idField, pageOf, pageQuery, textField } from '../api/fields';
-import { languageFilterField } from '../catalog/languages';
+import { languageFilterField } from '../catalog/fields';
 import {
   cardSchema,
   expressionChangesSchema,

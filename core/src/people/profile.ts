@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { textField } from '../api/fields';
 import { breaks } from '../api/validation';
 import { interestField } from '../catalog/interests';
-import { languageField } from '../catalog/languages';
+import { languageField } from '../catalog/fields';
 
 export const profileLimits = {
   name: 30,

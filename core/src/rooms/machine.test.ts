@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { Refusal } from '../api/errors';
-import { advanceRoom, isHeard, isOnStage, keptFrom, newRoom, roomLimits } from '.';
+import { advanceRoom } from './machine';
+import { isHeard, isOnStage, keptFrom, newRoom, roomLimits } from './state';
 
 /** A room hosted by `a`, with the world around it. */
 function world(maxSpeakers = 2) {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { textField } from '../api/fields';
-import { languageField } from '../catalog/languages';
+import { languageField } from '../catalog/fields';
 import { roomLimits, roomRoles } from './state';
 
 export const roomInputSchema = z.object({

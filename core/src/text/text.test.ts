@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { asciiDigits, countCharacters, directionOf, foldForSearch, isolate, splitCharacters } from '.';
+import { asciiDigits, countCharacters, splitCharacters } from './characters';
+import { directionOf, isolate } from './direction';
+import { foldForSearch } from './fold';
 
 describe('characters', () => {
   test('each counts once however many code points it has, and outer spaces do not count', () => {

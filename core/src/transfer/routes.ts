@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Route } from '../api/contract';
 import { clientIdField } from '../api/fields';
-import { languageFilterField } from '../catalog/languages';
+import { languageFilterField } from '../catalog/fields';
 import {
   exportFormats,
   importLimits,

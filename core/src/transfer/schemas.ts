@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { clientIdField } from '../api/fields';
-import { languageField } from '../catalog/languages';
+import { languageField } from '../catalog/fields';
 
 export const importLimits = { bytes: 10 * 1024 * 1024, rows: 50_000, columns: 100 } as const;
 

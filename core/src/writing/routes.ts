@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Route } from '../api/contract';
 import { idField, idParams, pageOf, pageQuery } from '../api/fields';
-import { languageField } from '../catalog/languages';
+import { languageField } from '../catalog/fields';
 import {
   checkedEntrySchema,
   entryChangeSchema,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { clientIdField, textField } from '../api/fields';
-import { languageField } from '../catalog/languages';
+import { languageField } from '../catalog/fields';
 import { correctionSchema, partnerSchema } from '../chat/schemas';
 
 export const writingLimits = {

@@ -26,7 +26,7 @@ export function useComposer(conversationId: string, onQueued: () => void): Compo
   const { text, setText, latestText } = useDraft(conversationId);
   const storing = useRef(false);
   const used = countCharacters(text);
-  const checked = textSchema.safeParse(text);
+  const checked = used > 0 ? textSchema.safeParse(text) : undefined;
   const typing = typingOf(session);
   useEffect(() => () => typing.tell(conversationId, false), [typing, conversationId]);
 
@@ -57,8 +57,8 @@ export function useComposer(conversationId: string, onQueued: () => void): Compo
     text,
     setText: type,
     used: used >= COUNTER_FROM ? used : undefined,
-    error: used > 0 ? checked.error?.issues[0]?.message : undefined,
-    canSend: checked.success,
+    error: checked?.error?.issues[0]?.message,
+    canSend: checked?.success ?? false,
     send,
   };
 }

@@ -77,6 +77,6 @@ export function followChats(session: Session): () => void {
     typingOf(session).follow(),
     () => clearInterval(recheck),
   ];
-  if (link.connected) startFollowing();
+  startFollowing();
   return () => stops.forEach((stop) => stop());
 }

@@ -23,8 +23,6 @@ const revocations = new Revocations(AsyncStorage);
 export async function adoptMe(session: Session, me: Me): Promise<void> {
   if (getState().session !== session) return;
   setState({ me });
-  if (me.profile && me.status === 'active') session.link.open();
-  else session.link.close();
   await AsyncStorage.setItem(ME_KEY, JSON.stringify(me));
 }
 

@@ -1,10 +1,7 @@
 import { z } from 'zod';
 import type { Route } from '../api/contract';
-import { languageSchema } from './languages';
 
-export * from './interests';
-export * from './languages';
-export * from './scripts';
+const languageSchema = z.object({ code: z.string(), name: z.string(), nativeName: z.string() });
 
 export const catalogRoutes = {
   catalog: {

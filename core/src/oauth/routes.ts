@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { signedInSchema } from '../accounts';
+import { signedInSchema } from '../accounts/routes';
 import type { Route } from '../api/contract';
 import { textField } from '../api/fields';
 

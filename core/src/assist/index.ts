@@ -1,2 +1,0 @@
-export * from './parts';
-export * from './routes';

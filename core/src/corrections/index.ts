@@ -1,4 +1,0 @@
-export * from './diff';
-export * from './emphasis';
-export { isBlank } from './tokens';
-export * from './unchanged';

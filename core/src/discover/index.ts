@@ -1,3 +1,0 @@
-export * from './match';
-export * from './routes';
-export * from './waking-hours';

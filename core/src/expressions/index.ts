@@ -1,6 +1,0 @@
-export * from './expression';
-export * from './holding';
-export * from './review-log';
-export * from './routes';
-export * from './sm2';
-export * from './words';

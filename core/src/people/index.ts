@@ -1,3 +1,0 @@
-export * from './age';
-export * from './profile';
-export * from './routes';

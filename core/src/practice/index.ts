@@ -1,4 +1,0 @@
-export * from './days';
-export * from './routes';
-export * from './streak';
-export * from './progress';

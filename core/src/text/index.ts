@@ -1,3 +1,0 @@
-export * from './characters';
-export * from './direction';
-export * from './fold';
