@@ -1,5 +1,5 @@
 import type { Partner } from '@sle/core';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMessageLanguages } from '../../hooks/chat/languages';
@@ -15,7 +15,7 @@ import { Holdable } from './Holdable';
 import type { Held } from './MessageActions';
 import { UnsentNotice } from './UnsentNotice';
 
-interface MessageBubbleProps {
+export interface MessageBubbleProps {
   item: TimelineItem;
   partner: Partner | null;
   startsUnread: boolean;
@@ -29,7 +29,7 @@ function Translation({ item, partner }: Pick<MessageBubbleProps, 'item' | 'partn
   return <InlineTranslation text={item.text} hints={useMessageLanguages(partner, item.own)} />;
 }
 
-function Bubble({
+export function MessageBubble({
   item,
   partner,
   startsUnread,
@@ -105,14 +105,6 @@ function Bubble({
     </View>
   );
 }
-
-/** A new message redraws only the bubbles that it changes. */
-export const MessageBubble = memo(
-  Bubble,
-  ({ item: before, ...old }, { item: after, ...now }) =>
-    looksTheSame(before, after) &&
-    (Object.keys(now) as (keyof typeof now)[]).every((name) => old[name] === now[name]),
-);
 
 const useStyles = themed(({ colors, tones }) =>
   StyleSheet.create({

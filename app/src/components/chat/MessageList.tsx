@@ -5,12 +5,12 @@ import { ActivityIndicator, FlatList, StyleSheet, View, type ViewToken } from 'r
 import { EXCERPT_STEP, type Paging } from '../../hooks/chat/history';
 import { useListPosition } from '../../hooks/chat/list-position';
 import type { Reading } from '../../hooks/chat/reading';
-import type { TimelineItem } from '../../lib/chat/timeline';
 import { size, space } from '../../lib/theme';
 import { AppText, Button, ErrorBanner } from '../ui';
 import { JumpButton } from './JumpButton';
 import type { Held } from './MessageActions';
-import { MessageBubble } from './MessageBubble';
+import { MessageBubble, type MessageBubbleProps } from './MessageBubble';
+import { MessageCell } from './MessageCell';
 import { TypingBubble } from './TypingBubble';
 
 export interface MessageListHandle {
@@ -78,16 +78,25 @@ export function MessageList({
   onJumpToLatest,
 }: MessageListProps): ReactElement {
   const { items, place, older, newer } = history;
-  const listRef = useRef<FlatList<TimelineItem>>(null);
+  const listRef = useRef<FlatList<MessageBubbleProps>>(null);
   const { placed, following, scrollToLatest, listProps } = useListPosition(listRef, history);
   useImperativeHandle(ref, () => ({ scrollToLatest }), [scrollToLatest]);
   const reportInView = useCallback(
-    ({ viewableItems }: { viewableItems: ViewToken<TimelineItem>[] }) => {
+    ({ viewableItems }: { viewableItems: ViewToken<MessageBubbleProps>[] }) => {
       // An unsent message lies below every stored one.
-      if (viewableItems.length > 0) onInView(viewableItems.map(({ item }) => item.message?.seq ?? Infinity));
+      if (viewableItems.length > 0)
+        onInView(viewableItems.map(({ item: row }) => row.item.message?.seq ?? Infinity));
     },
     [onInView],
   );
+  const rows = items.map((item) => ({
+    item,
+    partner,
+    startsUnread: item.key === firstUnreadKey,
+    sought: place?.why === 'sought' && item.message?.seq === place.seq,
+    translated: translated.has(item.key),
+    onHold,
+  }));
 
   return (
     <View style={styles.frame}>
@@ -95,21 +104,14 @@ export function MessageList({
         inverted
         {...listProps}
         ref={listRef}
-        data={items}
+        data={rows}
         // The first rows are always drawn, so a step's new ones cannot push out those being read.
         initialNumToRender={newer.more || !placed || !following ? EXCERPT_STEP + SCREENFUL : SCREENFUL}
-        // Each new message redraws every row's cell, so fewer are kept while the latest is in view.
+        // Each new message moves every row, so fewer are kept while the latest is in view.
         windowSize={following ? 3 : 9}
-        renderItem={({ item }) => (
-          <MessageBubble
-            item={item}
-            partner={partner}
-            startsUnread={item.key === firstUnreadKey}
-            sought={place?.why === 'sought' && item.message?.seq === place.seq}
-            translated={translated.has(item.key)}
-            onHold={onHold}
-          />
-        )}
+        keyExtractor={({ item }) => item.key}
+        CellRendererComponent={MessageCell}
+        renderItem={({ item: row }) => <MessageBubble {...row} />}
         onEndReached={() => older.more && !older.busy && !older.error && older.load()}
         onEndReachedThreshold={1}
         viewabilityConfig={IN_VIEW}

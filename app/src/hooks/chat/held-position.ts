@@ -1,13 +1,12 @@
 import type { RefObject } from 'react';
 import type { FlatList } from 'react-native';
-import type { TimelineItem } from '../../lib/chat/timeline';
 
 /**
  * Keeps what is being read in place when newer messages are added below it. On a phone the list's
  * `maintainVisibleContentPosition` does that.
  */
-export function useHeldPosition(
-  _list: RefObject<FlatList<TimelineItem> | null>,
+export function useHeldPosition<Row>(
+  _list: RefObject<FlatList<Row> | null>,
   _newestKey: string | undefined,
   _holding: boolean,
 ): void {

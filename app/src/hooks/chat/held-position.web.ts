@@ -1,6 +1,5 @@
 import { useLayoutEffect, useRef, type RefObject } from 'react';
 import type { FlatList } from 'react-native';
-import type { TimelineItem } from '../../lib/chat/timeline';
 
 /** A bubble's element has its key as id, and lies in a cell of the list. */
 function offsetOf(key: string | undefined): number | undefined {
@@ -8,8 +7,8 @@ function offsetOf(key: string | undefined): number | undefined {
 }
 
 /** Browsers hold the position by themselves, apart from Safari, and none does at the very end. */
-export function useHeldPosition(
-  list: RefObject<FlatList<TimelineItem> | null>,
+export function useHeldPosition<Row>(
+  list: RefObject<FlatList<Row> | null>,
   newestKey: string | undefined,
   holding: boolean,
 ): void {

@@ -1,16 +1,15 @@
 import { useCallback, useEffect, useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import type { FlatList, FlatListProps } from 'react-native';
-import type { TimelineItem } from '../../lib/chat/timeline';
 import type { History } from './history';
 import { useHeldPosition } from './held-position';
 
-interface ListPosition {
+interface ListPosition<Row> {
   /** False until the list has scrolled to the place it was opened at. */
   placed: boolean;
   /** The latest message is in view, and new ones scroll in. */
   following: boolean;
   scrollToLatest: () => void;
-  listProps: Partial<FlatListProps<TimelineItem>>;
+  listProps: Partial<FlatListProps<Row>>;
 }
 
 /** Distances from the newest end of what is shown, in points. */
@@ -18,10 +17,10 @@ const FOLLOW_WITHIN = 150;
 const PAGE_WITHIN = 600;
 
 /** Scrolls an inverted list to its place, follows new messages, and pages towards the latest. */
-export function useListPosition(
-  list: RefObject<FlatList<TimelineItem> | null>,
+export function useListPosition<Row>(
+  list: RefObject<FlatList<Row> | null>,
   { items, place, newer }: History,
-): ListPosition {
+): ListPosition<Row> {
   const index = place ? items.findIndex(({ message }) => message?.seq === place.seq) : -1;
   const [placed, setPlaced] = useState(index === -1);
   const [laidOut, setLaidOut] = useState(false);

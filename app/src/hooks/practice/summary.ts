@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 import { practiceTallyOf, type Standing } from '../../lib/practice/tally';
 import { useSession } from '../account';
 import { useMinute } from '../minute';
@@ -10,7 +10,9 @@ export function usePracticeSummary(): Synced<Standing> {
   const tally = practiceTallyOf(useSession());
   // Rendering again is what turns the day at midnight.
   useMinute();
-  const data = useSyncExternalStore(tally.subscribe, tally.standing);
+  // A moment later, so that counting a message or a grade does not hold up the frame that shows it.
+  const subscribe = useCallback((changed: () => void) => tally.subscribe(() => setTimeout(changed)), [tally]);
+  const data = useSyncExternalStore(subscribe, tally.standing);
   const { error, isFetching, refetch } = useQuery(tally.query);
   return { data, error, isFetching, refetch };
 }
