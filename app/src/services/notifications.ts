@@ -4,6 +4,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { i18n } from '../lib/i18n';
 import type { NotificationAccess, Notifier, Reminder } from '../lib/notifications/notifier';
+import { takingTurns } from '../lib/turns';
 
 const MESSAGES = 'messages';
 const REMINDERS = 'reminders';
@@ -39,14 +40,8 @@ function triggerFor({ at }: Reminder): Notifications.NotificationTriggerInput {
   return { type: CALENDAR, year, month, day, hour: time.getHours(), minute: time.getMinutes() };
 }
 
-let lastTurn: Promise<unknown> = Promise.resolve();
-
 /** One change at a time, so that an older schedule cannot land on top of a newer one. */
-function inTurn(work: () => Promise<void>): Promise<void> {
-  const done = lastTurn.then(work);
-  lastTurn = done.catch(() => undefined);
-  return done;
-}
+const inTurn = takingTurns();
 
 /** A push's own fields are in its content on Android, and in its trigger on iOS. */
 function chatOf({ content, trigger }: Notifications.NotificationRequest): string | undefined {

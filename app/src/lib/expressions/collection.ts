@@ -2,6 +2,7 @@ import { holdingLimits, mergeTallies, routes, tallyOf, type Expression, type Hol
 import { Listeners } from '../listeners';
 import { perSession, type Session } from '../session';
 import { CARDS_CHARACTERS } from '../storage';
+import { takingTurns } from '../turns';
 import { changeKinds, changesIn, subjectOf, type Change } from './changes';
 import { nothingHeld, readHeld, storedLength, writeHeld, type Held, type HeldExpression } from './held';
 import { expressionKeys, refreshExpressions } from './keys';
@@ -21,7 +22,8 @@ export class Collection {
   /** The change that `held` has taken in, which the outbox is about to drop. */
   private deliveredId?: string;
   private shown?: { held: Held; entries: unknown; view: CollectionView };
-  private lastTurn: Promise<unknown> = Promise.resolve();
+  /** One at a time, so that a slow sync cannot bring back the state from before a delivered change. */
+  private readonly inTurn = takingTurns();
   private readonly listeners = new Listeners();
 
   constructor(private readonly session: Session) {
@@ -133,13 +135,6 @@ export class Collection {
     this.held = held;
     this.listeners.emit();
     await writeHeld(this.session.storage.cards, before, held);
-  }
-
-  /** One at a time, so that a slow sync cannot bring back the state from before a delivered change. */
-  private inTurn(work: () => Promise<void>): Promise<void> {
-    const done = this.lastTurn.then(work);
-    this.lastTurn = done.catch(() => undefined);
-    return done;
   }
 }
 

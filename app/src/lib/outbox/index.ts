@@ -2,6 +2,7 @@ import { isTemporary, type Problem } from '@sle/core';
 import { Listeners } from '../listeners';
 import { problemOf } from '../problems';
 import type { Shelf } from '../storage';
+import { takingTurns } from '../turns';
 import type { Courier, OutboxEntry, OutboxKind } from './types';
 
 export type * from './types';
@@ -19,7 +20,7 @@ export class Outbox {
   private readonly busyLanes = new Set<string>();
   private readonly waits = new Map<string, { end: () => void; imposed: boolean }>();
   private readonly listeners = new Listeners();
-  private lastChange: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = takingTurns();
   private stopped = false;
 
   constructor(
@@ -104,12 +105,11 @@ export class Outbox {
 
   /** Changes run one after another, so that a slow write cannot be overtaken. */
   private change(work: () => Promise<void>): Promise<void> {
-    const done = this.lastChange.then(work).then(() => {
+    return this.inTurn(async () => {
+      await work();
       this.listeners.emit();
       this.drainAll();
     });
-    this.lastChange = done.catch(() => undefined);
-    return done;
   }
 
   private fail(id: string, problem: Problem): Promise<void> {

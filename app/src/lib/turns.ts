@@ -1,0 +1,9 @@
+/** Makes a function that runs each piece of work only after those given before it have ended. */
+export function takingTurns(): (work: () => Promise<void>) => Promise<void> {
+  let last: Promise<unknown> = Promise.resolve();
+  return (work) => {
+    const done = last.then(work);
+    last = done.catch(() => undefined);
+    return done;
+  };
+}
