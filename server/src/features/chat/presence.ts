@@ -9,11 +9,12 @@ type Change = ServerEvents['presence'];
 
 const readAudiences = statement<{ userId: string; hidden: boolean | null; partnerIds: string[] }>(
   'audiences of presence',
-  sql`select mover as "userId", (select hides_presence from profiles where user_id = mover) as hidden, array(
+  sql`select mover as "userId", hides_presence as hidden, array(
       select partner_id::text from conversation_members chat
-      where chat.user_id = mover and ${withinReach(sql`mover`, sql`chat.partner_id`, sql.placeholder('now'))}
+      where (hides_presence or mover = any(${slot('movedIds', 'uuid[]')}))
+        and chat.user_id = mover and ${withinReach(sql`mover`, sql`chat.partner_id`, sql.placeholder('now'))}
     ) as "partnerIds"
-    from unnest(${slot('userIds', 'uuid[]')}) mover`,
+    from unnest(${slot('userIds', 'uuid[]')}) mover left join profiles on user_id = mover`,
 );
 
 /**
@@ -27,7 +28,11 @@ export function sharePresence({ db, clock, log, bus, presence, sockets, onClose 
   async function announce(changes: Change[]): Promise<void> {
     if (closed) return;
     const userIds = [...new Set(changes.map(({ userId }) => userId))];
-    const rows = await readAudiences(db, { userIds, now: clock.now().toISOString() });
+    // The others have changed only their account, so their partners are needed only if they now hide.
+    const movedIds = changes.flatMap(({ userId, online }) =>
+      online === shownOnline.has(userId) ? [] : userId,
+    );
+    const rows = await readAudiences(db, { userIds, movedIds, now: clock.now().toISOString() });
     const audiences = new Map(rows.map((row) => [row.userId, row]));
     for (const { userId, online: inForeground } of changes) {
       const audience = audiences.get(userId);
