@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { chatLimits, type ServerEvents } from '@sle/core';
 import { and, eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
@@ -72,6 +73,8 @@ export function startHeartbeat({ db, jobs, sockets }: Context): void {
           if (told.get(device) === stamp) continue;
           told.set(device, stamp);
           device.socket.emit('chat:heartbeat', { stamp } satisfies ServerEvents['chat:heartbeat']);
+          // So that no message waits behind a hundred of these.
+          await nextTurn();
         }
       }
     }

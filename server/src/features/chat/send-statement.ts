@@ -4,7 +4,7 @@ import { withinReach } from '../people/reach';
 import { countingActions } from '../practice/record';
 
 // Every node locks senders, then conversations, then practice days, each by rising id, so batches cannot deadlock.
-// The full joins add no rows to a left join's. They keep the planner from comparing every pair of rows.
+// The full joins and each `limit 1` change no result. They keep the planner from comparing every pair of rows.
 
 const now = slot('now', 'timestamptz');
 const allowed = slot('allowed', 'bigint');
@@ -26,7 +26,9 @@ const checking = sql`send as materialized (
       ${slot('ids', 'uuid[]')}, ${slot('senderIds', 'uuid[]')}, ${slot('conversationIds', 'uuid[]')},
       ${slot('clientIds', 'text[]')}, ${slot('texts', 'text[]')}, ${slot('searchTexts', 'text[]')}, ${slot('days', 'text[]')}
     ) with ordinality as given (id, sender_id, conversation_id, client_id, text, search_text, day, place)
-    left join conversation_members member on member.user_id = sender_id and member.conversation_id = given.conversation_id
+    left join lateral (
+      select partner_id from conversation_members where user_id = sender_id and conversation_id = given.conversation_id limit 1
+    ) member on true
   ), wanted as (
     select sender_id, array_agg(place order by place) as places, count(*)::int as sending
     from send where reachable and repeats is null group by 1
@@ -39,7 +41,8 @@ const checking = sql`send as materialized (
 const admitting = sql`allowance as materialized (
     select send.*, coalesce(turn, 0) as turn,
       case when recent + sending <= ${allowed} then recent else (select count(*) from ${inWindow}) end as recent
-    from wanted send left join message_senders on user_id = sender_id
+    from wanted send
+    left join lateral (select recent, turn from message_senders where user_id = sender_id limit 1) sender on true
   ), taken as (
     insert into message_senders (user_id, recent, turn)
     select sender_id, recent + sending, turn + 1 from allowance where recent < ${allowed} order by 1
