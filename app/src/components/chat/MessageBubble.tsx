@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMessageLanguages } from '../../hooks/chat/languages';
-import { looksTheSame, type TimelineItem } from '../../lib/chat/timeline';
+import type { TimelineItem } from '../../lib/chat/timeline';
 import { formatTime } from '../../lib/dates';
 import { size, space, themed } from '../../lib/theme';
 import { InlineTranslation } from '../assist/InlineTranslation';
