@@ -1,4 +1,4 @@
-import { and, eq, exists, gt, inArray, ne, or, sql } from 'drizzle-orm';
+import { and, eq, exists, gt, inArray, ne, or } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import type { Database } from '../../platform/db';
 import type { PersonalData } from '../../platform/user-content';
@@ -40,11 +40,8 @@ async function erasePiece(
 
 async function erase(context: Context, userId: string): Promise<void> {
   const { db } = context;
-  // Taking their turn waits for a send that is being stored. Any other is checked again, and finds them out of reach.
-  await db
-    .insert(messageSenders)
-    .values({ userId, recent: 0, turn: 1 })
-    .onConflictDoUpdate({ target: messageSenders.userId, set: { turn: sql`${messageSenders.turn} + 1` } });
+  // This waits for a send that holds their turn. One that was still waiting for it is erased by the next pass.
+  await db.delete(messageSenders).where(eq(messageSenders.userId, userId));
   for (const { conversationId, partnerId } of await db
     .select()
     .from(members)
