@@ -29,6 +29,8 @@ export function useDeviceSignals(session: Session, { profile, status }: Me): voi
         if (online) session.wake();
       }),
     ];
+    // Another tab may have changed it since the session opened.
+    void session.outbox.load();
     return () => stops.forEach((stop) => stop());
   }, [session]);
 

@@ -8,9 +8,8 @@ import { typingOf } from '../../lib/chat/typing';
 import type { OutboxEntry } from '../../lib/outbox';
 import { useSession } from '../account';
 
-/** `followChats` keeps it fresh. */
-export function useConversations(): UseInfiniteQueryResult<ConversationPages> {
-  return useInfiniteQuery({ ...chatListOf(useSession()).query, refetchOnMount: false });
+export function useConversations({ refetchOnMount = true } = {}): UseInfiniteQueryResult<ConversationPages> {
+  return useInfiniteQuery({ ...chatListOf(useSession()).query, refetchOnMount });
 }
 
 export function usePartnerTyping(conversationId: string): boolean {

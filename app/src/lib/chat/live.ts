@@ -77,6 +77,6 @@ export function followChats(session: Session): () => void {
     typingOf(session).follow(),
     () => clearInterval(recheck),
   ];
-  startFollowing();
+  if (link.connected) startFollowing();
   return () => stops.forEach((stop) => stop());
 }

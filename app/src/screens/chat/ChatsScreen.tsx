@@ -15,7 +15,8 @@ export function ChatsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { height } = useWindowDimensions();
-  const query = useConversations();
+  // `ChatBackground` refetches it, after the first frame.
+  const query = useConversations({ refetchOnMount: false });
   const pull = usePullToRefresh(query.refetch);
   const discover = (): void => navigation.navigate('Tabs', { screen: 'Discover' });
 
