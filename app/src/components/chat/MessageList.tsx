@@ -1,5 +1,5 @@
 import type { Conversation } from '@sle/core';
-import { useCallback, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
+import { useCallback, useImperativeHandle, useMemo, useRef, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet, View, type ViewToken } from 'react-native';
 import { EXCERPT_STEP, type Paging } from '../../hooks/chat/history';
@@ -89,14 +89,18 @@ export function MessageList({
     },
     [onInView],
   );
-  const rows = items.map((item) => ({
-    item,
-    partner,
-    startsUnread: item.key === firstUnreadKey,
-    sought: place?.why === 'sought' && item.message?.seq === place.seq,
-    translated: translated.has(item.key),
-    onHold,
-  }));
+  const rows = useMemo(
+    () =>
+      items.map((item) => ({
+        item,
+        partner,
+        startsUnread: item.key === firstUnreadKey,
+        sought: place?.why === 'sought' && item.message?.seq === place.seq,
+        translated: translated.has(item.key),
+        onHold,
+      })),
+    [items, partner, firstUnreadKey, place, translated, onHold],
+  );
 
   return (
     <View style={styles.frame}>

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, {
@@ -27,7 +27,11 @@ function Dot({ place }: { place: number }): ReactElement {
   return <Animated.View style={[styles.dot, pulse]} />;
 }
 
-export function TypingBubble({ conversationId }: { conversationId: string }): ReactElement | null {
+export const TypingBubble = memo(function TypingBubble({
+  conversationId,
+}: {
+  conversationId: string;
+}): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   if (!usePartnerTyping(conversationId)) return null;
@@ -38,7 +42,7 @@ export function TypingBubble({ conversationId }: { conversationId: string }): Re
       ))}
     </Row>
   );
-}
+});
 
 const useStyles = themed(({ colors }) =>
   StyleSheet.create({

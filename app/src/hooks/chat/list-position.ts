@@ -43,9 +43,9 @@ export function useListPosition<Row>(
   }, [list, placed, laidOut, index, place]);
 
   useEffect(() => {
-    // Rows that were measured before the list would count as in view only once the browser is idle.
+    // New data makes the list forget what is in view, and by itself it looks again only once the browser is idle.
     if (placed && laidOut) list.current?.recordInteraction();
-  }, [list, placed, laidOut]);
+  });
 
   const newestKey = items[0]?.key;
   useHeldPosition(list, newestKey, !following);
