@@ -80,6 +80,5 @@ export function keepRoomsCurrent(context: Context, local: LocalRooms, forwarder:
     if (from.local) for (const { id } of await readRoomsWith(db, userId)) await local.change(id);
   };
   bus.subscribe('user:changed', ({ userId }, from) => recheck(userId, from));
-  bus.subscribe('user:adult', ({ userId }, from) => recheck(userId, from));
   bus.subscribe('block:changed', ({ blockerId }, from) => recheck(blockerId, from));
 }
