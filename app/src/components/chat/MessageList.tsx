@@ -1,7 +1,7 @@
 import type { Conversation } from '@sle/core';
 import { useCallback, useImperativeHandle, useMemo, useRef, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, StyleSheet, View, type ViewToken } from 'react-native';
+import { ActivityIndicator, FlatList, Platform, StyleSheet, View, type ViewToken } from 'react-native';
 import { EXCERPT_STEP, type Paging } from '../../hooks/chat/history';
 import { useListPosition } from '../../hooks/chat/list-position';
 import type { Reading } from '../../hooks/chat/reading';
@@ -112,7 +112,7 @@ export function MessageList({
         // The first rows are always drawn, so a step's new ones cannot push out those being read.
         initialNumToRender={newer.more || !placed || !following ? EXCERPT_STEP + SCREENFUL : SCREENFUL}
         // Each new message moves every row, so fewer are kept while the latest is in view.
-        windowSize={following ? 3 : 9}
+        windowSize={following ? 2 : 9}
         keyExtractor={({ item }) => item.key}
         CellRendererComponent={MessageCell}
         renderItem={({ item: row }) => <MessageBubble {...row} />}
@@ -133,7 +133,8 @@ export function MessageList({
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1 },
+  // A browser then lays out a new message without measuring the page around the list.
+  frame: { flex: 1, ...(Platform.OS === 'web' && { contain: 'size layout' }) },
   unplaced: { opacity: 0 },
   end: {
     minHeight: size.target,

@@ -101,7 +101,9 @@ export function ThreadView({ thread, sought, catchingUp, error, onRetry }: Threa
         />
       )}
       <Column style={[styles.bar, { paddingBottom: bottom + space.sm }]}>
-        {partner && <CorrectedNotice name={partner.displayName} reading={reading} />}
+        {partner && reading.corrected.length > 0 && (
+          <CorrectedNotice name={partner.displayName} reading={reading} />
+        )}
         {connected ? (
           <ErrorBanner error={error} onRetry={onRetry} />
         ) : (
