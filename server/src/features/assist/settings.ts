@@ -14,7 +14,7 @@ const schema = z.object({
     .union([z.literal('off'), modelSetting], 'Name a model as owner/name, or use off')
     .default('HuggingFaceTB/SmolLM2-360M-Instruct'),
   HF_ENDPOINT: urlSetting('http', 'https').default('https://huggingface.co'),
-  MODEL_THREADS: countSetting.default(Math.min(4, Math.ceil(availableParallelism() / 2))),
+  MODEL_THREADS: countSetting.default(Math.min(4, Math.ceil(availableParallelism() / 4))),
   MODEL_MEMORY_MB: countSetting.default(3072),
   ENGINE_TIMEOUT_SECONDS: countSetting.max(assistLimits.maxEngineSeconds).default(20),
   LLM_URL: urlSetting('http', 'https').optional(),
