@@ -10,6 +10,15 @@ const otherWorkspace = (...names) => ({
   message: '`app` and `server` import `@sle/core`, and never each other.',
 });
 
+// The queries that join tables of several features. Any feature may join `users` and `profiles`.
+const crossFeatureQueries = [
+  'discover/queries',
+  'notifications/{devices,tables}',
+  'people/{blocks,public-profiles}',
+  'rooms/{directory,facts}',
+  'writing/{limit,user-content}',
+].map((name) => `server/src/features/${name}.ts`);
+
 // Node and Chromium have these, so only lint and the Jest set-up show their absence.
 const missingOnHermes = [
   ...['Segmenter', 'DisplayNames', 'RelativeTimeFormat', 'PluralRules', 'ListFormat', 'Locale'].map(
@@ -81,6 +90,15 @@ export default defineConfig(
     rules: forbidImports(otherWorkspace('app'), {
       group: ['**/features/**'],
       message: 'Features use the platform, not the reverse.',
+    }),
+  },
+  {
+    files: ['server/src/features/**'],
+    ignores: [...tests, ...crossFeatureQueries],
+    rules: forbidImports(otherWorkspace('app'), {
+      regex: '^(\\.\\./)+\\w+/tables$',
+      allowImportNames: ['users', 'profiles'],
+      message: "Use that feature's functions, or add this file to `crossFeatureQueries`.",
     }),
   },
   {

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { connectSocket } from '../../server/src/testing/clients';
 import { createRoom, enterRoom, rolesIn, roomSocket } from '../../server/src/testing/rooms';
@@ -31,7 +32,7 @@ async function voiceOf(member) {
   return voice;
 }
 
-test('a room’s audio is on one node, and moves to another when that one is killed', async () => {
+test('a room’s audio is on one node, outlasts the database’s absence, and moves to another when that one is killed', async () => {
   const [ana, ben] = [await first.signUp(), await first.signUp()];
   const { id, channelName } = await createRoom(ana);
   const host = await enterRoom(on(first, ana), id);
@@ -42,6 +43,13 @@ test('a room’s audio is on one node, and moves to another when that one is kil
   talking.talk(1);
   await expect.poll(() => hearing.heard(1)).toBeGreaterThan(10);
   await expect.poll(guest.speaking).toEqual([ben.id]);
+
+  await postgres.halt();
+  await setTimeout(9000);
+  await postgres.resume();
+  // Long enough for each node to have looked for dead ones.
+  await setTimeout(3000);
+  expect(guest.state()).toMatchObject({ channelName, members: [{ connected: true }, { connected: true }] });
 
   await first.kill();
   onTestFinished(() => first.resume(), 60_000);

@@ -25,7 +25,10 @@ test.each(Object.keys(sources))('installed from a %s, the command runs the main 
   const command = join(folder, 'node_modules/.bin/social-language-exchange');
   expect(run(folder, command, '--help')).toContain('Usage: social-language-exchange');
 
-  const server = await startServerProcess({ DATA_DIR: join(folder, 'data') }, command);
+  // What npm leaves when onnxruntime's CUDA download fails.
+  for (const optional of ['@huggingface/transformers', 'onnxruntime-node'])
+    rmSync(join(folder, 'node_modules', optional), { recursive: true, force: true });
+  const server = await startServerProcess({ DATA_DIR: join(folder, 'data'), MODEL_DOWNLOAD: '' }, command);
   onTestFinished(server.stop);
   const { learner, conversationId } = await liveALittle(server);
   expect((await learner.get('/expressions?q=cafe')).body.items).toMatchObject([

@@ -60,9 +60,8 @@ async function createContext(options: ServerOptions, onClose: Context['onClose']
   if (config.REDIS_URL) {
     const subscriber = await connectRedis(config.REDIS_URL, log);
     onClose(() => subscriber.disconnect());
-    await bus.listenOn(subscriber);
-    // A connection that only listens would not notice that it has fallen silent.
-    jobs.onEveryNode('watch Redis', WATCH_EVERY_MS, () => void subscriber.ping().catch(() => undefined));
+    // A connection that only listens would not notice that it has fallen silent, or lost its subscription.
+    jobs.onEveryNode('watch Redis', WATCH_EVERY_MS, await bus.listenOn(subscriber));
   }
 
   const authenticator = createAuthenticator({ config, db, clock, hash });

@@ -22,11 +22,12 @@ const features: ((context: Context) => Promise<void> | void)[] = [
   startPeople,
   startDiscover,
   startPractice,
+  // Features stop in reverse order, so the last messages stored are still pushed.
+  startNotifications,
   startChat,
   startExpressions,
   startAssist,
   startDecks,
-  startNotifications,
   startRooms,
   startSafety,
   startTransfer,

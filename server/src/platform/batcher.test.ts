@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Refusal } from '@sle/core';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { Batcher } from './batcher';
 
 const limits = { batchesAtOnce: 3, largestBatch: 4, capacity: 100 };
@@ -48,4 +48,23 @@ test('a full queue refuses at once, a refusal fails only its item, and settling 
     );
   await batcher.settled();
   expect(outcomes).toEqual(['unavailable', 1, 'invalid', 3]);
+});
+
+test('items that have waited five seconds behind a slow batch are refused, and later ones run', async () => {
+  vi.useFakeTimers({ toFake: ['performance'] });
+  onTestFinished(vi.useRealTimers);
+  let later;
+  const batcher = new Batcher({
+    ...limits,
+    batchesAtOnce: 1,
+    largestBatch: 1,
+    async run(batch) {
+      if (batch[0] !== 'slow') return batch;
+      vi.advanceTimersByTime(5001);
+      later = batcher.add('later');
+      return batch;
+    },
+  });
+  const outcomes = ['slow', 'behind'].map((item) => batcher.add(item).catch(({ problem }) => problem.code));
+  expect([...(await Promise.all(outcomes)), await later]).toEqual(['slow', 'unavailable', 'later']);
 });

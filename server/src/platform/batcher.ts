@@ -15,9 +15,13 @@ export interface BatcherOptions<Item, Result> {
 interface Waiting<Item, Result> {
   item: Item;
   keys: string[];
+  expiresAt: number;
   resolve(result: Result): void;
   reject(error: unknown): void;
 }
+
+// Behind a silent database each batch takes this long to fail, so a long queue would take minutes.
+const LONGEST_WAIT_MS = 5000;
 
 /** Does work in groups. Nothing waits for a timer: a batch is whatever arrived while earlier ones ran. */
 export class Batcher<Item, Result> {
@@ -31,7 +35,8 @@ export class Batcher<Item, Result> {
   add(item: Item): Promise<Result> {
     if (this.waiting.length >= this.options.capacity) return Promise.reject(overloaded());
     return new Promise((resolve, reject) => {
-      this.waiting.push({ item, keys: this.options.keysOf?.(item) ?? [], resolve, reject });
+      const keys = this.options.keysOf?.(item) ?? [];
+      this.waiting.push({ item, keys, expiresAt: performance.now() + LONGEST_WAIT_MS, resolve, reject });
       this.schedule();
     });
   }
@@ -51,6 +56,8 @@ export class Batcher<Item, Result> {
   }
 
   private start(): void {
+    const now = performance.now();
+    while (this.waiting[0] && this.waiting[0].expiresAt < now) this.waiting.shift()?.reject(overloaded());
     while (this.running.size < this.options.batchesAtOnce) {
       const batch = this.take();
       if (batch.length === 0) return;

@@ -31,13 +31,16 @@ export class Bus {
     private readonly publisher?: Redis,
   ) {}
 
-  async listenOn(subscriber: Redis): Promise<void> {
+  /** Gives a way to subscribe again, which is harmless while the subscription stands. */
+  async listenOn(subscriber: Redis): Promise<() => void> {
     subscriber.on('message', (_channel: string, message: string) => {
       const [nodeId, batch] = JSON.parse(message) as [string, [string, unknown][]];
       if (nodeId !== this.nodeId)
         for (const [topic, payload] of batch) void this.deliver(topic, payload, nodeId);
     });
-    await subscriber.subscribe(channelOf(subscriber));
+    const subscribe = (): Promise<unknown> => subscriber.subscribe(channelOf(subscriber));
+    await subscribe();
+    return () => void subscribe().catch(() => undefined);
   }
 
   subscribe<Topic extends keyof Topics>(topic: Topic, listener: Listener<Topics[Topic]>): void {

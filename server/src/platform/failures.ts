@@ -21,7 +21,7 @@ export function invalidInput(issues: readonly Pick<z.core.$ZodIssue, 'path' | 'm
 // and its codes for a server that a failover has left read-only and for an abandoned transaction.
 const OUTAGE_CODE = /^(ECONN|EPIPE|ETIMEDOUT|EHOST|ENET|ENOTFOUND|EAI_|08|40|53|57|25006|25P03)/;
 // `pg` and `ioredis` give these no code.
-const OUTAGE_MESSAGE = /connection (terminated|is closed|error)|timeout|timed out|isn't writeable/i;
+const OUTAGE_MESSAGE = /connection (terminated|is closed|close|error)|timeout|timed out|isn't writeable/i;
 // Redis is running, and cannot take a write.
 const REDIS_REFUSAL = /^(LOADING|READONLY|OOM|MISCONF|MASTERDOWN|BUSY) /;
 

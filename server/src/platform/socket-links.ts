@@ -3,6 +3,9 @@ import type { Duplex } from 'node:stream';
 import type { Socket } from 'socket.io';
 import { WebSocket, WebSocketServer, type ServerOptions } from 'ws';
 
+// A device this far behind has stopped reading. It catches up from the database when it reconnects.
+const MAX_UNREAD_BYTES = 8 * 1024 * 1024;
+
 /** An EVENT packet of the Socket.IO protocol. */
 export function eventPacket(name: string, payload: unknown): string {
   return `2${JSON.stringify([name, payload])}`;
@@ -13,6 +16,7 @@ class GatheringLink extends WebSocket {
   stream?: Duplex;
 
   override send(data: Parameters<WebSocket['send']>[0], sent?: unknown): void {
+    if (this.bufferedAmount > MAX_UNREAD_BYTES) return this.terminate();
     const { stream } = this;
     if (stream?.writableCorked === 0) {
       stream.cork();

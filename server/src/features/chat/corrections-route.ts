@@ -1,10 +1,10 @@
 import { routes, type Correction } from '@sle/core';
 import type { Context } from '../../platform/context';
 import { decodeCursor, pageFrom } from '../../platform/cursor';
+import type { Lanes } from '../../platform/lanes';
 import { correctEntry } from '../writing/correct';
 import { positionSchema, receivedInWriting } from '../writing/views';
 import { correctMessage } from './correct';
-import type { Lanes } from './lanes';
 import { receivedInChats } from './received';
 
 const correctors = { message: correctMessage, writing: correctEntry };

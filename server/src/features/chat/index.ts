@@ -1,13 +1,13 @@
 import { chatLimits, routes } from '@sle/core';
 import { z } from 'zod';
 import type { Context } from '../../platform/context';
+import { Lanes } from '../../platform/lanes';
 import { countSetting, readSettings } from '../../platform/settings';
 import { listConversations, readConversation, readConversationWith } from './conversations';
 import { serveCorrections } from './corrections-route';
 import { countOlderConversations } from './counters';
 import { announceChange, announceEverywhere, startHeartbeat } from './heartbeat';
 import { listChangedMessages, listMessages, requireMessage } from './history';
-import { Lanes } from './lanes';
 import { messageLimit } from './limits';
 import { conversationBetween, openConversation } from './pairs';
 import { chatData } from './personal-data';
@@ -17,6 +17,8 @@ import { searchMessages } from './search';
 import { serveSends } from './send';
 import { serveTyping } from './signals';
 import { markRead, setMuted } from './unread';
+
+const WAITING_PER_USER = 200;
 
 const settingsSchema = z.object({ MESSAGES_PER_MINUTE: countSetting.default(chatLimits.messagesPerMinute) });
 
@@ -74,7 +76,7 @@ function followReach(context: Context): void {
 
 export function startChat(context: Context): void {
   // A lane per user keeps a burst in the order it was sent, on one database connection.
-  const writes = new Lanes();
+  const writes = new Lanes(WAITING_PER_USER);
   context.onClose(() => writes.settled());
 
   serveSends(context, messageLimit(readSettings(settingsSchema, context.env).MESSAGES_PER_MINUTE));

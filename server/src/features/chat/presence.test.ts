@@ -1,5 +1,7 @@
+import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startTestServer } from '../../testing/server';
+import { UNANNOUNCED_JOB } from './presence';
 
 let server;
 beforeAll(async () => {
@@ -45,4 +47,19 @@ test('someone who hides their presence goes offline and stays silent until they 
   expect((await partner.get('/conversations')).body.items[0].partner.online).toBe(false);
   await user.patch('/me/preferences', { hidesPresence: false });
   await expect.poll(() => seenBy(partner.socket, user)).toEqual([true, false, true]);
+});
+
+test('a change that the database kept from being announced is announced later', async () => {
+  const { db, jobs } = server.context;
+  const user = await server.signUp();
+  const partner = await watcherOf(user);
+  const socket = await user.connect();
+  await expect.poll(() => seenBy(partner.socket, user)).toEqual([true]);
+
+  await db.execute(sql`alter table blocks rename to away`);
+  socket.disconnect();
+  await expect.poll(() => server.logLines.join()).toContain('will be announced later');
+  await db.execute(sql`alter table away rename to blocks`);
+  await jobs.run(UNANNOUNCED_JOB);
+  await expect.poll(() => seenBy(partner.socket, user)).toEqual([true, false]);
 });

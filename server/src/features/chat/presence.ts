@@ -5,6 +5,9 @@ import type { Context } from '../../platform/context';
 import { slot, statement } from '../../platform/db/statement';
 import { withinReach } from '../people/reach';
 
+export const UNANNOUNCED_JOB = 'announce presence again';
+const RETRY_EVERY_MS = 5000;
+
 type Change = ServerEvents['presence'];
 
 const readAudiences = statement<{ userId: string; hidden: boolean | null; partnerIds: string[] }>(
@@ -21,7 +24,7 @@ const readAudiences = statement<{ userId: string; hidden: boolean | null; partne
  * Tells chat partners within reach when someone comes or goes. Every node hears of every change,
  * so each tells only its own devices.
  */
-export function sharePresence({ db, clock, log, bus, presence, sockets, onClose }: Context): void {
+export function sharePresence({ db, clock, log, bus, jobs, presence, sockets, onClose }: Context): void {
   const shownOnline = new Set<string>();
   let closed = false;
 
@@ -46,25 +49,26 @@ export function sharePresence({ db, clock, log, bus, presence, sockets, onClose 
   }
 
   const queue = new Batcher<Change, void>({
-    async run(changes) {
-      await announce(changes).catch((err: unknown) =>
-        log.warn({ err }, 'Changes of presence were not announced'),
-      );
-      return changes.map(() => undefined);
-    },
+    run: (changes) => announce(changes).then(() => changes.map(() => undefined)),
     batchesAtOnce: 1,
     largestBatch: 200,
     capacity: 50_000,
   });
 
-  function enqueue(userId: string, online: boolean): void {
-    queue
-      .add({ userId, online })
-      .catch((err: unknown) => log.debug({ err }, 'A change of presence was shed'));
+  const unannounced = new Set<string>();
+  function enqueue(userId: string, online = presence.isOnline(userId)): void {
+    queue.add({ userId, online }).catch((err: unknown) => {
+      if (unannounced.size === 0) log.warn({ err }, 'Changes of presence will be announced later');
+      unannounced.add(userId);
+    });
   }
 
+  jobs.onEveryNode(UNANNOUNCED_JOB, RETRY_EVERY_MS, () => {
+    for (const userId of unannounced) enqueue(userId);
+    unannounced.clear();
+  });
   presence.onChange(enqueue);
-  bus.subscribe('user:changed', ({ userId }) => enqueue(userId, presence.isOnline(userId)));
+  bus.subscribe('user:changed', ({ userId }) => enqueue(userId));
   onClose(() => {
     closed = true;
     return queue.settled();

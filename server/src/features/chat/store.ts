@@ -131,7 +131,7 @@ export class MessageStore {
         this.onStored({ message, recipientId, muted });
       }
     });
-    for (const first of await readMessages(this.context.db, [...repeated.keys()]))
+    for (const first of await readMessages(this.context.hotDb, [...repeated.keys()]))
       (repeated.get(first.id) as Attempt).outcome = first;
   }
 }

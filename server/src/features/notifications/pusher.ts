@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { alertBody, chatAlertTag, MINUTE_MS } from '@sle/core';
 import { inArray } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
@@ -18,6 +19,7 @@ declare module '../../platform/bus' {
 }
 
 const MOST_WAITING = 10_000;
+const SETTLE_WITHIN_MS = 3000;
 
 /** Decides which messages are pushed, and calls the sender so that it can neither slow nor fail a send. */
 export class Pusher {
@@ -56,9 +58,10 @@ export class Pusher {
     else this.calls.add(async () => work(this.sender)).catch(this.logFailure);
   }
 
-  /** Resolves once every message so far has been passed over, or queued for the sender. */
-  settled(): Promise<void> {
-    return this.lookUps.settled();
+  /** Resolves once every message so far has been passed over or pushed, without waiting long for a slow sender. */
+  async settled(): Promise<void> {
+    await this.lookUps.settled();
+    await Promise.race([this.calls.onIdle(), setTimeout(SETTLE_WITHIN_MS, undefined, { ref: false })]);
   }
 
   private readonly logFailure = (err: unknown): void => this.context.log.warn({ err }, 'A push failed');

@@ -3,6 +3,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { freePort } from '../../../../e2e/support/processes';
 import { MAX_BACKLOG } from '../../platform/db/backlog';
 import { problemFor } from '../../platform/failures';
+import { startChatting } from '../../testing/chat';
 import { startTestServer } from '../../testing/server';
 
 let server, port;
@@ -34,4 +35,14 @@ test('work past the bound of the queue is shed with a retry hint, and the server
     retryAfter: 2,
   });
   expect((await server.anonymous.get('/health')).status).toBe(200);
+});
+
+test('a device that stops reading is cut off before its events fill the memory', async () => {
+  const { sockets } = server.context;
+  const { a, b } = await startChatting(server);
+  const { message } = await a.send('𠮷'.repeat(2000));
+  b.socket.io.engine.transport.ws.pause();
+  for (let repeat = 0; repeat < 5000; repeat++) sockets.send([b.id], 'message:changed', message);
+  await expect.poll(() => sockets.devicesOf(b.id).length).toBe(0);
+  expect((await a.send('Hola')).state).toBe('sent');
 });

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@sle/core';
 import { and, inArray, lte, sql } from 'drizzle-orm';
+import { Batcher } from '../../platform/batcher';
 import type { Context } from '../../platform/context';
 import { arrayOf } from '../../platform/db';
 import { profiles } from './tables';
@@ -29,9 +30,15 @@ async function recordActive({ db, clock }: Context, userIds: readonly string[]):
 export function trackActivity(context: Context): void {
   const { router, presence, jobs, clock } = context;
 
+  const returning = new Batcher<string, void>({
+    run: (userIds) => recordActive(context, userIds).then(() => userIds.map(() => undefined)),
+    batchesAtOnce: 2,
+    largestBatch: 500,
+    capacity: 20_000,
+  });
   router.onCaller(async ({ userId, membership }) => {
     if (membership && clock.now().getTime() - membership.lastActiveAt.getTime() >= STALE_AFTER_MS) {
-      await recordActive(context, [userId]);
+      await returning.add(userId);
     }
   });
 

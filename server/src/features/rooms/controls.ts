@@ -1,5 +1,6 @@
 import { events, noSuchRoom, Refusal, type RoomAction, type RoomView } from '@sle/core';
 import type { Context } from '../../platform/context';
+import { Lanes } from '../../platform/lanes';
 import type { Device } from '../../platform/sockets';
 import { readRoomsWith } from './changes';
 import { leaving } from './facts';
@@ -12,26 +13,11 @@ type Unsigned<Action> = Action extends unknown ? Omit<Action, 'by'> : never;
 
 const MAX_WAITING = 50;
 
-/** Runs a device's events in the order sent, so that leaving cannot overtake joining. */
-function createTurns(): <Result>(device: Device, work: () => Promise<Result>) => Promise<Result> {
-  const lines = new WeakMap<Device, { last: Promise<unknown>; waiting: number }>();
-  return (device, work) => {
-    const line = lines.get(device) ?? { last: Promise.resolve(), waiting: 0 };
-    if (line.waiting >= MAX_WAITING) {
-      throw new Refusal('rate_limited', 'Wait for the earlier events to be answered', { retryAfter: 1 });
-    }
-    const result = line.last.then(work).finally(() => line.waiting--);
-    line.waiting++;
-    line.last = result.catch(() => undefined);
-    lines.set(device, line);
-    return result;
-  };
-}
-
 export function serveControls(context: Context, local: LocalRooms, settings: VoiceSettings): void {
   const { sockets, bus, clock, db } = context;
   const { rooms } = events;
-  const inTurn = createTurns();
+  // A device's events run in the order sent, so that leaving cannot overtake joining.
+  const turns = new Lanes(MAX_WAITING);
 
   async function act(by: string, roomId: string, action: Unsigned<MemberAction>): Promise<RoomView> {
     const outcome = await local.change(roomId, { action: { ...action, by } });
@@ -40,7 +26,7 @@ export function serveControls(context: Context, local: LocalRooms, settings: Voi
   }
 
   const actInTurn = (device: Device, roomId: string, action: Unsigned<MemberAction>): Promise<RoomView> =>
-    inTurn(device, () => act(device.caller.userId, roomId, action));
+    turns.run(device.socket.id, () => act(device.caller.userId, roomId, action));
 
   async function leaveOtherRooms(userId: string, roomId: string): Promise<void> {
     for (const { id, members } of await readRoomsWith(db, userId)) {
@@ -53,7 +39,7 @@ export function serveControls(context: Context, local: LocalRooms, settings: Voi
   }
 
   sockets.serve(rooms.join, ({ roomId, mic, resuming }, from) =>
-    inTurn(from, async () => {
+    turns.run(from.socket.id, async () => {
       const { userId } = from.caller;
       const device = { nodeId: bus.nodeId, socketId: from.socket.id };
       if (leaving.get(from) === roomId) leaving.delete(from);
@@ -63,7 +49,7 @@ export function serveControls(context: Context, local: LocalRooms, settings: Voi
     }),
   );
   sockets.serve(rooms.leave, ({ roomId }, from) =>
-    inTurn(from, () => {
+    turns.run(from.socket.id, () => {
       leaving.set(from, roomId);
       return act(from.caller.userId, roomId, { type: 'leave' });
     }),

@@ -6,13 +6,19 @@ import { voiceNodes } from './tables';
 export const HEARTBEAT_MS = 2000;
 
 // Short enough for another node to take a room over within the 15 seconds that its members keep trying.
-const DEAD_AFTER_MS = 3 * HEARTBEAT_MS;
+const MISSED_BEATS = 4;
 
-/** This node, and in a cluster the others that have shown lately that they are running. */
-export async function readLiveNodes({ bus, clock, redis }: Context, db: Database): Promise<Set<string>> {
-  const since = new Date(clock.now().getTime() - DEAD_AFTER_MS);
-  const seen = redis ? await db.select().from(voiceNodes).where(gt(voiceNodes.seenAt, since)) : [];
-  return new Set([bus.nodeId, ...seen.map(({ id }) => id)]);
+/** In a cluster, when this node's latest heartbeats were stored, oldest first. */
+const ownBeats = new WeakMap<Context, Date[]>();
+
+/**
+ * This node, and the others that have shown lately that they are running. Silence is measured in this
+ * node's own heartbeats, so time during which the database was away counts against nobody.
+ */
+export async function readLiveNodes(context: Context, db: Database): Promise<Set<string>> {
+  const since = ownBeats.get(context)?.[0];
+  const seen = since ? await db.select().from(voiceNodes).where(gt(voiceNodes.seenAt, since)) : [];
+  return new Set([context.bus.nodeId, ...seen.map(({ id }) => id)]);
 }
 
 export async function forgetNodes({ db }: Context, silentSince: Date): Promise<void> {
@@ -20,14 +26,18 @@ export async function forgetNodes({ db }: Context, silentSince: Date): Promise<v
 }
 
 /** Uses the database, so that rooms stay where they are while Redis is away. */
-export async function startHeartbeat({ bus, clock, db, jobs, log, redis, onClose }: Context): Promise<void> {
+export async function startHeartbeat(context: Context): Promise<void> {
+  const { bus, clock, db, hotDb, jobs, log, redis, onClose } = context;
   if (!redis) return;
+  const beats = [new Date(clock.now().getTime() - MISSED_BEATS * HEARTBEAT_MS)];
+  ownBeats.set(context, beats);
   const beat = async (): Promise<void> => {
     const seenAt = clock.now();
-    await db
+    await hotDb
       .insert(voiceNodes)
       .values({ id: bus.nodeId, seenAt })
       .onConflictDoUpdate({ target: voiceNodes.id, set: { seenAt } });
+    if (beats.push(seenAt) > MISSED_BEATS) beats.shift();
   };
   await beat();
   jobs.onEveryNode('voice heartbeat', HEARTBEAT_MS, beat);
