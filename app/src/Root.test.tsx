@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { timeoutManager } from '@tanstack/react-query';
 import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
-import { Alert, BackHandler, Linking, Platform } from 'react-native';
+import { AccessibilityInfo, Alert, BackHandler, Platform } from 'react-native';
 import { Root } from './Root';
 import { useAccountStore } from './stores/account';
 import { startPhoneServer } from './testing/phone-server';
@@ -11,9 +11,14 @@ const SCHOOL = 'https://school.example';
 const SCHEME = 'social-language-exchange://';
 const PATIENT = { timeout: 30_000 };
 
+let mockLink;
 jest.mock('expo-linking', () => ({
+  getLinkingURL: () => mockLink,
+  clearInitialURL: () => (mockLink = null),
   createURL: (path) => `social-language-exchange://${path.replace('/', '')}`,
 }));
+// What Android reports for a zone that was set by its offset.
+jest.mock('./services/time-zone', () => ({ deviceTimeZone: () => 'GMT+03:00' }));
 // The rooms list shows only in a build that has WebRTC.
 jest.mock('./services/voice', () => ({ webRtc: {} }));
 
@@ -54,7 +59,7 @@ afterAll(() => server.stop());
 async function launch({ token = undefined, link = '', issuer = server.url } = {}) {
   await AsyncStorage.setItem('server', server.url);
   if (token) await SecureStore.setItemAsync('token', `${token} ${issuer}`);
-  Linking.getInitialURL.mockResolvedValue(SCHEME + link);
+  mockLink = SCHEME + link;
   render(<Root />);
 }
 
@@ -101,6 +106,21 @@ describe('the main screens, without the APIs that Hermes lacks', () => {
     await waitFor(() => expect(useAccountStore.getState().session.outbox.entries()).toEqual([]), PATIENT);
   });
 
+  test('a link is forgotten when its sign-in ends', async () => {
+    await launch({ ...server.member, link: 'privacy' });
+    await see('What is stored');
+    useAccountStore.getState().session.end();
+    expect(mockLink).toBeNull();
+  });
+
+  test('a profile is saved on a phone whose time zone has no name', async () => {
+    await launch({ ...server.member, link: 'settings' });
+    await press('Edit profile');
+    await type('Display name', 'Learner Two');
+    await press('Save');
+    await waitFor(() => expect(useAccountStore.getState().me.profile.displayName).toBe('Learner Two'), PATIENT);
+  });
+
   test('a card is turned and graded', async () => {
     await launch({ ...server.member, link: 'review' });
     await press('de nada');
@@ -131,6 +151,7 @@ describe('sign-in', () => {
     await type('E-mail address', 'not an address');
     await press('Send code');
     await see(/Enter an e-mail address/);
+    await waitFor(() => expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(expect.stringMatching(/Enter an e-mail address/)));
     await type('E-mail address', 'someone@example.com');
     await press('Community rules');
     await see('Be kind');

@@ -26,7 +26,8 @@ export function useProfileForm(profile?: OwnProfile): ProfileForm {
     bio: bio ?? '',
     interests,
     languages,
-    timezone: deviceTimeZone(),
+    // No field shows it, so a zone that the phone's `Intl` does not know must not stop the form.
+    timezone: profileInputSchema.shape.timezone.catch('UTC').parse(deviceTimeZone()),
   });
 }
 

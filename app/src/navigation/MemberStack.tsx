@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { clearInitialURL } from 'expo-linking';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -29,7 +30,7 @@ export function MemberStack(): ReactElement {
   const { t, i18n } = useTranslation();
   const theme = useTheme();
   return (
-    <NavigationContainer linking={linking} theme={navigationTheme(theme)} direction={i18n.dir()}>
+    <NavigationContainer linking={linking} onStateChange={clearInitialURL} theme={navigationTheme(theme)} direction={i18n.dir()}>
       <Stack.Navigator
         screenOptions={{ headerBackButtonDisplayMode: 'minimal', headerTitleStyle: { fontWeight: '700' } }}
       >

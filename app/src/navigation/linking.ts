@@ -1,5 +1,5 @@
 import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
+import { createURL, getLinkingURL } from 'expo-linking';
 import { Platform } from 'react-native';
 import { screens } from './features';
 import type { StackParams } from './routes';
@@ -8,6 +8,8 @@ const tabPaths = { Discover: '', Chats: 'chats', Rooms: 'rooms', Practice: 'prac
 
 export const linking: LinkingOptions<StackParams> = {
   prefixes: [createURL('/')],
+  // Unlike the default, it also holds a link that came during sign-in, and it can be cleared once followed.
+  getInitialURL: getLinkingURL,
   // The sign-in flow reads the OAuth return address, which Android also delivers as a link.
   filter: (url) => !url.startsWith(createURL('oauth')),
   config: {

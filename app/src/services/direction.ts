@@ -22,7 +22,7 @@ export function directionProps(direction: Direction, style?: ViewStyle): ViewPro
   return { style: [style, { direction }] };
 }
 
-/** The side on which the interface's lines start. A phone swaps left and right by itself. */
-export function startSide(_direction: Direction): TextStyle['textAlign'] {
-  return 'left';
+/** The side on which a text's lines start. In a right-to-left interface, a phone swaps left and right by itself. */
+export function startSide(text: Direction, around: Direction): TextStyle['textAlign'] {
+  return text === around ? 'left' : 'right';
 }

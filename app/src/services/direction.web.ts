@@ -11,6 +11,6 @@ export function directionProps(direction: Direction, style?: ViewStyle): ViewPro
   return { style, dir: direction };
 }
 
-export function startSide(direction: Direction): TextStyle['textAlign'] {
-  return direction === 'rtl' ? 'right' : 'left';
+export function startSide(text: Direction, _around: Direction): TextStyle['textAlign'] {
+  return text === 'rtl' ? 'right' : 'left';
 }

@@ -1,4 +1,6 @@
-/** Makes the next sign-in open at Discover. A phone keeps no record of the screen that was left. */
+import { clearInitialURL } from 'expo-linking';
+
+/** Makes the next sign-in open at Discover. */
 export function forgetOpenScreen(): void {
-  return undefined;
+  clearInitialURL();
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { failureDetail } from '../../lib/assist/wording';
 import { radius, space, themed } from '../../lib/theme';
-import { AppText, Button, Column, Row } from '../ui';
+import { AppText, Button, Column, Row, useAnnouncement } from '../ui';
 
 interface EngineFailureProps {
   title: string;
@@ -15,6 +15,7 @@ export function EngineFailure({ title, error, onRetry }: EngineFailureProps): Re
   const { t } = useTranslation();
   const styles = useStyles();
   const detail = failureDetail(error);
+  useAnnouncement(title);
   return (
     <Row role="alert" style={styles.box}>
       <Column gap="none" style={styles.words}>

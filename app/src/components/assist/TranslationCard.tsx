@@ -11,7 +11,7 @@ import { languageName } from '../../lib/languages';
 import { problemOf } from '../../lib/problems';
 import { copyText } from '../../services/clipboard';
 import { LanguagePicker } from '../languages/LanguagePicker';
-import { AppText, Banner, Button, Card, Column, IconButton, Row, Skeleton, UserText } from '../ui';
+import { AppText, Banner, Button, Card, Column, IconButton, Row, Skeleton, useAnnouncement, UserText } from '../ui';
 import { EngineFailure } from './EngineFailure';
 
 interface TranslationCardProps {
@@ -26,6 +26,7 @@ export function TranslationCard({ asked, onChooseSource }: TranslationCardProps)
   const [picking, setPicking] = useState(false);
   const { text, target, source } = asked;
   const { data, error, isFetching, refetch } = useTranslatedText(text, [], { target, source });
+  useAnnouncement(data?.result);
   const sourceChoice = (
     <>
       <Button

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, TextInput, View, type TextInputKeyPressEvent } from 'react-native';
 import { useComposer } from '../../hooks/chat/composer';
 import { fontSize, size, space, themed, useTheme } from '../../lib/theme';
-import { AppText, Column, IconButton, Row } from '../ui';
+import { AppText, Column, IconButton, Row, useAnnouncement } from '../ui';
 import { Openers } from './Openers';
 
 interface ComposerProps {
@@ -36,6 +36,7 @@ export const Composer = memo(function Composer({
   const { colors } = useTheme();
   const [focused, setFocused] = useState(false);
   const { text, setText, used, error, canSend, send } = useComposer(conversationId, onQueued);
+  useAnnouncement(error);
   // On a small phone, the openers would push the field behind the keyboard.
   const offersOpeners = partnerToGreet !== undefined && text === '' && !focused;
   return (

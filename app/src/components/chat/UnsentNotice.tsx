@@ -5,13 +5,15 @@ import { useSession } from '../../hooks/account';
 import { describeProblem } from '../../lib/i18n';
 import type { OutboxEntry } from '../../lib/outbox';
 import { confirm, toast } from '../../stores/overlays';
-import { AppText, Button, Column, Row } from '../ui';
+import { AppText, Button, Column, Row, useAnnouncement } from '../ui';
 
 /** Why a message or correction failed, with Retry and Delete. Shows nothing while it is still pending. */
 export function UnsentNotice({ entry }: { entry: OutboxEntry }): ReactElement | null {
   const { t } = useTranslation();
   const { outbox } = useSession();
-  if (!entry.problem) return null;
+  const reason = entry.problem && describeProblem(entry.problem);
+  useAnnouncement(reason);
+  if (!reason) return null;
 
   const retry = (): void => void outbox.retry(entry.id).catch(() => toast(t('common.notStored')));
   const remove = async (): Promise<void> => {
@@ -27,7 +29,7 @@ export function UnsentNotice({ entry }: { entry: OutboxEntry }): ReactElement | 
   return (
     <Column gap="none" style={styles.notice}>
       <AppText role="alert" variant="small" tone="red">
-        {describeProblem(entry.problem)}
+        {reason}
       </AppText>
       <Row gap="none">
         <Button size="small" variant="ghost" icon="refresh" label={t('common.retry')} onPress={retry} />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Recorder } from '../../hooks/decks/recorder';
 import { useSpeak } from '../../hooks/expressions/speak';
 import { matchesModel } from '../../lib/decks/compare';
-import { AppText, Banner, Button, Card, Column, UserText } from '../ui';
+import { AppText, Banner, Button, Card, Column, useAnnouncement, UserText } from '../ui';
 import { RecordControls } from './RecordControls';
 
 interface ModelAnswerProps {
@@ -17,6 +17,7 @@ interface ModelAnswerProps {
 export function ModelAnswer({ card, langCode, typed, recorder }: ModelAnswerProps): ReactElement {
   const { t } = useTranslation();
   const speak = useSpeak();
+  useAnnouncement(card.modelAnswer);
   return (
     <Card icon="checkmark-circle-outline" title={t('decks.modelAnswer')}>
       <UserText aria-live="polite" variant="subtitle" tone="green">

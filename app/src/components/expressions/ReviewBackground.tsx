@@ -17,10 +17,11 @@ export function ReviewBackground(): null {
   useEffect(() => {
     const collection = collectionOf(session);
     collection.startSending();
-    const sync = (): void =>
-      void session.queries.invalidateQueries({ queryKey: expressionKeys.due }, { cancelRefetch: false });
+    // After a restart every device reconnects at once, so only one that has missed a sync asks.
+    const syncIfBehind = (): void =>
+      void session.queries.invalidateQueries({ queryKey: expressionKeys.due, predicate: (query) => query.isStaleByTime(SYNC_EVERY_MS) }, { cancelRefetch: false });
     const stops = [
-      session.link.onConnection((connected) => connected && sync()),
+      session.link.onConnection((connected) => connected && syncIfBehind()),
       watchOtherTabs((key) => key.includes(CARDS_PREFIX) && void collection.load()),
     ];
     return () => stops.forEach((stop) => stop());

@@ -47,11 +47,10 @@ export function NotificationsBackground(): null {
   useEffect(
     () =>
       notifier.onOpened((conversationId) => {
-        if (conversationId === undefined) navigation.navigate('Tabs', { screen: 'Practice' }, { pop: true });
-        else {
-          navigation.navigate('Tabs', { screen: 'Chats' }, { pop: true });
-          navigation.navigate('Chat', { conversationId });
-        }
+        // Going back to the tabs would leave a voice room.
+        if (!navigation.getState()?.routes.some(({ name }) => name === 'Room'))
+          navigation.navigate('Tabs', { screen: conversationId ? 'Chats' : 'Practice' }, { pop: true });
+        if (conversationId) navigation.navigate('Chat', { conversationId });
       }),
     [navigation],
   );

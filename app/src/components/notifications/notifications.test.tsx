@@ -12,7 +12,7 @@ import { memoryStorage } from '../../testing/memory-storage';
 import { NotificationsBackground } from './NotificationsBackground';
 import { NotificationsCard } from './NotificationsCard';
 
-const mockNavigation = { navigate: jest.fn() };
+const mockNavigation = { navigate: jest.fn(), getState: jest.fn() };
 jest.mock('@react-navigation/native', () => ({
   ...jest.requireActual('@react-navigation/native'),
   useNavigation: () => mockNavigation,
@@ -115,10 +115,15 @@ test('denial schedules and registers nothing, is not asked again, and leads to t
   expect(scheduled.size).toBe(0);
 });
 
-test('the alert that started the app opens its chat', async () => {
+test.each([
+  ['Review', ['Tabs', 'Chat']],
+  ['Room', ['Chat']],
+])('an alert tapped over the %s screen goes to %s', async (open, visited) => {
+  mockNavigation.getState.mockReturnValue({ routes: [{ name: 'Tabs' }, { name: open }] });
   const request = { content: { data: { conversationId: 'chat-1' } }, trigger: null };
   Notifications.getLastNotificationResponse.mockReturnValueOnce({ notification: { request } });
   start({ granted: true });
   await screen.findByText('Streak reminder');
+  expect(mockNavigation.navigate.mock.calls.map(([name]) => name)).toEqual(visited);
   expect(mockNavigation.navigate).toHaveBeenLastCalledWith('Chat', { conversationId: 'chat-1' });
 });

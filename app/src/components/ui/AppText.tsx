@@ -48,7 +48,7 @@ export function UserText({ children, style, ...rest }: AppTextProps & { children
   const running =
     rest.numberOfLines === undefined && !rest.bold && !rest.center && rest.variant !== 'heading';
   return (
-    <AppText style={[{ writingDirection }, running && styles.ownSide, style]} {...rest}>
+    <AppText style={[{ writingDirection }, running && { textAlign: startSide(writingDirection, around) }, style]} {...rest}>
       {children}
     </AppText>
   );
@@ -66,12 +66,11 @@ const variants = StyleSheet.create({
 
 // Stated, because a sentence that opens with a name in another script would otherwise follow the name.
 const directions = StyleSheet.create({
-  ltr: { writingDirection: 'ltr', textAlign: startSide('ltr') },
-  rtl: { writingDirection: 'rtl', textAlign: startSide('rtl') },
+  ltr: { writingDirection: 'ltr', textAlign: startSide('ltr', 'ltr') },
+  rtl: { writingDirection: 'rtl', textAlign: startSide('rtl', 'rtl') },
 });
 
 const styles = StyleSheet.create({
-  ownSide: { textAlign: 'auto' },
   bold: { fontWeight: '600' },
   center: { textAlign: 'center' },
 });

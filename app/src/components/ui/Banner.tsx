@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { describeError } from '../../lib/i18n';
 import { radius, size, space, useTheme, type Tone } from '../../lib/theme';
+import { useAnnouncement } from './announcement';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
@@ -22,6 +23,7 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const { tint, text } = useTheme().tones[tone];
+  useAnnouncement(tone === 'red' ? message : undefined);
   return (
     <Row role={tone === 'red' ? 'alert' : 'status'} style={[styles.banner, { backgroundColor: tint }]}>
       <Icon name={icon} color={text} />

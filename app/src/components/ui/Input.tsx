@@ -4,6 +4,7 @@ import { useController, type Control, type FieldPath, type FieldValues } from 'r
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { fontSize, radius, size, space, themed, useTheme } from '../../lib/theme';
+import { useAnnouncement } from './announcement';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
@@ -38,6 +39,7 @@ export function Input({
   const [focused, setFocused] = useState(false);
   const used = maxCharacters === undefined ? 0 : countCharacters(rest.value ?? '');
   const note = error ?? hint;
+  useAnnouncement(error);
   return (
     <Column gap="xs">
       {!labelHidden && (

@@ -29,18 +29,20 @@ interface PageProps {
   onRefresh?: () => Promise<unknown>;
   /** For a page with no control on it, which a keyboard could otherwise not scroll. */
   focusable?: boolean;
+  /** The height of a footer that rides on the keyboard. */
+  footerHeight?: number;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** A scrolling column of cards that keeps the focused field above the keyboard. */
-export function Page({ onRefresh, focusable, contentStyle, children }: PageProps): ReactElement {
+export function Page({ onRefresh, focusable, footerHeight = 0, contentStyle, children }: PageProps): ReactElement {
   const paddingBottom = useBottomPadding();
   const pull = usePullToRefresh(onRefresh);
   return (
     <KeyboardAwareScrollView
       focusable={focusable}
-      bottomOffset={space.xxl}
+      bottomOffset={space.xxl + footerHeight}
       keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && <RefreshControl {...pull} />}
       contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}

@@ -25,7 +25,9 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
       {...props}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
-      opacity={0}
+      // A phone sends no taps to a view whose opacity is 0.
+      opacity={1}
+      style={[props.style, { backgroundColor: 'transparent' }]}
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel=""

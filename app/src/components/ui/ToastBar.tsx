@@ -1,7 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, size, space, themed } from '../../lib/theme';
+import { KeyboardStickyView } from '../../services/keyboard';
 import { useOverlayStore } from '../../stores/overlays';
 import { AppText } from './AppText';
 import { Row } from './Stack';
@@ -32,7 +33,7 @@ export function ToastBar(): ReactElement {
   };
 
   return (
-    <View role="status" style={[styles.place, { bottom: bottom + LIFT }]}>
+    <KeyboardStickyView role="status" offset={{ opened: bottom }} style={[styles.place, { bottom: bottom + LIFT }]}>
       {toast && (
         <Row style={styles.bar}>
           <AppText variant="small" tone="onFill" style={styles.message}>
@@ -47,7 +48,7 @@ export function ToastBar(): ReactElement {
           )}
         </Row>
       )}
-    </View>
+    </KeyboardStickyView>
   );
 }
 

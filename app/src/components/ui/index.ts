@@ -1,5 +1,6 @@
 // By name, because `export *` would run every module at the first use of any.
 export { AfterPaint } from './AfterPaint';
+export { useAnnouncement } from './announcement';
 export { AppText, UserText, type AppTextProps } from './AppText';
 export { Banner, ErrorBanner } from './Banner';
 export { Button, IconButton } from './Button';

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BirthFields } from '../../components/account/BirthFields';
 import { DeleteAccount } from '../../components/account/DeleteAccount';
 import { InterestFields } from '../../components/account/InterestFields';
@@ -11,11 +11,12 @@ import { LanguageFields } from '../../components/account/LanguageFields';
 import { NameField } from '../../components/account/NameField';
 import { SignOutButton } from '../../components/account/SignOutButton';
 import { TeenSafetyNote } from '../../components/account/TeenSafetyNote';
-import { AppText, Button, Card, Column, ErrorBanner, Page, ProgressBar, Row } from '../../components/ui';
+import { AppText, Button, Card, ErrorBanner, Page, ProgressBar, Row, useAnnouncement } from '../../components/ui';
 import { useSaveProfile } from '../../hooks/account';
 import { useAndroidBack } from '../../hooks/android-back';
 import { ageProblem, firstProblem, thisYear, useProfileForm } from '../../hooks/profile-form';
 import { space, themed } from '../../lib/theme';
+import { KeyboardStickyView } from '../../services/keyboard';
 
 const STEPS = [
   { title: 'account.aboutTitle', fields: ['displayName', 'birthYear'] },
@@ -26,6 +27,8 @@ const STEPS = [
 export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
   const [index, setIndex] = useState(0);
   const { control, handleSubmit } = useProfileForm();
   const values = useWatch({ control }) as ProfileInput;
@@ -40,13 +43,14 @@ export function OnboardingScreen(): ReactElement {
   const problem = incomplete ?? ageProblem(values);
   // The first step's fields show their own errors.
   const hint = index === 0 && incomplete ? undefined : problem;
+  useAnnouncement(hint);
   const isTeen = problem === undefined && firstAdultYear(values, thisYear()) > thisYear();
   const progress = t('account.step', { step: index + 1, steps: STEPS.length });
   const finish = (): void => void handleSubmit((profile) => save.mutate(profile))();
 
   return (
     <SafeAreaView style={styles.window}>
-      <Page key={index}>
+      <Page key={index} footerHeight={footerHeight}>
         <ProgressBar fraction={(index + 1) / STEPS.length} label={progress} />
         <AppText center variant="small" tone="soft">
           {progress}
@@ -67,7 +71,7 @@ export function OnboardingScreen(): ReactElement {
         {index === 1 && <LanguageFields control={control} />}
         {index === 2 && <InterestFields control={control} />}
       </Page>
-      <Column style={styles.footer}>
+      <KeyboardStickyView offset={{ opened: bottom }} style={styles.footer} onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
         <ErrorBanner error={save.error} onRetry={finish} />
         {hint !== undefined && (
           <AppText center role="status" variant="small" tone="soft">
@@ -88,7 +92,7 @@ export function OnboardingScreen(): ReactElement {
             onPress={isLast ? finish : () => setIndex(index + 1)}
           />
         </Row>
-      </Column>
+      </KeyboardStickyView>
     </SafeAreaView>
   );
 }
@@ -96,7 +100,7 @@ export function OnboardingScreen(): ReactElement {
 const useStyles = themed(({ colors }) =>
   StyleSheet.create({
     window: { flex: 1, backgroundColor: colors.welcomePage },
-    footer: { padding: space.md, borderTopWidth: 1, borderColor: colors.border },
+    footer: { gap: space.sm, padding: space.md, borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.welcomePage },
     buttons: { justifyContent: 'space-between' },
   }),
 );

@@ -1,3 +1,4 @@
+import { useHeaderHeight } from '@react-navigation/elements';
 import { useLayoutEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +13,8 @@ import { KeyboardAvoidingView } from '../../services/keyboard';
 export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactElement {
   const { conversationId, sought } = route.params;
   const { bottom } = useSafeAreaInsets();
+  // The library's `automaticOffset` misses the header while the screen is still sliding in.
+  const headerHeight = useHeaderHeight();
   const query = useThread(conversationId);
   const conversation = query.data?.conversation;
 
@@ -40,9 +43,8 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactEle
   if (!query.data) return <Page>{loaded}</Page>;
   return (
     <KeyboardAvoidingView
-      automaticOffset
       behavior="padding"
-      keyboardVerticalOffset={-bottom}
+      keyboardVerticalOffset={headerHeight - bottom}
       style={styles.screen}
     >
       {loaded}
