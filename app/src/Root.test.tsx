@@ -118,7 +118,10 @@ describe('the main screens, without the APIs that Hermes lacks', () => {
     await press('Edit profile');
     await type('Display name', 'Learner Two');
     await press('Save');
-    await waitFor(() => expect(useAccountStore.getState().me.profile.displayName).toBe('Learner Two'), PATIENT);
+    await waitFor(
+      () => expect(useAccountStore.getState().me.profile.displayName).toBe('Learner Two'),
+      PATIENT,
+    );
   });
 
   test('a card is turned and graded', async () => {
@@ -151,7 +154,11 @@ describe('sign-in', () => {
     await type('E-mail address', 'not an address');
     await press('Send code');
     await see(/Enter an e-mail address/);
-    await waitFor(() => expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(expect.stringMatching(/Enter an e-mail address/)));
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+        expect.stringMatching(/Enter an e-mail address/),
+      ),
+    );
     await type('E-mail address', 'someone@example.com');
     await press('Community rules');
     await see('Be kind');

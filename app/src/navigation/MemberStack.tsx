@@ -30,7 +30,12 @@ export function MemberStack(): ReactElement {
   const { t, i18n } = useTranslation();
   const theme = useTheme();
   return (
-    <NavigationContainer linking={linking} onStateChange={clearInitialURL} theme={navigationTheme(theme)} direction={i18n.dir()}>
+    <NavigationContainer
+      linking={linking}
+      onStateChange={clearInitialURL}
+      theme={navigationTheme(theme)}
+      direction={i18n.dir()}
+    >
       <Stack.Navigator
         screenOptions={{ headerBackButtonDisplayMode: 'minimal', headerTitleStyle: { fontWeight: '700' } }}
       >

@@ -9,7 +9,8 @@ export class Lanes {
 
   run<Result>(key: string, work: () => Promise<Result>): Promise<Result> {
     const lane = this.lanes.get(key) ?? { tail: Promise.resolve(), waiting: 0 };
-    if (lane.waiting >= this.capacity) throw rateLimited('Wait for the earlier requests to be answered', 1000);
+    if (lane.waiting >= this.capacity)
+      throw rateLimited('Wait for the earlier requests to be answered', 1000);
     const release = (): void => {
       if (--lane.waiting === 0) this.lanes.delete(key);
     };

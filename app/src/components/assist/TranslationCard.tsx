@@ -11,7 +11,18 @@ import { languageName } from '../../lib/languages';
 import { problemOf } from '../../lib/problems';
 import { copyText } from '../../services/clipboard';
 import { LanguagePicker } from '../languages/LanguagePicker';
-import { AppText, Banner, Button, Card, Column, IconButton, Row, Skeleton, useAnnouncement, UserText } from '../ui';
+import {
+  AppText,
+  Banner,
+  Button,
+  Card,
+  Column,
+  IconButton,
+  Row,
+  Skeleton,
+  useAnnouncement,
+  UserText,
+} from '../ui';
 import { EngineFailure } from './EngineFailure';
 
 interface TranslationCardProps {

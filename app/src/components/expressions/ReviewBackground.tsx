@@ -19,7 +19,10 @@ export function ReviewBackground(): null {
     collection.startSending();
     // After a restart every device reconnects at once, so only one that has missed a sync asks.
     const syncIfBehind = (): void =>
-      void session.queries.invalidateQueries({ queryKey: expressionKeys.due, predicate: (query) => query.isStaleByTime(SYNC_EVERY_MS) }, { cancelRefetch: false });
+      void session.queries.invalidateQueries(
+        { queryKey: expressionKeys.due, predicate: (query) => query.isStaleByTime(SYNC_EVERY_MS) },
+        { cancelRefetch: false },
+      );
     const stops = [
       session.link.onConnection((connected) => connected && syncIfBehind()),
       watchOtherTabs((key) => key.includes(CARDS_PREFIX) && void collection.load()),

@@ -12,7 +12,8 @@ export function PracticeBackground(): null {
   useEffect(() => {
     const { query } = practiceTallyOf(session);
     const refresh = (): void => void session.queries.prefetchQuery(query);
-    const refreshIfBehind = (): void => void session.queries.prefetchQuery({ ...query, staleTime: REFRESH_EVERY_MS });
+    const refreshIfBehind = (): void =>
+      void session.queries.prefetchQuery({ ...query, staleTime: REFRESH_EVERY_MS });
     refresh();
     const timer = setInterval(refresh, REFRESH_EVERY_MS);
     // Leaving the app is the last chance to learn that tonight's reminder is not needed.

@@ -48,7 +48,10 @@ export function UserText({ children, style, ...rest }: AppTextProps & { children
   const running =
     rest.numberOfLines === undefined && !rest.bold && !rest.center && rest.variant !== 'heading';
   return (
-    <AppText style={[{ writingDirection }, running && { textAlign: startSide(writingDirection, around) }, style]} {...rest}>
+    <AppText
+      style={[{ writingDirection }, running && { textAlign: startSide(writingDirection, around) }, style]}
+      {...rest}
+    >
       {children}
     </AppText>
   );

@@ -36,7 +36,13 @@ interface PageProps {
 }
 
 /** A scrolling column of cards that keeps the focused field above the keyboard. */
-export function Page({ onRefresh, focusable, footerHeight = 0, contentStyle, children }: PageProps): ReactElement {
+export function Page({
+  onRefresh,
+  focusable,
+  footerHeight = 0,
+  contentStyle,
+  children,
+}: PageProps): ReactElement {
   const paddingBottom = useBottomPadding();
   const pull = usePullToRefresh(onRefresh);
   return (

@@ -33,7 +33,11 @@ export function ToastBar(): ReactElement {
   };
 
   return (
-    <KeyboardStickyView role="status" offset={{ opened: bottom }} style={[styles.place, { bottom: bottom + LIFT }]}>
+    <KeyboardStickyView
+      role="status"
+      offset={{ opened: bottom }}
+      style={[styles.place, { bottom: bottom + LIFT }]}
+    >
       {toast && (
         <Row style={styles.bar}>
           <AppText variant="small" tone="onFill" style={styles.message}>

@@ -11,7 +11,16 @@ import { LanguageFields } from '../../components/account/LanguageFields';
 import { NameField } from '../../components/account/NameField';
 import { SignOutButton } from '../../components/account/SignOutButton';
 import { TeenSafetyNote } from '../../components/account/TeenSafetyNote';
-import { AppText, Button, Card, ErrorBanner, Page, ProgressBar, Row, useAnnouncement } from '../../components/ui';
+import {
+  AppText,
+  Button,
+  Card,
+  ErrorBanner,
+  Page,
+  ProgressBar,
+  Row,
+  useAnnouncement,
+} from '../../components/ui';
 import { useSaveProfile } from '../../hooks/account';
 import { useAndroidBack } from '../../hooks/android-back';
 import { ageProblem, firstProblem, thisYear, useProfileForm } from '../../hooks/profile-form';
@@ -71,7 +80,11 @@ export function OnboardingScreen(): ReactElement {
         {index === 1 && <LanguageFields control={control} />}
         {index === 2 && <InterestFields control={control} />}
       </Page>
-      <KeyboardStickyView offset={{ opened: bottom }} style={styles.footer} onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+      <KeyboardStickyView
+        offset={{ opened: bottom }}
+        style={styles.footer}
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      >
         <ErrorBanner error={save.error} onRetry={finish} />
         {hint !== undefined && (
           <AppText center role="status" variant="small" tone="soft">
@@ -100,7 +113,13 @@ export function OnboardingScreen(): ReactElement {
 const useStyles = themed(({ colors }) =>
   StyleSheet.create({
     window: { flex: 1, backgroundColor: colors.welcomePage },
-    footer: { gap: space.sm, padding: space.md, borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.welcomePage },
+    footer: {
+      gap: space.sm,
+      padding: space.md,
+      borderTopWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.welcomePage,
+    },
     buttons: { justifyContent: 'space-between' },
   }),
 );
