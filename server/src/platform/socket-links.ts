@@ -1,6 +1,7 @@
-import type { IncomingMessage } from 'node:http';
+import { ServerResponse, type IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
 import type { Socket } from 'socket.io';
+import { Adapter } from 'socket.io-adapter';
 import { WebSocket, WebSocketServer, type ServerOptions } from 'ws';
 
 // A device this far behind has stopped reading. It catches up from the database when it reconnects.
@@ -44,8 +45,19 @@ export class GatheringEngine extends WebSocketServer<typeof GatheringLink> {
   }
 }
 
+/** Socket.IO's `adapter`. Devices are found by user, so the room that each socket is given would go unused. */
+export class RoomlessAdapter extends Adapter {
+  override addAll(): void {}
+}
+
+/** Engine.IO middleware. An upgrade's stand-in response lives as long as the link, and would keep its request. */
+export function forgetUpgrade(_request: IncomingMessage, response: object, next: () => void): void {
+  if (!(response instanceof ServerResponse)) Object.assign(response, { req: null });
+  next();
+}
+
 /** Lets go of the HTTP request that opened the link, as Socket.IO's guide to memory use advises. */
-export function forgetHandshake({ conn, handshake }: Socket): void {
-  Object.assign(conn, { request: null });
-  Object.assign(handshake, { headers: {}, auth: {}, query: {} });
+export function forgetHandshake(socket: Socket): void {
+  Object.assign(socket.conn, { request: null });
+  Object.assign(socket, { handshake: null });
 }

@@ -5,7 +5,7 @@ import type { Bus } from './bus';
 import { admit, bearerToken, type Authenticator, type Caller, type Member } from './caller';
 import { invalidInput, problemFor } from './failures';
 import type { Log } from './log';
-import { eventPacket, forgetHandshake, GatheringEngine } from './socket-links';
+import { eventPacket, forgetHandshake, forgetUpgrade, GatheringEngine, RoomlessAdapter } from './socket-links';
 
 declare module './bus' {
   interface Topics {
@@ -45,9 +45,11 @@ export class Sockets {
     this.io = new Server(server, {
       transports: ['websocket'],
       wsEngine: GatheringEngine,
+      adapter: RoomlessAdapter,
       serveClient: false,
       maxHttpBufferSize: MAX_EVENT_BYTES,
     });
+    this.io.engine.use(forgetUpgrade);
     this.io.use((socket, next) => {
       this.identify(socket).then(next, (error: unknown) => {
         const problem = problemFor(error, log);
@@ -129,7 +131,7 @@ export class Sockets {
     const { socket } = device;
     const { userId } = device.caller;
     forgetHandshake(socket);
-    this.devicesByUser.set(userId, [...this.devicesOf(userId), device]);
+    this.devicesByUser.set(userId, this.devicesOf(userId).concat(device));
     socket.onAny((name: unknown, ...args: unknown[]) => void this.answer(device, name, args));
     socket.on('disconnect', () => {
       const others = this.devicesOf(userId).filter((other) => other !== device);
