@@ -12,6 +12,12 @@ export function eventPacket(name: string, payload: unknown): string {
   return `2${JSON.stringify([name, payload])}`;
 }
 
+const corked: Duplex[] = [];
+
+function writeGathered(): void {
+  for (const stream of corked.splice(0)) stream.uncork();
+}
+
 /** Writes all that is sent in one turn of the event loop with one system call, in place of one for each packet. */
 class GatheringLink extends WebSocket {
   stream?: Duplex;
@@ -21,7 +27,7 @@ class GatheringLink extends WebSocket {
     const { stream } = this;
     if (stream?.writableCorked === 0) {
       stream.cork();
-      process.nextTick(() => stream.uncork());
+      if (corked.push(stream) === 1) process.nextTick(writeGathered);
     }
     super.send(data);
     // Engine.IO holds the next packet back until this call. A failed write closes the link, which it also hears of.
