@@ -2,7 +2,7 @@ import { afterAll, afterEach, expect, test } from 'vitest';
 import { en } from '../../app/src/constants/strings/en';
 import { startLlm } from '../../server/src/testing/llm';
 import { startTestServer } from '../../server/src/testing/server';
-import { axeFaults, layoutFaults } from '../support/audit';
+import { axeFaults, layoutFaults, spilledText, withLargeText } from '../support/audit';
 import { button, screenshot, shown, startBrowser } from '../support/browser';
 import { declaredScreens, screenPaths, tourOf } from '../support/tour';
 import { fillForTour, MODERATOR } from '../support/tour-content';
@@ -24,6 +24,11 @@ async function faultsOn(page, name: string) {
   const faults = [...(await layoutFaults(page)), ...(await axeFaults(page))];
   if (await shown(page, en.common.loadFailed).count()) faults.push('shows an error, not its content');
   await screenshot(page, `tour-${name}`);
+  await withLargeText(page, 1.5, async () => {
+    await screenshot(page, `large-${name}`);
+    for (const fault of [...(await layoutFaults(page)), ...(await spilledText(page))])
+      faults.push(`with large text, ${fault}`);
+  });
   // Only the colours differ between the schemes. The next stop starts in the one that this ends in.
   const text = page.getByText(/\w/).filter({ visible: true });
   const colours = () => text.evaluateAll((all) => all.map((each) => getComputedStyle(each).color).join());
@@ -46,7 +51,7 @@ test('the tour knows every screen of the navigation', () => {
 });
 
 test.for(['screens', 'sheets and dialogs', 'later steps', 'the way in'])(
-  '%s: axe-core, target sizes and a small phone find no fault, in light or dark',
+  '%s: axe-core, target sizes, large text and a small phone find no fault, in light or dark',
   { timeout: 300_000 },
   async (part) => {
     const faults = [];

@@ -41,3 +41,44 @@ export const layoutFaults = (page) =>
     }
     return faults;
   });
+
+/** Runs the check with text enlarged as a phone's setting does it: letters grow, and boxes and icons do not. */
+export async function withLargeText(page, scale: number, check) {
+  const enlarged = await page.evaluateHandle((by) => {
+    const texts = [...document.querySelectorAll('[dir], input, textarea')]
+      .filter((element) => element.matches('input, textarea') || /^[^\p{Co}]+$/u.test(element.textContent))
+      .filter((element) => getComputedStyle(element).display !== 'flex' && element.tagName !== 'HTML')
+      .map((element) => {
+        const { fontSize, lineHeight } = getComputedStyle(element);
+        return {
+          style: element.style,
+          fontSize,
+          lineHeight,
+          own: [element.style.fontSize, element.style.lineHeight],
+        };
+      });
+    for (const { style, ...sizes } of texts)
+      for (const size of ['fontSize', 'lineHeight']) style[size] = `${parseFloat(sizes[size]) * by}px`;
+    return texts;
+  }, scale);
+  const result = await check();
+  await enlarged.evaluate((texts) => {
+    for (const { style, own } of texts) [style.fontSize, style.lineHeight] = own;
+  });
+  return result;
+}
+
+/** Text that is taller than a box around it, short of one that scrolls. */
+export const spilledText = (page) =>
+  page.evaluate(() => {
+    const spills = (text, box) => {
+      if (!box || /auto|scroll/.test(getComputedStyle(box).overflowY)) return false;
+      const { height } = box.getBoundingClientRect();
+      return (height > 0 && text.offsetHeight > height + 1) || spills(text, box.parentElement);
+    };
+    return [...document.querySelectorAll('div[dir]')]
+      .filter(
+        (text) => text.checkVisibility({ visibilityProperty: true }) && spills(text, text.parentElement),
+      )
+      .map((text) => `spills: "${text.textContent.slice(0, 40)}"`);
+  });
