@@ -21,6 +21,29 @@
       #root {
         display: flex;
       }
+      /* A spinner, once the app has been a second in coming. */
+      #root:empty::before {
+        content: '';
+        width: 32px;
+        height: 32px;
+        margin: auto;
+        border: 4px solid #6366f133;
+        border-top-color: #6366f1;
+        border-radius: 50%;
+        visibility: hidden;
+        animation: waiting 1s linear 1s infinite;
+      }
+      @keyframes waiting {
+        to {
+          visibility: visible;
+          rotate: 1turn;
+        }
+      }
+      @media (prefers-reduced-motion: reduce) {
+        #root:empty::before {
+          animation-timing-function: step-start;
+        }
+      }
       /* A field follows the text in it, and an empty one follows the page. */
       html[dir='rtl'] :placeholder-shown {
         direction: rtl;

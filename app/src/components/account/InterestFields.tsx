@@ -27,7 +27,7 @@ export function InterestFields({ control }: Pick<ProfileForm, 'control'>): React
       <AppText center variant="small" tone="soft">
         {t('account.interestsChosen', { chosen: chosen.length, max: profileLimits.interests })}
       </AppText>
-      <Row wrap role="group" aria-label={t('account.interests')}>
+      <Row wrap role="group" aria-label={t('account.interests')} style={styles.tiles}>
         {interests.map((interest) => {
           const selected = chosen.includes(interest);
           return (
@@ -54,9 +54,11 @@ export function InterestFields({ control }: Pick<ProfileForm, 'control'>): React
 
 const useStyles = themed(({ colors, tones }) =>
   StyleSheet.create({
+    tiles: { justifyContent: 'space-between' },
     tile: {
-      flexBasis: '40%',
-      flexGrow: 1,
+      // Two to a row, unless a label needs the whole of one.
+      minWidth: '48.5%',
+      maxWidth: '100%',
       flexDirection: 'row',
       alignItems: 'center',
       gap: space.sm,
