@@ -5,7 +5,13 @@ import type { Bus } from './bus';
 import { admit, bearerToken, type Authenticator, type Caller, type Member } from './caller';
 import { invalidInput, problemFor } from './failures';
 import type { Log } from './log';
-import { eventPacket, forgetHandshake, forgetUpgrade, GatheringEngine, RoomlessAdapter } from './socket-links';
+import {
+  eventPacket,
+  forgetHandshake,
+  forgetUpgrade,
+  GatheringEngine,
+  RoomlessAdapter,
+} from './socket-links';
 
 declare module './bus' {
   interface Topics {
