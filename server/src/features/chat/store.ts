@@ -4,12 +4,12 @@ import { LRUCache } from 'lru-cache';
 import type { Member } from '../../platform/caller';
 import type { Context } from '../../platform/context';
 import type { Database } from '../../platform/db';
-import { plainArray } from '../../platform/db/statement';
 import { notFound } from '../../platform/failures';
 import { dayOf, meetGoals } from '../practice/record';
 import { readMessages } from './history';
 import { limitReached, type Limit } from './limits';
 import { unreachable } from './membership';
+import type { SendRow } from './send-shapes';
 import { applySends, type SendResult } from './send-statement';
 import { practiceActionOf } from './writing';
 
@@ -26,19 +26,27 @@ export interface StoredMessage {
 }
 
 /** A send on its way to the database. */
-interface Attempt {
-  id: string;
-  userId: string;
-  input: MessageInput;
-  /** The local day on which it counts as practice. */
-  day: string | null;
-  outcome?: Message | Refusal;
+interface Attempt extends SendRow {
+  outcome: Message | Refusal | undefined;
+}
+
+function attemptOf({ sender, input }: Send, now: Date): Attempt {
+  return {
+    id: randomUUID(),
+    senderId: sender.userId,
+    conversationId: input.conversationId,
+    clientId: input.clientId,
+    text: input.text,
+    searchText: foldForSearch(input.text),
+    day: dayOf(practiceActionOf(sender, input, now), now),
+    outcome: undefined,
+  };
 }
 
 /** A `clientId` that comes twice waits for the next round, which finds it stored. */
 function withoutRepeats(attempts: Attempt[]): Attempt[] {
   const seen = new Set<string>();
-  return attempts.filter(({ userId, input }) => seen.size < seen.add(userId + input.clientId).size);
+  return attempts.filter(({ senderId, clientId }) => seen.size < seen.add(senderId + clientId).size);
 }
 
 export class MessageStore {
@@ -58,10 +66,7 @@ export class MessageStore {
    */
   async store(sends: readonly Send[]): Promise<(Message | Refusal)[]> {
     const now = this.context.clock.now();
-    const attempts = sends.map(({ sender, input }): Attempt => {
-      const day = dayOf(practiceActionOf(sender, input, now), now);
-      return { id: randomUUID(), userId: sender.userId, input, day, outcome: undefined };
-    });
+    const attempts = sends.map((send) => attemptOf(send, now));
     for (let open = attempts; open.length > 0; open = open.filter(({ outcome }) => !outcome)) {
       const round = withoutRepeats(open);
       await this.settle(round, await this.commit(round, now), now);
@@ -73,31 +78,22 @@ export class MessageStore {
   private async commit(round: Attempt[], now: Date): Promise<SendResult[]> {
     const { hotDb } = this.context;
     const write = (db: Database): Promise<SendResult[]> => this.write(db, round, now);
-    if (round.every(({ userId, day }) => this.metDays.get(userId) === day)) return write(hotDb);
+    if (round.every(({ senderId, day }) => this.metDays.get(senderId) === day)) return write(hotDb);
 
     const results = await hotDb.transaction(write);
-    round.forEach(({ userId, day }, index) => {
-      if (day && results[index]?.seq && results[index].reached !== false) this.metDays.set(userId, day);
+    round.forEach(({ senderId, day }, index) => {
+      if (day && results[index]?.seq && results[index].reached !== false) this.metDays.set(senderId, day);
     });
     return results;
   }
 
   private async write(db: Database, round: Attempt[], now: Date): Promise<SendResult[]> {
-    const results = await applySends(db, {
-      ids: plainArray(round.map(({ id }) => id)),
-      senderIds: plainArray(round.map(({ userId }) => userId)),
-      conversationIds: plainArray(round.map(({ input }) => input.conversationId)),
-      clientIds: round.map(({ input }) => input.clientId),
-      texts: round.map(({ input }) => input.text),
-      searchTexts: round.map(({ input }) => foldForSearch(input.text)),
-      days: plainArray(round.map(({ day }) => day ?? 'null')),
-      now: now.toISOString(),
-      windowStart: new Date(now.getTime() - this.limit.windowMs).toISOString(),
-      allowed: this.limit.allowed,
-    });
+    const results = await applySends(db, round, this.limit, now);
     await meetGoals(
       db,
-      round.flatMap(({ userId, day }, index) => (day && results[index]?.reached ? { userId, day } : [])),
+      round.flatMap(({ senderId, day }, index) =>
+        day && results[index]?.reached ? { userId: senderId, day } : [],
+      ),
     );
     return results;
   }
@@ -113,8 +109,7 @@ export class MessageStore {
       else if (!reachable) attempt.outcome = unreachable();
       else if (oldestMs !== null) attempt.outcome = limitReached(this.limit, oldestMs, now);
       else if (seq !== null) {
-        const { id, userId: senderId, input } = attempt;
-        const { conversationId, clientId, text } = input;
+        const { id, conversationId, senderId, clientId, text } = attempt;
         const message: Message = {
           id,
           conversationId,

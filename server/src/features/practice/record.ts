@@ -27,14 +27,19 @@ function columnsOf(rows: UserDay[]): Record<string, string> {
   };
 }
 
+/** Counts rows of a user's id and a day, in the order in which every node locks them. */
+export function tallied(rows: SQL): SQL {
+  return sql`select user_id, local_date, count(*) from ${rows} as given (user_id, local_date) group by 1, 2 order by 1, 2`;
+}
+
 /**
- * Follows `with`. Adds one action for each row of a user's id and a day. `unmet` is those of the days
+ * Follows `with`. Adds each count of actions to its user's day, if it has one. `unmet` is those of the days
  * whose goal was not met before; give the ones that have `reached` it to `meetGoals`, in the same transaction.
  */
-export function countingActions(rows: SQL): SQL {
+export function countingActions(counts: SQL): SQL {
   return sql`days as (
       insert into practice_days (user_id, local_date, actions)
-      select user_id, local_date, count(*) from ${rows} as given (user_id, local_date) group by 1, 2 order by 1, 2
+      select * from (${counts}) as counts (user_id, local_date) where local_date is not null
       on conflict (user_id, local_date) do update set actions = practice_days.actions + excluded.actions
       returning *
     ), unmet as materialized (
@@ -85,7 +90,7 @@ export async function meetGoals(tx: Database, reached: UserDay[]): Promise<void>
 
 const addActions = statement<UserDay>(
   'add practice actions',
-  sql`with ${countingActions(userDays)} select user_id as "userId", local_date as day from unmet where reached`,
+  sql`with ${countingActions(tallied(userDays))} select user_id as "userId", local_date as day from unmet where reached`,
 );
 
 /**

@@ -1,4 +1,4 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { Placeholder, sql, type Query, type SQL } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
 import type { Database } from './types';
 
@@ -14,12 +14,25 @@ export function plainArray(values: readonly (string | number)[]): string {
   return `{${values.join()}}`;
 }
 
+/** Drizzle numbers each use of a placeholder, and each would be sent and parsed. */
+function bindingOnce({ sql: text, params }: Query): Query {
+  const keys = params.map((param) => (param instanceof Placeholder ? param.name : Symbol()));
+  const distinct = [...new Set(keys)];
+  return {
+    sql: text.replace(
+      /\$(\d+)/g,
+      (_, number: string) => `$${distinct.indexOf(keys[Number(number) - 1]) + 1}`,
+    ),
+    params: distinct.map((key) => params[keys.indexOf(key)]),
+  };
+}
+
 /** SQL for a hot path. It is built once, PostgreSQL parses it once per connection, and it runs in any transaction. */
 export function statement<Row = never>(
   name: string,
   source: SQL,
 ): (db: Database, values: Record<string, unknown>) => Promise<Row[]> {
-  const query = dialect.sqlToQuery(source);
+  const query = bindingOnce(dialect.sqlToQuery(source));
   return async (db, values) => {
     const result = await db._.session.prepareQuery(query, undefined, name, false).execute(values);
     return (result as { rows: Row[] }).rows;
@@ -27,8 +40,8 @@ export function statement<Row = never>(
 }
 
 /** Builds a prepared query on first use, once for each database. */
-export function perDatabase<Query>(build: (db: Database) => Query): (db: Database) => Query {
-  const built = new WeakMap<Database, Query>();
+export function perDatabase<Built>(build: (db: Database) => Built): (db: Database) => Built {
+  const built = new WeakMap<Database, Built>();
   return (db) => {
     const query = built.get(db) ?? build(db);
     built.set(db, query);
