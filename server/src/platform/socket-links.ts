@@ -7,11 +7,6 @@ import { WebSocket, WebSocketServer, type ServerOptions } from 'ws';
 // A device this far behind has stopped reading. It catches up from the database when it reconnects.
 const MAX_UNREAD_BYTES = 8 * 1024 * 1024;
 
-/** An EVENT packet of the Socket.IO protocol. */
-export function eventPacket(name: string, payload: unknown): string {
-  return `2${JSON.stringify([name, payload])}`;
-}
-
 const corked: Duplex[] = [];
 
 function writeGathered(): void {
@@ -19,36 +14,55 @@ function writeGathered(): void {
 }
 
 /** Writes all that is sent in one turn of the event loop with one system call, in place of one for each packet. */
-class GatheringLink extends WebSocket {
+export class Link extends WebSocket {
   stream?: Duplex;
+  /** Is offered each text packet first. Those that it takes never reach Socket.IO. */
+  take?: (packet: string) => boolean;
 
-  override send(data: Parameters<WebSocket['send']>[0], sent?: unknown): void {
-    if (this.bufferedAmount > MAX_UNREAD_BYTES) return this.terminate();
+  override emit(name: string | symbol, ...args: unknown[]): boolean {
+    const isText = name === 'message' && !args[1];
+    return (isText && this.take?.((args[0] as Buffer).toString())) || super.emit(name, ...args);
+  }
+
+  override send(packet: string, sent?: unknown): void {
     const { stream } = this;
     if (stream?.writableCorked === 0) {
+      if (this.bufferedAmount > MAX_UNREAD_BYTES) return this.terminate();
       stream.cork();
       if (corked.push(stream) === 1) process.nextTick(writeGathered);
     }
-    super.send(data);
+    super.send(packet);
     // Engine.IO holds the next packet back until this call. A failed write closes the link, which it also hears of.
     if (typeof sent === 'function') sent();
   }
 }
 
+const links = new WeakMap<object, Link>();
+
 /** Socket.IO's `wsEngine`. */
-export class GatheringEngine extends WebSocketServer<typeof GatheringLink> {
+export class GatheringEngine extends WebSocketServer<typeof Link> {
   constructor(options: ServerOptions) {
-    super({ ...options, WebSocket: GatheringLink });
+    super({ ...options, WebSocket: Link });
   }
 
   override handleUpgrade(
     request: IncomingMessage,
     stream: Duplex,
     head: Buffer,
-    opened: (link: GatheringLink, request: IncomingMessage) => void,
+    opened: (link: Link, request: IncomingMessage) => void,
   ): void {
-    super.handleUpgrade(request, stream, head, (link) => opened(Object.assign(link, { stream }), request));
+    super.handleUpgrade(request, stream, head, (link) => {
+      links.set(request, Object.assign(link, { stream }));
+      opened(link, request);
+    });
   }
+}
+
+/** A link can sign in again after its request has been let go of, so it is then known by its Engine.IO socket. */
+export function linkOf({ conn }: Socket): Link {
+  const link = (links.get(conn) ?? links.get(conn.request)) as Link;
+  links.set(conn, link);
+  return link;
 }
 
 /** Socket.IO's `adapter`. Devices are found by user, so the room that each socket is given would go unused. */

@@ -1,17 +1,20 @@
 import type { Server as HttpServer } from 'node:http';
-import { Refusal, type AckOf, type ClientEvent, type OutputOf, type ServerEvents } from '@sle/core';
+import type { ClientEvent, ServerEvents } from '@sle/core';
 import { Server, type Socket } from 'socket.io';
 import type { Bus } from './bus';
 import { admit, bearerToken, type Authenticator, type Caller, type Member } from './caller';
-import { invalidInput, problemFor } from './failures';
+import { problemFor } from './failures';
 import type { Log } from './log';
+import { Answerer, type EventHandler, type ServedEvents } from './socket-answers';
 import {
-  eventPacket,
   forgetHandshake,
   forgetUpgrade,
   GatheringEngine,
+  linkOf,
   RoomlessAdapter,
+  type Link,
 } from './socket-links';
+import { eventPacket } from './socket-packets';
 
 declare module './bus' {
   interface Topics {
@@ -23,21 +26,20 @@ declare module './bus' {
 export interface Device {
   caller: Member;
   readonly socket: Socket;
+  readonly link: Link;
 }
 
-type EventHandler<E extends ClientEvent> = (
-  payload: OutputOf<E['payload']>,
-  device: Device,
-) => Promise<AckOf<E>> | AckOf<E>;
 type DeviceListener = (device: Device) => void;
 
 // Far above any valid event, so that an oversized one still gets an answer; past it the link is closed.
 const MAX_EVENT_BYTES = 4 * 1024 * 1024;
-const RECHECK_BATCH = 1000;
+// Messages wait while a batch's rows are read.
+const RECHECK_BATCH = 100;
 
 /** The members' sockets on this node, and the way to reach their sockets on every node. */
 export class Sockets {
-  readonly served = new Map<string, { event: ClientEvent; handler: EventHandler<ClientEvent> }>();
+  readonly served: ServedEvents = new Map();
+  private readonly answerer: Answerer;
   private readonly io: Server;
   private readonly devicesByUser = new Map<string, Device[]>();
   private readonly listeners = { connect: [] as DeviceListener[], disconnect: [] as DeviceListener[] };
@@ -46,8 +48,9 @@ export class Sockets {
     server: HttpServer,
     private readonly authenticator: Authenticator,
     private readonly bus: Bus,
-    private readonly log: Log,
+    log: Log,
   ) {
+    this.answerer = new Answerer(this.served, log);
     this.io = new Server(server, {
       transports: ['websocket'],
       wsEngine: GatheringEngine,
@@ -88,6 +91,11 @@ export class Sockets {
     this.bus.publishToOthers('socket:send', { userIds, name, payload });
   }
 
+  /** Sends to one device on this node. */
+  sendTo<Name extends keyof ServerEvents>(device: Device, name: Name, payload: ServerEvents[Name]): void {
+    if (device.socket.connected) device.link.send(eventPacket(name, payload));
+  }
+
   /** The user's devices on this node. */
   devicesOf(userId: string): readonly Device[] {
     return this.devicesByUser.get(userId) ?? [];
@@ -123,14 +131,13 @@ export class Sockets {
     // One encoding serves every device.
     let packet: string | undefined;
     for (const userId of userIds)
-      for (const { socket } of this.devicesOf(userId))
-        socket.conn.send((packet ??= eventPacket(name, payload)));
+      for (const { link } of this.devicesOf(userId)) link.send((packet ??= eventPacket(name, payload)));
   }
 
   private async identify(socket: Socket): Promise<undefined> {
     const token: unknown = bearerToken(socket.handshake.headers.authorization) ?? socket.handshake.auth.token;
     const caller = typeof token === 'string' ? await this.authenticator.byToken(token) : undefined;
-    socket.data = { caller: admit(caller, 'member'), socket } satisfies Device;
+    socket.data = { caller: admit(caller, 'member'), socket, link: linkOf(socket) } satisfies Device;
   }
 
   private welcome(device: Device): void {
@@ -138,7 +145,7 @@ export class Sockets {
     const { userId } = device.caller;
     forgetHandshake(socket);
     this.devicesByUser.set(userId, this.devicesOf(userId).concat(device));
-    socket.onAny((name: unknown, ...args: unknown[]) => void this.answer(device, name, args));
+    this.answerer.listenTo(device);
     socket.on('disconnect', () => {
       const others = this.devicesOf(userId).filter((other) => other !== device);
       if (others.length > 0) this.devicesByUser.set(userId, others);
@@ -146,21 +153,5 @@ export class Sockets {
       for (const listener of this.listeners.disconnect) listener(device);
     });
     for (const listener of this.listeners.connect) listener(device);
-  }
-
-  private async answer(device: Device, name: unknown, args: unknown[]): Promise<void> {
-    const acknowledge =
-      typeof args.at(-1) === 'function' ? (args.pop() as (answer: unknown) => void) : undefined;
-    const served = this.served.get(String(name));
-    try {
-      if (!served) throw new Refusal('invalid', 'No such event');
-      const payload = served.event.payload.safeParse(args[0]);
-      if (!payload.success) throw invalidInput(payload.error.issues);
-      const answer = await served.handler(payload.data, device);
-      acknowledge?.(answer ?? {});
-    } catch (error) {
-      const problem = problemFor(error, this.log);
-      acknowledge?.({ ...served?.event.refusal?.(problem), error: problem });
-    }
   }
 }

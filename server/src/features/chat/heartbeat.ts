@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { chatLimits, type ServerEvents } from '@sle/core';
+import { chatLimits } from '@sle/core';
 import { and, eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Context } from '../../platform/context';
@@ -72,7 +72,7 @@ export function startHeartbeat({ db, jobs, sockets }: Context): void {
         for (const device of sockets.devicesOf(userId)) {
           if (told.get(device) === stamp) continue;
           told.set(device, stamp);
-          device.socket.emit('chat:heartbeat', { stamp } satisfies ServerEvents['chat:heartbeat']);
+          sockets.sendTo(device, 'chat:heartbeat', { stamp });
           // So that no message waits behind a hundred of these.
           await nextTurn();
         }

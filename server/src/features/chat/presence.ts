@@ -43,8 +43,8 @@ export function sharePresence({ db, clock, log, bus, jobs, presence, sockets, on
       // Silence when nothing shown changes, since even `online: false` would give a hidden user away.
       if (online === shownOnline.has(userId)) continue;
       shownOnline[online ? 'add' : 'delete'](userId);
-      for (const { socket } of audience?.partnerIds.flatMap((id) => sockets.devicesOf(id)) ?? [])
-        socket.emit('presence', { userId, online } satisfies Change);
+      for (const device of audience?.partnerIds.flatMap((id) => sockets.devicesOf(id)) ?? [])
+        sockets.sendTo(device, 'presence', { userId, online });
     }
   }
 

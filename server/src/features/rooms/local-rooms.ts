@@ -1,4 +1,4 @@
-import { isHeard, keptFrom, type RoomMember, type RoomServerEvents } from '@sle/core';
+import { isHeard, keptFrom, type RoomMember, type RoomServerEvents, type ServerEvents } from '@sle/core';
 import type { Context } from '../../platform/context';
 import type { AudioPeer, Forwarder } from './audio/forwarder';
 import { storeChange, type Change } from './changes';
@@ -77,8 +77,9 @@ export class LocalRooms {
   private tell<Name extends keyof RoomServerEvents>(
     member: RoomMember,
     name: Name,
-    payload: RoomServerEvents[Name],
+    payload: ServerEvents[Name],
   ): void {
-    deviceOf(this.context, member)?.socket.emit<string>(name, payload);
+    const device = deviceOf(this.context, member);
+    if (device) this.context.sockets.sendTo(device, name, payload);
   }
 }
