@@ -26,8 +26,8 @@ const LONGEST_WAIT_MS = 5000;
 /** Does work in groups. Nothing waits for a timer: a batch is whatever arrived while earlier ones ran. */
 export class Batcher<Item, Result> {
   private waiting: Waiting<Item, Result>[] = [];
-  private readonly running = new Set<Promise<void>>();
-  private readonly busyKeys = new Set<string>();
+  // Each has its own keys: a lasting set that is filled and emptied all the time makes garbage that is slow to collect.
+  private running: { keys: Set<string>; done: Promise<void> }[] = [];
   private scheduled = false;
 
   constructor(private readonly options: BatcherOptions<Item, Result>) {}
@@ -43,7 +43,7 @@ export class Batcher<Item, Result> {
 
   /** Resolves once no work is left. */
   async settled(): Promise<void> {
-    for (this.start(); this.running.size > 0; this.start()) await Promise.all(this.running);
+    for (this.start(); this.running.length > 0; this.start()) await this.running[0]?.done;
   }
 
   private schedule(): void {
@@ -58,31 +58,29 @@ export class Batcher<Item, Result> {
   private start(): void {
     const now = performance.now();
     while (this.waiting[0] && this.waiting[0].expiresAt < now) this.waiting.shift()?.reject(overloaded());
-    while (this.running.size < this.options.batchesAtOnce) {
-      const batch = this.take();
+    while (this.waiting.length > 0 && this.running.length < this.options.batchesAtOnce) {
+      const { batch, keys } = this.take();
       if (batch.length === 0) return;
-      for (const { keys } of batch) for (const key of keys) this.busyKeys.add(key);
-      const run = this.answer(batch).then(() => {
-        for (const { keys } of batch) for (const key of keys) this.busyKeys.delete(key);
-        this.running.delete(run);
+      const done = this.answer(batch).then(() => {
+        this.running = this.running.filter((other) => other.done !== done);
         this.start();
       });
-      this.running.add(run);
+      this.running.push({ keys, done });
     }
   }
 
-  private take(): Waiting<Item, Result>[] {
+  private take(): { batch: Waiting<Item, Result>[]; keys: Set<string> } {
     const batch: Waiting<Item, Result>[] = [];
-    const passedOver = new Set<string>();
-    const isHeld = (key: string): boolean => this.busyKeys.has(key) || passedOver.has(key);
+    const [taken, passedOver] = [new Set<string>(), new Set<string>()];
+    const isHeld = (key: string): boolean => passedOver.has(key) || this.running.some(({ keys }) => keys.has(key));
     this.waiting = this.waiting.filter((next) => {
       if (batch.length === this.options.largestBatch) return true;
       const held = next.keys.some(isHeld);
-      if (held) for (const key of next.keys) passedOver.add(key);
-      else batch.push(next);
+      for (const key of next.keys) (held ? passedOver : taken).add(key);
+      if (!held) batch.push(next);
       return held;
     });
-    return batch;
+    return { batch, keys: taken };
   }
 
   private async answer(batch: Waiting<Item, Result>[]): Promise<void> {

@@ -1,4 +1,5 @@
 import { events, Refusal, type Message } from '@sle/core';
+import { LRUCache } from 'lru-cache';
 import { Batcher } from '../../platform/batcher';
 import type { Context } from '../../platform/context';
 import { overloaded } from '../../platform/db/backlog';
@@ -59,11 +60,10 @@ export function serveSends(context: Context, limit: Limit): void {
   });
   context.onClose(() => queue.settled());
 
-  const waiting = new Map<string, number>();
+  const waiting = new LRUCache<string, number>({ max: 2 * WAITING_IN_ALL });
   function countWaiting(userId: string, change: 1 | -1): number {
-    const count = (waiting.get(userId) ?? 0) + change;
-    if (count > 0) waiting.set(userId, count);
-    else waiting.delete(userId);
+    const count = Math.max(0, (waiting.get(userId) ?? 0) + change);
+    waiting.set(userId, count);
     return count;
   }
 
