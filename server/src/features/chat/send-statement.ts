@@ -77,27 +77,36 @@ export interface SendResult {
   reached: boolean | null;
 }
 
+// One JSON value costs the driver less than a row of columns for each send.
 const sending = (shape: Shape): SQL => sql`
   with ${checking(shape)}, ${admitting(shape)}, ${storing(shape)}, ${countingActions(shape.actions)}
-  select repeats, partner_id as "recipientId", reachable, seq, rev,
-    (select muted from conversation_members where user_id = send.partner_id and conversation_id = send.conversation_id),
-    (select reached from unmet where user_id = send.sender_id and local_date = send.day),
-    case when seq is null then (
-      select (extract(epoch from created_at) * 1000)::float8 from ${inWindow}
-      order by created_at desc offset ${allowed} - 1 limit 1
-    ) end as "oldestMs"
-  from ${shape.outcomes}`;
+  select json_agg(result) as results from (
+    select repeats, partner_id as "recipientId", reachable, seq, rev,
+      (select muted from conversation_members where user_id = send.partner_id and conversation_id = send.conversation_id),
+      (select reached from unmet where user_id = send.sender_id and local_date = send.day),
+      case when seq is null then (
+        select (extract(epoch from created_at) * 1000)::float8 from ${inWindow}
+        order by created_at desc offset ${allowed} - 1 limit 1
+      ) end as "oldestMs"
+    from ${shape.outcomes}
+  ) result`;
 
-const sendLone = statement<SendResult>('send one', sending(LONE));
-const sendBatch = statement<SendResult>('send many', sending(BATCH));
+const sendLone = statement<{ results: SendResult[] }>('send one', sending(LONE));
+const sendBatch = statement<{ results: SendResult[] }>('send many', sending(BATCH));
 
 /** Applies every rule to the sends and stores those that pass. Gives a result for each, in order. */
-export function applySends(db: Database, rows: SendRow[], limit: Limit, time: Date): Promise<SendResult[]> {
+export async function applySends(
+  db: Database,
+  rows: SendRow[],
+  limit: Limit,
+  time: Date,
+): Promise<SendResult[]> {
   const [send, shape] = rows.length === 1 ? [sendLone, LONE] : [sendBatch, BATCH];
-  return send(db, {
+  const [row] = await send(db, {
     ...shape.valuesOf(rows),
     now: time.toISOString(),
     windowStart: new Date(time.getTime() - limit.windowMs).toISOString(),
     allowed: limit.allowed,
   });
+  return row?.results ?? [];
 }
