@@ -16,7 +16,7 @@ export interface SendRow {
 /** How rows pass between the steps of the send statement. A shape holds no rule. */
 export interface Shape {
   /** The values of its slots. */
-  valuesOf(rows: SendRow[]): object;
+  valuesOf(rows: SendRow[]): object | undefined;
   /** The sends, as `given`. */
   given: SQL;
   /** From `wanted`: each sender, and how many they are `sending`. */
@@ -72,7 +72,7 @@ const only = sql`(select
 
 /** On a quiet server sends come one at a time, and starting a batch's sorts and joins would be a third of their cost. */
 export const LONE: Shape = {
-  valuesOf: ([row]) => ({ ...row }),
+  valuesOf: ([row]) => row,
   given: only,
   senders: sql`select sender_id, 1 as sending from wanted`,
   admitted: sql`select given.* from ${only}, taken`,

@@ -103,10 +103,11 @@ export async function applySends(
 ): Promise<SendResult[]> {
   const [send, shape] = rows.length === 1 ? [sendLone, LONE] : [sendBatch, BATCH];
   const [row] = await send(db, {
-    ...shape.valuesOf(rows),
     now: time.toISOString(),
     windowStart: new Date(time.getTime() - limit.windowMs).toISOString(),
     allowed: limit.allowed,
+    // Last, since V8 gives an object that starts with a spread new hidden classes each time, which are slow to collect.
+    ...shape.valuesOf(rows),
   });
   return row?.results ?? [];
 }
