@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { addDays, localDateAt, weekEnding } from './days';
+import { addDays, DAY_MS, localDateAt, weekEnding } from './days';
 import { progressOn } from './progress';
 import { shownStreak, streakFrom } from './streak';
 
@@ -95,5 +95,19 @@ test('a device shows what the server will, however much of its work has synced',
       },
     ),
     { numRuns: 150 },
+  );
+});
+
+test('a local date is right whichever was asked for before it', () => {
+  const moment = fc.tuple(
+    fc.integer({ min: -2 * DAY_MS, max: 2 * DAY_MS }),
+    fc.integer({ min: -720, max: 840 }),
+  );
+  fc.assert(
+    fc.property(fc.array(moment), (moments) => {
+      expect(moments.map(([ms, offset]) => localDateAt(new Date(ms), offset))).toEqual(
+        moments.map(([ms, offset]) => new Date(ms + offset * 60_000).toISOString().slice(0, 10)),
+      );
+    }),
   );
 });
