@@ -51,7 +51,8 @@ export function createAuthenticator({
       })
       .from(tokens)
       .innerJoin(users, eq(users.id, tokens.userId))
-      .leftJoin(profiles, eq(profiles.userId, users.id))
+      // By the token's user, or a plan made while there are few users joins them all to their profiles first.
+      .leftJoin(profiles, eq(profiles.userId, tokens.userId))
       .where(
         and(
           which,

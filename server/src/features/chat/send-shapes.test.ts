@@ -1,8 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { Refusal } from '@sle/core';
+import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startTestServer } from '../../testing/server';
 import { messageLimit } from './limits';
+import { applySends } from './send-statement';
 import { MessageStore } from './store';
 
 let server;
@@ -79,4 +82,32 @@ test('sends come to the same whether they are stored one by one or together', as
     { numRuns: 6 },
   );
   expect([...met].toSorted()).toEqual(['not_found', 'rate_limited', 'stored', 'unreachable']);
+});
+
+test('a batch reads only its own users, also before the database has counted a rush of new ones', async () => {
+  const { users, chats } = await threeUsers();
+  const rows = Array.from({ length: 100 }, (_, index) => ({
+    id: randomUUID(),
+    senderId: users[0].id,
+    conversationId: chats[0],
+    clientId: `${index}`,
+    text: 'Hi',
+    searchText: 'hi',
+    day: null,
+  }));
+  const read = await server.context.hotDb.transaction(async (tx) => {
+    const usersRead = async () =>
+      (
+        await tx.execute(
+          sql`select (seq_tup_read + idx_tup_fetch)::int as n from pg_stat_xact_user_tables where relname = 'users'`,
+        )
+      ).rows[0].n;
+    await tx.execute(
+      sql`insert into users (id, adult_year, created_at) select gen_random_uuid(), 2000, now() from generate_series(1, 1000)`,
+    );
+    const before = await usersRead();
+    await applySends(tx, rows, messageLimit(rows.length), server.clock.now());
+    return (await usersRead()) - before;
+  });
+  expect(read).toBeLessThanOrEqual(4 * rows.length);
 });

@@ -13,17 +13,17 @@ export interface SendRow {
   day: string | null;
 }
 
-/** How rows pass between the steps of the send statement. A shape holds no rule. */
+/** How rows pass between the steps of the send statement. Either shape gives the same results. */
 export interface Shape {
   /** The values of its slots. */
   valuesOf(rows: SendRow[]): object | undefined;
   /** The sends, as `given`. */
   given: SQL;
-  /** From `wanted`: each sender, and how many they are `sending`. */
+  /** From `wanted`: each sender by rising id, and how many they are `sending`. */
   senders: SQL;
-  /** From `allowance` and `taken`: the sends that there is `room` for. */
-  admitted: SQL;
-  /** From `admitted`: each conversation, with the `count` and the `senders` of its new messages. */
+  /** From `allowance` and `taken`: the sends that each sender has `room` for. */
+  admitted(room: SQL): SQL;
+  /** From `admitted`: each conversation, locked by rising id, with the `count` and the `senders` of its new messages. */
   chats: SQL;
   /** From `admitted` and `moved`: each send, with its conversation's old `seq` and `rev`, and as which `nth` it joins it. */
   numbered: SQL;
@@ -51,8 +51,8 @@ export const BATCH: Shape = {
     ) with ordinality as given (id, sender_id, conversation_id, client_id, text, search_text, day, place)`,
   senders: sql`select sender_id, array_agg(place order by place) as places, count(*)::int as sending
     from wanted group by 1 order by 1`,
-  admitted: sql`select * from send where place = any(array(
-      select unnest(places[:least(sending, room)]) from allowance where sender_id = any(array(select user_id from taken))
+  admitted: (room) => sql`select * from send where place = any(array(
+      select unnest(places[:least(sending, ${room})]) from allowance where sender_id = any(array(select user_id from taken))
     ))`,
   chats: sql`with locked as materialized (
       select added.* from (
@@ -75,7 +75,7 @@ export const LONE: Shape = {
   valuesOf: ([row]) => row,
   given: only,
   senders: sql`select sender_id, 1 as sending from wanted`,
-  admitted: sql`select given.* from ${only}, taken`,
+  admitted: () => sql`select given.* from ${only}, taken`,
   chats: sql`select conversation_id, array[sender_id] as senders, 1 as count from admitted`,
   numbered: sql`select given.*, seq, rev, 1 as nth from ${only}, moved`,
   actions: sql`select sender_id, day, 1 from ${only}, stored`,

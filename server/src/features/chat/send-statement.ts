@@ -34,19 +34,20 @@ const checking = ({ given }: Shape): SQL => sql`send as materialized (
 /**
  * `admitted` is as many of each sender's sends as the limit has room for. All that was read above is
  * out of date if another batch has taken the sender's turn since, and then none of theirs is admitted.
+ * `taken` locks the senders in the order in which the shape gives them.
  */
 const admitting = ({ senders, admitted }: Shape): SQL => sql`allowance as materialized (
     select send.*, coalesce(turn, 0) as turn,
-      ${allowed} - case when recent + sending <= ${allowed} then recent else (select count(*) from ${inWindow}) end as room
+      case when recent + sending <= ${allowed} then recent else (select count(*) from ${inWindow}) end as recent
     from (${senders}) send
     left join lateral (select recent, turn from message_senders where user_id = sender_id limit 1) sender on true
   ), taken as (
     insert into message_senders (user_id, recent, turn)
-    select sender_id, ${allowed} - room + sending, turn + 1 from allowance where room > 0
+    select sender_id, recent + sending, turn + 1 from allowance where recent < ${allowed}
     on conflict (user_id) do update set recent = excluded.recent, turn = excluded.turn
     where message_senders.turn = excluded.turn - 1
     returning user_id
-  ), admitted as (${admitted})`;
+  ), admitted as (${admitted(sql`${allowed} - recent`)})`;
 
 /** `stored` is the new messages, numbered under their conversation's lock and counted as unread. */
 const storing = ({ chats, numbered }: Shape): SQL => sql`moved as (

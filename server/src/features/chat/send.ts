@@ -60,6 +60,7 @@ export function serveSends(context: Context, limit: Limit): void {
   });
   context.onClose(() => queue.settled());
 
+  // Zeros stay, because deleting a map's entry for each send makes garbage that is slow to collect.
   const waiting = new LRUCache<string, number>({ max: 2 * WAITING_IN_ALL });
   function countWaiting(userId: string, change: 1 | -1): number {
     const count = Math.max(0, (waiting.get(userId) ?? 0) + change);
