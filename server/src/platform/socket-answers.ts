@@ -34,9 +34,9 @@ export class Answerer {
     const event = device.socket.connected ? readEvent(packet) : undefined;
     if (!event) return false;
     const { name, payload, ackId } = event;
-    void this.answer(device, name, payload, (answer) => {
-      if (ackId) device.link.send(ackPacket(ackId, answer));
-    });
+    const acknowledge: Acknowledge = (answer) => device.link.send(ackPacket(ackId, answer));
+    // Socket.IO waits a tick too, so events keep their order whichever way they come.
+    process.nextTick(() => void this.answer(device, name, payload, ackId ? acknowledge : undefined));
     return true;
   }
 

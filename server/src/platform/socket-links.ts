@@ -3,6 +3,7 @@ import type { Duplex } from 'node:stream';
 import type { Socket } from 'socket.io';
 import { Adapter } from 'socket.io-adapter';
 import { WebSocket, WebSocketServer, type ServerOptions } from 'ws';
+import { PING } from './socket-packets';
 
 // A device this far behind has stopped reading. It catches up from the database when it reconnects.
 const MAX_UNREAD_BYTES = 8 * 1024 * 1024;
@@ -18,10 +19,16 @@ export class Link extends WebSocket {
   stream?: Duplex;
   /** Is offered each text packet first. Those that it takes never reach Socket.IO. */
   take?: (packet: string) => boolean;
+  /** The packet after a ping is passed on, since Engine.IO then waits longer for a pong that is queued behind it. */
+  private pinged = false;
 
   override emit(name: string | symbol, ...args: unknown[]): boolean {
-    const isText = name === 'message' && !args[1];
-    return (isText && this.take?.((args[0] as Buffer).toString())) || super.emit(name, ...args);
+    if (name === 'message') {
+      const [data, isBinary] = args as [Buffer, boolean];
+      if (!this.pinged && !isBinary && this.take?.(data.toString())) return true;
+      this.pinged = false;
+    }
+    return super.emit(name, ...args);
   }
 
   override send(packet: string, sent?: unknown): void {
@@ -31,6 +38,7 @@ export class Link extends WebSocket {
       stream.cork();
       if (corked.push(stream) === 1) process.nextTick(writeGathered);
     }
+    if (packet === PING) this.pinged = true;
     super.send(packet);
     // Engine.IO holds the next packet back until this call. A failed write closes the link, which it also hears of.
     if (typeof sent === 'function') sent();
@@ -68,6 +76,16 @@ export function linkOf({ conn }: Socket): Link {
 /** Socket.IO's `adapter`. Devices are found by user, so the room that each socket is given would go unused. */
 export class RoomlessAdapter extends Adapter {
   override addAll(): void {}
+}
+
+/** Engine.IO middleware. With one transport no client needs to move its session, which would leave its link behind. */
+export function refuseMoves(
+  request: IncomingMessage,
+  _response: object,
+  next: (error?: Error) => void,
+): void {
+  const query = new URLSearchParams(request.url?.replace(/^[^?]*/, ''));
+  next(query.has('sid') ? new Error('A session keeps its link') : undefined);
 }
 
 /** Engine.IO middleware. An upgrade's stand-in response lives as long as the link, and would keep its request. */

@@ -1,6 +1,9 @@
 // The two packets of Socket.IO's protocol, version 5, that carry this server's traffic. Each starts with
 // 4 (an Engine.IO MESSAGE), then 2 (EVENT) or 3 (ACK), then any acknowledgement id, then a JSON array.
 
+/** Engine.IO's check that a link is alive. */
+export const PING = '2';
+
 const EVENT_HEAD = /^42(\d{0,15})(?=\[")/;
 
 export interface IncomingEvent {

@@ -11,6 +11,7 @@ import {
   forgetUpgrade,
   GatheringEngine,
   linkOf,
+  refuseMoves,
   RoomlessAdapter,
   type Link,
 } from './socket-links';
@@ -58,6 +59,7 @@ export class Sockets {
       serveClient: false,
       maxHttpBufferSize: MAX_EVENT_BYTES,
     });
+    this.io.engine.use(refuseMoves);
     this.io.engine.use(forgetUpgrade);
     this.io.use((socket, next) => {
       this.identify(socket).then(next, (error: unknown) => {
