@@ -68,3 +68,17 @@ test('items that have waited five seconds behind a slow batch are refused, and l
   const outcomes = ['slow', 'behind'].map((item) => batcher.add(item).catch(({ problem }) => problem.code));
   expect([...(await Promise.all(outcomes)), await later]).toEqual(['slow', 'unavailable', 'later']);
 });
+
+test('items run alone while each can have a place of its own, and otherwise together', async () => {
+  const batches = [];
+  const queue = new Batcher({
+    run: async (items) => (batches.push(items), items),
+    batchesAtOnce: 3,
+    largestBatch: 10,
+    capacity: 10,
+  });
+  await Promise.all([1, 2, 3].map((item) => queue.add(item)));
+  await queue.settled();
+  await Promise.all([4, 5, 6, 7].map((item) => queue.add(item)));
+  expect(batches).toEqual([[1], [2], [3], [4, 5, 6, 7]]);
+});

@@ -14,7 +14,6 @@ export interface BatcherOptions<Item, Result> {
 
 interface Waiting<Item, Result> {
   item: Item;
-  keys: string[];
   expiresAt: number;
   resolve(result: Result): void;
   reject(error: unknown): void;
@@ -35,8 +34,7 @@ export class Batcher<Item, Result> {
   add(item: Item): Promise<Result> {
     if (this.waiting.length >= this.options.capacity) return Promise.reject(overloaded());
     return new Promise((resolve, reject) => {
-      const keys = this.options.keysOf?.(item) ?? [];
-      this.waiting.push({ item, keys, expiresAt: performance.now() + LONGEST_WAIT_MS, resolve, reject });
+      this.waiting.push({ item, expiresAt: performance.now() + LONGEST_WAIT_MS, resolve, reject });
       this.schedule();
     });
   }
@@ -59,7 +57,7 @@ export class Batcher<Item, Result> {
     const now = performance.now();
     while (this.waiting[0] && this.waiting[0].expiresAt < now) this.waiting.shift()?.reject(overloaded());
     while (this.waiting.length > 0 && this.running.length < this.options.batchesAtOnce) {
-      const { batch, keys } = this.take();
+      const { batch, keys } = this.take(this.batchSize());
       if (batch.length === 0) return;
       const done = this.answer(batch).then(() => {
         this.running = this.running.filter((other) => other.done !== done);
@@ -69,14 +67,22 @@ export class Batcher<Item, Result> {
     }
   }
 
-  private take(): { batch: Waiting<Item, Result>[]; keys: Set<string> } {
+  /** While every waiting item can have a place of its own, none need wait for another's work. */
+  private batchSize(): number {
+    const { batchesAtOnce, largestBatch } = this.options;
+    return this.waiting.length <= batchesAtOnce - this.running.length ? 1 : largestBatch;
+  }
+
+  private take(size: number): { batch: Waiting<Item, Result>[]; keys: Set<string> } {
     const batch: Waiting<Item, Result>[] = [];
     const [taken, passedOver] = [new Set<string>(), new Set<string>()];
-    const isHeld = (key: string): boolean => passedOver.has(key) || this.running.some(({ keys }) => keys.has(key));
+    const isHeld = (key: string): boolean =>
+      passedOver.has(key) || this.running.some(({ keys }) => keys.has(key));
     this.waiting = this.waiting.filter((next) => {
-      if (batch.length === this.options.largestBatch) return true;
-      const held = next.keys.some(isHeld);
-      for (const key of next.keys) (held ? passedOver : taken).add(key);
+      if (batch.length === size) return true;
+      const keys = this.options.keysOf?.(next.item) ?? [];
+      const held = keys.some(isHeld);
+      for (const key of keys) (held ? passedOver : taken).add(key);
       if (!held) batch.push(next);
       return held;
     });

@@ -6,7 +6,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startTestServer } from '../../testing/server';
 import { messageLimit } from './limits';
 import { applySends } from './send-statement';
-import { MessageStore } from './store';
+import { MessageStore, Send } from './store';
 
 let server;
 beforeAll(async () => {
@@ -46,7 +46,10 @@ async function outcomeOf(sends, group) {
   }));
   const answers = [];
   // The second time, each is a repeat or is refused again.
-  for (const batch of [...group(all), ...group(all)]) answers.push(...(await store.store(batch)));
+  for (const batch of [...group(all), ...group(all)])
+    answers.push(
+      ...(await store.store(batch.map(({ sender, input }) => new Send(sender, input, server.clock.now())))),
+    );
   const seenBy = async (user) => ({
     practice: (await user.get('/practice')).body,
     chats: await Promise.all(

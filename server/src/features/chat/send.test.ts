@@ -7,7 +7,7 @@ import { encodeCursor } from '../../platform/cursor';
 import { practiceDays } from '../practice/tables';
 import { messageLimit } from './limits';
 import { onMessageStored } from './send';
-import { MessageStore } from './store';
+import { MessageStore, Send } from './store';
 
 let server;
 beforeAll(async () => {
@@ -18,7 +18,9 @@ afterAll(() => server.stop());
 
 const upTo = (count) => Array.from({ length: count }, (_, index) => index + 1);
 const store = (allowed, sends) =>
-  new MessageStore(server.context, messageLimit(allowed), () => {}).store(sends);
+  new MessageStore(server.context, messageLimit(allowed), () => {}).store(
+    sends.map(({ sender, input }) => new Send(sender, input, server.clock.now())),
+  );
 
 test('a message reaches every device of both members, as typed', async () => {
   const { a, b, id } = await startChatting(server);

@@ -5,7 +5,7 @@ import type { Context } from '../../platform/context';
 import { overloaded } from '../../platform/db/backlog';
 import { problemFor } from '../../platform/failures';
 import type { Limit } from './limits';
-import { MessageStore, type Send, type StoredMessage } from './store';
+import { MessageStore, Send, type StoredMessage } from './store';
 
 type StoredListener = (stored: StoredMessage) => void;
 
@@ -56,7 +56,7 @@ export function serveSends(context: Context, limit: Limit): void {
     run: (sends) => commit(context, store, sends),
     ...(context.config.DATABASE_URL ? POSTGRES_BATCHES : EMBEDDED_BATCHES),
     capacity: WAITING_IN_ALL,
-    keysOf: ({ sender, input }) => [sender.userId, input.conversationId],
+    keysOf: ({ senderId, conversationId }) => [senderId, conversationId],
   });
   context.onClose(() => queue.settled());
 
@@ -71,7 +71,7 @@ export function serveSends(context: Context, limit: Limit): void {
   context.sockets.serve(events.chat.send, async (input, { caller: sender }) => {
     try {
       if (countWaiting(sender.userId, 1) > WAITING_PER_SENDER) throw overloaded();
-      const message = await queue.add({ sender, input });
+      const message = await queue.add(new Send(sender, input, context.clock.now()));
       return { id: message.id, state: 'sent' as const, seq: message.seq, message };
     } finally {
       countWaiting(sender.userId, -1);

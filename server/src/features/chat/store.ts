@@ -13,11 +13,6 @@ import type { SendRow } from './send-shapes';
 import { applySends, type SendResult } from './send-statement';
 import { practiceActionOf } from './writing';
 
-export interface Send {
-  sender: Member;
-  input: MessageInput;
-}
-
 export interface StoredMessage {
   message: Message;
   recipientId: string;
@@ -25,28 +20,34 @@ export interface StoredMessage {
   muted: boolean;
 }
 
-/** A send on its way to the database. */
-interface Attempt extends SendRow {
+/**
+ * A message on its way to the database. It is a class and keeps nothing of the input but its values, because after
+ * a flood V8 would put literals that waited this long straight into old memory, where collecting them stalls sends.
+ */
+export class Send implements SendRow {
+  readonly id = randomUUID();
+  readonly senderId: string;
+  readonly conversationId: string;
+  readonly clientId: string;
+  readonly text: string;
+  readonly searchText: string;
+  readonly day: string | null;
   outcome: Message | Refusal | undefined;
-}
 
-function attemptOf({ sender, input }: Send, now: Date): Attempt {
-  return {
-    id: randomUUID(),
-    senderId: sender.userId,
-    conversationId: input.conversationId,
-    clientId: input.clientId,
-    text: input.text,
-    searchText: foldForSearch(input.text),
-    day: dayOf(practiceActionOf(sender, input, now), now),
-    outcome: undefined,
-  };
+  constructor(sender: Member, input: MessageInput, now: Date) {
+    this.senderId = sender.userId;
+    this.conversationId = input.conversationId;
+    this.clientId = input.clientId;
+    this.text = input.text;
+    this.searchText = foldForSearch(input.text);
+    this.day = dayOf(practiceActionOf(sender, input, now), now);
+  }
 }
 
 /** A `clientId` that comes twice waits for the next round, which finds it stored. */
-function withoutRepeats(attempts: Attempt[]): Attempt[] {
+function withoutRepeats(sends: readonly Send[]): Send[] {
   const seen = new Set<string>();
-  return attempts.filter(({ senderId, clientId }) => seen.size < seen.add(senderId + clientId).size);
+  return sends.filter(({ senderId, clientId }) => seen.size < seen.add(senderId + clientId).size);
 }
 
 export class MessageStore {
@@ -66,16 +67,15 @@ export class MessageStore {
    */
   async store(sends: readonly Send[]): Promise<(Message | Refusal)[]> {
     const now = this.context.clock.now();
-    const attempts = sends.map((send) => attemptOf(send, now));
-    for (let open = attempts; open.length > 0; open = open.filter(({ outcome }) => !outcome)) {
+    for (let open = sends; open.length > 0; open = open.filter(({ outcome }) => !outcome)) {
       const round = withoutRepeats(open);
       await this.settle(round, await this.commit(round, now), now);
     }
-    return attempts.flatMap(({ outcome }) => outcome ?? []);
+    return sends.flatMap(({ outcome }) => outcome ?? []);
   }
 
   /** Meeting a goal takes further statements, so a batch that could meet one needs a transaction. */
-  private async commit(round: Attempt[], now: Date): Promise<SendResult[]> {
+  private async commit(round: Send[], now: Date): Promise<SendResult[]> {
     const { hotDb } = this.context;
     const write = (db: Database): Promise<SendResult[]> => this.write(db, round, now);
     if (round.every(({ senderId, day }) => this.metDays.get(senderId) === day)) return write(hotDb);
@@ -87,7 +87,7 @@ export class MessageStore {
     return results;
   }
 
-  private async write(db: Database, round: Attempt[], now: Date): Promise<SendResult[]> {
+  private async write(db: Database, round: Send[], now: Date): Promise<SendResult[]> {
     const results = await applySends(db, round, this.limit, now);
     await meetGoals(
       db,
@@ -98,18 +98,18 @@ export class MessageStore {
     return results;
   }
 
-  /** Sets the outcome of each attempt that the database decided. */
-  private async settle(round: Attempt[], results: SendResult[], now: Date): Promise<void> {
+  /** Sets the outcome of each send that the database decided. */
+  private async settle(round: Send[], results: SendResult[], now: Date): Promise<void> {
     const createdAt = now.toISOString();
-    const repeated = new Map<string, Attempt>();
+    const repeated = new Map<string, Send>();
     results.forEach(({ repeats, recipientId, reachable, muted, seq, rev, oldestMs }, index) => {
-      const attempt = round[index] as Attempt;
-      if (repeats) repeated.set(repeats, attempt);
-      else if (!recipientId) attempt.outcome = notFound('conversation');
-      else if (!reachable) attempt.outcome = unreachable();
-      else if (oldestMs !== null) attempt.outcome = limitReached(this.limit, oldestMs, now);
+      const send = round[index] as Send;
+      if (repeats) repeated.set(repeats, send);
+      else if (!recipientId) send.outcome = notFound('conversation');
+      else if (!reachable) send.outcome = unreachable();
+      else if (oldestMs !== null) send.outcome = limitReached(this.limit, oldestMs, now);
       else if (seq !== null) {
-        const { id, conversationId, senderId, clientId, text } = attempt;
+        const { id, conversationId, senderId, clientId, text } = send;
         const message: Message = {
           id,
           conversationId,
@@ -122,11 +122,11 @@ export class MessageStore {
           createdAt,
           corrections: [],
         };
-        attempt.outcome = message;
+        send.outcome = message;
         this.onStored({ message, recipientId, muted });
       }
     });
     for (const first of await readMessages(this.context.hotDb, [...repeated.keys()]))
-      (repeated.get(first.id) as Attempt).outcome = first;
+      (repeated.get(first.id) as Send).outcome = first;
   }
 }
