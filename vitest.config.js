@@ -4,7 +4,7 @@ import { programs } from './scripts/programs.js';
 
 const REPLACES_A_MODULE = 'server/src/platform/db/embedded.test.ts';
 const NEVER_ON_POSTGRES =
-  '**/{audio,batcher,content,match-index,reading,releases,rules,socket-packets}.test.ts';
+  '**/{audio,batcher,content,ids,match-index,reading,releases,rules,socket-packets}.test.ts';
 
 const project = (name, include, options = {}) => ({
   extends: true,

@@ -1,10 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { foldForSearch, type Message, type MessageInput, type Refusal } from '@sle/core';
 import { LRUCache } from 'lru-cache';
 import type { Member } from '../../platform/caller';
 import type { Context } from '../../platform/context';
 import type { Database } from '../../platform/db';
 import { notFound } from '../../platform/failures';
+import { timeOrderedId } from '../../platform/ids';
 import { dayOf, meetGoals } from '../practice/record';
 import { readMessages } from './history';
 import { limitReached, type Limit } from './limits';
@@ -25,7 +25,7 @@ export interface StoredMessage {
  * a flood V8 would put literals that waited this long straight into old memory, where collecting them stalls sends.
  */
 export class Send implements SendRow {
-  readonly id = randomUUID();
+  readonly id: string;
   readonly senderId: string;
   readonly conversationId: string;
   readonly clientId: string;
@@ -35,6 +35,7 @@ export class Send implements SendRow {
   outcome: Message | Refusal | undefined;
 
   constructor(sender: Member, input: MessageInput, now: Date) {
+    this.id = timeOrderedId(now);
     this.senderId = sender.userId;
     this.conversationId = input.conversationId;
     this.clientId = input.clientId;
