@@ -28,15 +28,14 @@ export function blockedBefore(a: UserId, b: UserId, time: SQLWrapper): SQL<boole
  */
 export function withinReach(a: UserId, b: UserId, now: Date | SQLWrapper): SQL<boolean> {
   const year = sql`extract(year from ${now instanceof Date ? now.toISOString() : now}::timestamptz at time zone 'UTC')::int`;
-  // Without the outer `select`, a plan made while there are few users works this out for every pair of them.
-  return sql`(select exists (
+  return sql`exists (
     select from users reach_a, users reach_b
     where reach_a.id = ${a} and reach_b.id = ${b}
       and (reach_a.adult_year <= ${year}) = (reach_b.adult_year <= ${year})
       and ${standingOf('reach_a', now)} and ${standingOf('reach_b', now)}
       and not ${hasBlocked(sql`reach_a.id`, sql`reach_b.id`)}
       and not ${hasBlocked(sql`reach_b.id`, sql`reach_a.id`)}
-  ))`;
+  )`;
 }
 
 export async function mayReach(db: Database, a: string, b: string, now: Date): Promise<boolean> {
