@@ -1,9 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@sle/core';
-import { and, eq, gt, inArray, lte, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, lte, ne, sql, type SQL } from 'drizzle-orm';
 import { Batcher } from '../../platform/batcher';
 import type { Authenticator, Caller } from '../../platform/caller';
 import type { Context } from '../../platform/context';
+import { slot, statement } from '../../platform/db/statement';
 import { profiles } from '../people/tables';
 import { inGoodStanding } from './standing';
 import { tokens, users } from './tables';
@@ -28,6 +29,13 @@ export async function revokeToken({ db, bus }: Context, caller: Caller): Promise
 export async function dropLapsedTokens({ db, clock }: Services): Promise<void> {
   await db.delete(tokens).where(lte(tokens.lastUsedAt, new Date(clock.now().getTime() - LAPSES_AFTER_MS)));
 }
+
+// Rows that another query is noting or revoking are skipped, so that two lists cannot deadlock.
+const noteUse = statement(
+  'note use of tokens',
+  sql`update tokens set last_used_at = ${slot('now', 'timestamptz')} where hash = any(array(
+    select hash from tokens where hash = any(${slot('hashes', 'text[]')}) for no key update skip locked))`,
+);
 
 /** Reads the database for every request, so that a revocation or suspension holds at once on every node. */
 export function createAuthenticator({
@@ -75,20 +83,8 @@ export function createAuthenticator({
       lapsedAt,
     });
     const unnoted = rows.filter((row) => now.getTime() - row.lastUsedAt.getTime() > NOTE_USE_EVERY_MS);
-    if (unnoted.length > 0) {
-      // Rows that another query is noting or revoking are skipped, so that two lists cannot deadlock.
-      const free = db
-        .select({ hash: tokens.hash })
-        .from(tokens)
-        .where(
-          inArray(
-            tokens.hash,
-            unnoted.map((row) => row.tokenHash),
-          ),
-        )
-        .for('no key update', { skipLocked: true });
-      await db.update(tokens).set({ lastUsedAt: now }).where(inArray(tokens.hash, free));
-    }
+    if (unnoted.length > 0)
+      await noteUse(db, { hashes: unnoted.map((row) => row.tokenHash), now: now.toISOString() });
     return rows.map(({ userId, tokenHash, email, adultYear, profile, ...row }) => ({
       userId,
       tokenHash,

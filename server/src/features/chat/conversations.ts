@@ -1,4 +1,4 @@
-import { idField, timeField, type Conversation, type Page } from '@sle/core';
+import { idField, timeField, type Conversation, type Page, type Partner } from '@sle/core';
 import { and, desc, eq, not, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../platform/context';
@@ -6,6 +6,7 @@ import { decodeCursor, pageFrom } from '../../platform/cursor';
 import type { Database } from '../../platform/db';
 import { perDatabase, slot } from '../../platform/db/statement';
 import { notFound } from '../../platform/failures';
+import type { Presence } from '../../platform/presence';
 import { users } from '../accounts/tables';
 import { withinReach } from '../people/reach';
 import { profiles } from '../people/tables';
@@ -93,31 +94,45 @@ const pageQuery = perDatabase((db) => {
   );
 });
 
+type Row = Awaited<ReturnType<ReturnType<typeof prepare>['execute']>>[number];
+
+/** Someone out of reach keeps their name, so that the history makes sense, but shows nothing live. */
+function showPartner({ profile, status, reachable }: Row, presence: Presence): Partner | null {
+  if (!profile || status === 'deleting') return null;
+  return {
+    userId: profile.userId,
+    displayName: profile.displayName,
+    languages: profile.languages,
+    correctionStyle: profile.correctionStyle,
+    avatarUrl: reachable ? profile.avatarUrl : null,
+    online: reachable && !profile.hidesPresence && presence.isOnline(profile.userId),
+  };
+}
+
 async function select(
   { db, clock, presence }: Context,
   query: typeof oneQuery,
   values: Record<string, unknown>,
-): Promise<(Conversation & { activeAt: Date; totals: Totals | null })[]> {
+): Promise<(Conversation & Pick<Row, 'activeAt' | 'totals'>)[]> {
   const rows = await query(db).execute({ ...values, now: clock.now().toISOString() });
   const show = await withCorrections(
     db,
     rows.flatMap(({ last }) => last ?? []),
   );
-  // Someone out of reach keeps their name, so that the history makes sense, but shows nothing live.
-  return rows.map(({ reachable, status, profile, last, ...conversation }) => ({
-    ...conversation,
-    partner:
-      profile && status !== 'deleting'
-        ? {
-            ...profile,
-            avatarUrl: reachable ? profile.avatarUrl : null,
-            online: reachable && !profile.hidesPresence && presence.isOnline(profile.userId),
-          }
-        : null,
-    lastMessage: last && show(last),
-    seenSeq: reachable ? conversation.seenSeq : 0,
-    correctedSeqs: conversation.unread > 0 ? conversation.correctedSeqs : [],
-    readOnly: !reachable,
+  // Fields are named one by one, since copying rows with `...` costs a seventh of a reconnect.
+  return rows.map((row) => ({
+    id: row.id,
+    rev: row.rev,
+    partner: showPartner(row, presence),
+    lastMessage: row.last && show(row.last),
+    unread: row.unread,
+    correctedSeqs: row.unread > 0 ? row.correctedSeqs : [],
+    readOnly: !row.reachable,
+    readSeq: row.readSeq,
+    seenSeq: row.reachable ? row.seenSeq : 0,
+    muted: row.muted,
+    activeAt: row.activeAt,
+    totals: row.totals,
   }));
 }
 

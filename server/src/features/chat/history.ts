@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Context } from '../../platform/context';
 import { decodeCursor, pageFrom } from '../../platform/cursor';
 import type { Database } from '../../platform/db';
-import { perDatabase, slot } from '../../platform/db/statement';
+import { perDatabase, slot, statement } from '../../platform/db/statement';
 import { notFound } from '../../platform/failures';
 import { memberRow, requireMember } from './membership';
 import { conversationMembers as members, messages } from './tables';
@@ -33,23 +33,22 @@ const olderQuery = perDatabase((db) =>
     .prepare('older messages'),
 );
 
+// Whether the message that a device names, if it names one, is here and has reached the revision that it knows.
+const anchorHolds = sql<boolean>`(${slot('anchor', 'uuid')} is null or (
+  select anchor.conversation_id = ${sql.placeholder('conversationId')} and anchor.rev >= ${slot('since', 'bigint')}
+  from ${messages} anchor where anchor.id = ${slot('anchor', 'uuid')}) is true)`;
+
 const changedQuery = perDatabase((db) =>
   db
     .select(messageColumns)
     .from(messages)
-    .where(and(inConversation, gt(messages.rev, slot('after', 'bigint'))))
+    .where(and(inConversation, anchorHolds, gt(messages.rev, slot('after', 'bigint'))))
     .orderBy(messages.rev)
     .limit(sql.placeholder('limit'))
     .prepare('changed messages'),
 );
 
-const revisionQuery = perDatabase((db) =>
-  db
-    .select({ rev: messages.rev })
-    .from(messages)
-    .where(and(inConversation, eq(messages.id, sql.placeholder('id'))))
-    .prepare('revision of message'),
-);
+const checkAnchor = statement<{ holds: boolean }>('anchor holds', sql`select ${anchorHolds} as holds`);
 
 export async function readMessages(db: Database, ids: readonly string[]): Promise<Message[]> {
   if (ids.length === 0) return [];
@@ -95,12 +94,11 @@ export async function listChangedMessages(
   { since, anchor, cursor, limit }: Paging & { since: number; anchor?: string },
 ): Promise<Page<Message> & { reset: boolean }> {
   const after = decodeCursor(positionSchema, cursor) ?? since;
-  const chat = { userId, conversationId };
-  const [anchored] = anchor ? await revisionQuery(db).execute({ ...chat, id: anchor }) : [];
-  const lostAnchor = anchor !== undefined && (!anchored || anchored.rev < since);
-  const rows = lostAnchor ? [] : await changedQuery(db).execute({ ...chat, after, limit: limit + 1 });
+  const known = { conversationId, since, anchor: anchor ?? null };
+  const rows = await changedQuery(db).execute({ ...known, userId, after, limit: limit + 1 });
   if (rows.length > 0)
     return { ...pageFrom(await showMessages(db, rows), limit, ({ rev }) => rev), reset: false };
   const conversation = await requireMember(db, userId, conversationId);
-  return { items: [], nextCursor: null, reset: lostAnchor || conversation.rev < since };
+  const [checked] = await checkAnchor(db, known);
+  return { items: [], nextCursor: null, reset: !checked?.holds || conversation.rev < since };
 }

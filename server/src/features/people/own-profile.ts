@@ -12,23 +12,29 @@ import {
   type Preferences,
   type ProfileInput,
 } from '@sle/core';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Member } from '../../platform/caller';
 import type { Context } from '../../platform/context';
 import { takeTurns, type Database } from '../../platform/db';
+import { perDatabase } from '../../platform/db/statement';
 import { notFound } from '../../platform/failures';
 import { users } from '../accounts/tables';
 import { profiles, thisTransaction } from './tables';
+
+const ownQuery = perDatabase((db) =>
+  db
+    .select({ profile: profiles, adultYear: users.adultYear })
+    .from(profiles)
+    .innerJoin(users, eq(users.id, profiles.userId))
+    .where(eq(profiles.userId, sql.placeholder('userId')))
+    .prepare('own profile'),
+);
 
 export async function readOwnProfile(
   { db, clock }: Context,
   userId: string,
 ): Promise<OwnProfile | undefined> {
-  const [row] = await db
-    .select({ profile: profiles, adultYear: users.adultYear })
-    .from(profiles)
-    .innerJoin(users, eq(users.id, profiles.userId))
-    .where(eq(profiles.userId, userId));
+  const [row] = await ownQuery(db).execute({ userId });
   if (!row?.adultYear) return undefined;
   const now = clock.now();
   return {
