@@ -167,6 +167,9 @@ describe('catch-up', () => {
       reset: false,
       items: [{ seq: 2 }],
     });
+    const elsewhere = await (await startChatting(server)).a.send('In another chat');
+    for (const { id: anchor } of [lost, elsewhere])
+      expect(await b.changes({ since: 1, anchor })).toMatchObject({ reset: true, items: [] });
   });
 });
 
