@@ -7,8 +7,8 @@ import { nodeSettings, restart, runTrial } from './trial';
 
 const AWAY_MS = 1500;
 
-async function takeAway(service) {
-  await service.halt();
+async function takeAway(service, stop = service.halt) {
+  await stop();
   await setTimeout(AWAY_MS);
   await service.resume();
 }
@@ -27,6 +27,7 @@ test(
       'node stops (SIGTERM)': () => restart(nodes[kills % 2], 'SIGTERM'),
       'node kills (SIGKILL)': () => restart(nodes[++kills % 2], 'SIGKILL'),
       'PostgreSQL restarts': () => takeAway(postgres),
+      'PostgreSQL crashes': () => takeAway(postgres, postgres.crash),
       'Redis restarts': () => takeAway(redis),
     });
   },

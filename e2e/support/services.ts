@@ -14,7 +14,7 @@ function postgresUser() {
 
 export const postgresProgram = (name: string) => join(dirname(realpathSync(programs.initdb)), name);
 
-/** A PostgreSQL server of its own on loopback. `halt` and `resume` keep its data. */
+/** A PostgreSQL server of its own on loopback. `halt`, `crash` and `resume` keep its data. */
 export async function startPostgres(settings: Record<string, string | number> = {}) {
   const folder = temporaryFolder();
   const user = postgresUser();
@@ -35,6 +35,8 @@ export async function startPostgres(settings: Record<string, string | number> = 
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
     port,
     halt,
+    /** Stops without a checkpoint, so that the next start recovers from the log. */
+    crash: () => end(child, 'SIGQUIT'),
     resume,
     async stop() {
       await halt();
