@@ -1,3 +1,4 @@
+import pg from 'pg';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { chatAs } from '../../server/src/testing/chat';
 import { connectSocket } from '../../server/src/testing/clients';
@@ -72,4 +73,21 @@ test('a message whose event is lost between nodes is found through the heartbeat
   await expect.poll(() => b.socket.received('chat:heartbeat'), { timeout: 30_000 }).toContainEqual({ stamp });
   expect(b.socket.received('message:new')).toEqual([]);
   expect((await b.changes({ since: 0 })).items).toEqual([sent.message]);
+});
+
+test('a node that is stopped passes on the last messages that it stores', async () => {
+  const { one, other, id } = await pair();
+  const a = await chatOn(first, one, id);
+  const b = await chatOn(second, other, id);
+  const holder = new pg.Client(postgres.url);
+  await holder.connect();
+  await holder.query('begin; lock table messages');
+  void a.send('Just in time').catch(() => undefined);
+  await a.caughtUp();
+
+  const stopped = first.kill('SIGTERM');
+  await expect.poll(() => a.socket.connected).toBe(false);
+  await holder.end();
+  await stopped;
+  await expect.poll(() => b.socket.received('message:new')).toMatchObject([{ text: 'Just in time' }]);
 });

@@ -57,6 +57,7 @@ async function createContext(options: ServerOptions, onClose: Context['onClose']
   const redis = config.REDIS_URL ? await connectRedis(config.REDIS_URL, log) : undefined;
   onClose(() => redis?.disconnect());
   const bus = new Bus(log, redis);
+  onClose(() => bus.flush());
   if (config.REDIS_URL) {
     const subscriber = await connectRedis(config.REDIS_URL, log);
     onClose(() => subscriber.disconnect());

@@ -54,13 +54,14 @@ export class Bus {
   }
 
   publishToOthers<Topic extends keyof Topics>(topic: Topic, payload: Topics[Topic]): void {
-    if (this.publisher && this.unsent.push([topic, payload]) === 1) setImmediate(() => this.flush());
+    if (this.publisher && this.unsent.push([topic, payload]) === 1) setImmediate(() => void this.flush());
   }
 
-  private flush(): void {
+  /** Resolves once Redis has taken every notice so far, or has failed to. */
+  async flush(): Promise<void> {
     const message = JSON.stringify([this.nodeId, this.unsent]);
     this.unsent = [];
-    this.publisher
+    await this.publisher
       ?.publish(channelOf(this.publisher), message)
       .catch((err: unknown) => this.log.debug({ err }, 'Notice lost'));
   }

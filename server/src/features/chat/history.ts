@@ -33,9 +33,14 @@ const olderQuery = perDatabase((db) =>
     .prepare('older messages'),
 );
 
-// Whether the message that a device names, if it names one, is here and has reached the revision that it knows.
+const knownRev = slot('since', 'bigint');
+
+// Whether the message that a device names, if it names one, has the revision that the device knows,
+// or has a later one and no other message has taken that revision.
 const anchorHolds = sql<boolean>`(${slot('anchor', 'uuid')} is null or (
-  select anchor.conversation_id = ${sql.placeholder('conversationId')} and anchor.rev >= ${slot('since', 'bigint')}
+  select anchor.conversation_id = ${sql.placeholder('conversationId')} and (anchor.rev = ${knownRev}
+    or anchor.rev > ${knownRev} and not exists (
+      select from ${messages} other where other.conversation_id = anchor.conversation_id and other.rev = ${knownRev} offset 0))
   from ${messages} anchor where anchor.id = ${slot('anchor', 'uuid')}) is true)`;
 
 const changedQuery = perDatabase((db) =>
@@ -84,8 +89,8 @@ export async function listMessages(
 }
 
 /**
- * What a device that knows the revision `since` has missed. Revisions only rise, so a conversation or
- * an `anchor` message that has not reached `since` means that the database has gone back to a backup.
+ * What a device that knows the revision `since` has missed. Revisions only rise, so a conversation that
+ * has not reached `since`, or an `anchor` that does not hold, means that the database has gone back to a backup.
  */
 export async function listChangedMessages(
   { db }: Context,

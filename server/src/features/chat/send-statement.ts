@@ -18,13 +18,12 @@ const firstWithClientId = sql`(select id from messages
   where sender_id = given.sender_id and client_id between given.client_id and given.client_id order by client_id limit 1)`;
 
 // Each `limit 1` below changes no result. It keeps the planner from comparing every pair of rows.
-// Without the `select` around the reach rule, a plan made while there are few users works it out for every pair of them.
 
 /** `send` is each send with what the rules need to know, and `wanted` those that are new and may be delivered. */
 const checking = ({ given }: Shape): SQL => sql`send as materialized (
     select given.*, partner_id,
       ${firstWithClientId} as repeats,
-      (select ${withinReach(sql`given.sender_id`, sql`partner_id`, sql.placeholder('now'))}) as reachable
+      ${withinReach(sql`given.sender_id`, sql`partner_id`, sql.placeholder('now'))} as reachable
     from ${given} left join lateral (
       select partner_id from conversation_members where user_id = sender_id and conversation_id = given.conversation_id limit 1
     ) member on true

@@ -170,6 +170,10 @@ describe('catch-up', () => {
     const elsewhere = await (await startChatting(server)).a.send('In another chat');
     for (const { id: anchor } of [lost, elsewhere])
       expect(await b.changes({ since: 1, anchor })).toMatchObject({ reset: true, items: [] });
+
+    await b.correct(kept.id, 'In the backup!');
+    expect(await b.changes({ since: 1, anchor: kept.id })).toMatchObject({ reset: false });
+    expect(await b.changes({ since: 2, anchor: kept.id })).toMatchObject({ reset: true });
   });
 });
 

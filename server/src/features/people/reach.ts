@@ -25,6 +25,7 @@ export function blockedBefore(a: UserId, b: UserId, time: SQLWrapper): SQL<boole
 /**
  * SQL: the one rule for whether two people may meet. Both have a profile and are in good standing,
  * they are in the same age group, and neither has blocked the other. It is symmetric.
+ * Without `offset 0`, a plan made while there are few users works it out for every pair of them.
  */
 export function withinReach(a: UserId, b: UserId, now: Date | SQLWrapper): SQL<boolean> {
   const year = sql`extract(year from ${now instanceof Date ? now.toISOString() : now}::timestamptz at time zone 'UTC')::int`;
@@ -35,6 +36,7 @@ export function withinReach(a: UserId, b: UserId, now: Date | SQLWrapper): SQL<b
       and ${standingOf('reach_a', now)} and ${standingOf('reach_b', now)}
       and not ${hasBlocked(sql`reach_a.id`, sql`reach_b.id`)}
       and not ${hasBlocked(sql`reach_b.id`, sql`reach_a.id`)}
+    offset 0
   )`;
 }
 
