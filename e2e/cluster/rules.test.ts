@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { migrationsFolder } from '../../server/src/paths';
 import { problemFor } from '../../server/src/platform/failures';
+import { buildServer } from '../../server/src/server';
 import { chatAs } from '../../server/src/testing/chat';
 import { connectSocket, httpClient } from '../../server/src/testing/clients';
 import { startTestServer } from '../../server/src/testing/server';
@@ -104,6 +105,17 @@ test("an installation on another of Redis's numbered databases hears nothing of 
   await expect.poll(() => heard.second).toContain(moderator.id);
   await other.context.redis.ping();
   expect(heard.other).toEqual([]);
+});
+
+test.each([
+  ['APP_SECRET', 'not the same'],
+  ['REDIS_URL', ''],
+])('a node whose %s is unlike that of the running ones does not start', async (name, value) => {
+  const { DATABASE_URL, REDIS_URL, APP_SECRET } = first.context.config;
+  // Redis is empty after a restart, until a node next shows its secret.
+  await expect.poll(() => first.context.redis.keys('*secret*'), { timeout: 10_000 }).toHaveLength(1);
+  const env = { DATABASE_URL, REDIS_URL, APP_SECRET, [name]: value };
+  await expect(buildServer({ env })).rejects.toThrow(new RegExp(`^${name}: The nodes that are running`));
 });
 
 test('a Redis that refuses writes, or a database that does, gives 503', async () => {

@@ -104,3 +104,14 @@ test('mail is not handed to another host that offers no TLS', async () => {
   );
   expect(smtp.mails).toEqual([]);
 });
+
+test("a mail server's own certificate is accepted only on this machine", async () => {
+  const smtp = await startSmtp({ selfSigned: true });
+  onTestFinished(smtp.stop);
+  const mail = { to: 'learner@example.com', subject: 'Code', text: '123456' };
+  const sendTo = (host) =>
+    createMailer(readConfig({ SMTP_URL: smtp.url.replace('127.0.0.1', host) })).send(mail);
+  await expect(sendTo('0.0.0.0')).rejects.toThrow(/certificate/);
+  await sendTo('127.0.0.1');
+  expect(smtp.mails).toMatchObject([{ subject: 'Code' }]);
+});

@@ -1,12 +1,12 @@
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
-/** A real SMTP listener on loopback that keeps what it is sent. */
-export async function startSmtp() {
+/** A real SMTP listener on loopback that keeps what it is sent. It offers TLS only if `selfSigned`. */
+export async function startSmtp({ selfSigned = false } = {}) {
   const mails = [];
   const server = new SMTPServer({
     authOptional: true,
-    disabledCommands: ['STARTTLS'],
+    disabledCommands: selfSigned ? [] : ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
     onData(stream, session, done) {

@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 import { startTestServer } from '../testing/server';
 import { readConfig } from './config';
+import { openStore } from './db';
+import { createLog } from './log';
 import { readTlsFiles } from './tls';
 
 const production = {
@@ -19,6 +21,9 @@ test.each([
   ['MODERATOR_EMAILS', 'one@example.com, two'],
   ['TRUST_PROXY', 'true'],
   ['LOG_LEVEL', 'loud'],
+  ['MAIL_FROM', 'Our school'],
+  ['NODE_ENV', 'Production'],
+  ['NODE_ENV', 'prod'],
 ])('a bad %s (%s) is named', (name, value) => {
   expect(() => readConfig({ [name]: value })).toThrow(new RegExp(`^${name}: \\S`));
 });
@@ -30,6 +35,11 @@ test.each([
   ['APP_SECRET', { REDIS_URL: 'redis://127.0.0.1', DATABASE_URL: 'postgres://127.0.0.1/db' }],
 ])('%s is asked for when another setting needs it', (name, env) => {
   expect(() => readConfig(env)).toThrow(new RegExp(`^${name}: `));
+});
+
+test('a certificate file that DATABASE_URL names and that is missing is reported', async () => {
+  const config = readConfig({ DATABASE_URL: 'postgres://127.0.0.1/db?sslrootcert=missing.pem' });
+  await expect(openStore(config, createLog(config))).rejects.toThrow(/^DATABASE_URL: .*missing\.pem/);
 });
 
 test('an empty setting takes its default', () => {

@@ -15,7 +15,10 @@ const proxySetting = z.union(
 );
 
 const configSchema = z.object({
-  NODE_ENV: z.string().optional(),
+  NODE_ENV: z
+    .string()
+    .refine((name) => name === 'production' || !/^prod(uction)?$/i.test(name), 'Write it as production')
+    .optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: portSetting.default(3000),
   DATA_DIR: z.string().default('./data'),
@@ -23,7 +26,10 @@ const configSchema = z.object({
   REDIS_URL: urlSetting('redis', 'rediss').optional(),
   APP_SECRET: z.string().optional(),
   SMTP_URL: urlSetting('smtp', 'smtps').optional(),
-  MAIL_FROM: z.string().default('Social Language Exchange <no-reply@localhost>'),
+  MAIL_FROM: z
+    .string()
+    .regex(/[^\s<]@[^\s>]/, 'Use an address, or Name <address>')
+    .default('Social Language Exchange <no-reply@localhost>'),
   MODERATOR_EMAILS: listSetting(emailField),
   TLS_CERT_FILE: z.string().optional(),
   TLS_KEY_FILE: z.string().optional(),

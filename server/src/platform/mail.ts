@@ -26,8 +26,8 @@ export function createMailer(config: Config): Mailer {
   if (!config.SMTP_URL) return terminalMailer;
   const transport = createTransport({
     url: config.SMTP_URL,
-    // Codes may go unencrypted only to a mail server on this machine.
-    requireTLS: !isLoopback(config.SMTP_URL),
+    // Only a mail server on this machine may take codes unencrypted, or show a certificate of its own making.
+    ...(isLoopback(config.SMTP_URL) ? { tls: { rejectUnauthorized: false } } : { requireTLS: true }),
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,

@@ -15,11 +15,11 @@ export function readSettings<Schema extends z.ZodType>(schema: Schema, env: Envi
   );
 }
 
-export const countSetting = z.coerce.number('Use a whole number').int('Use a whole number').min(1);
+export const countSetting = z.coerce.number('Use a whole number from 1').int().min(1);
 export const portSetting = z.coerce.number('Use a port number').int('Use a port number').min(0).max(65_535);
 
 export function urlSetting(...protocols: string[]): z.ZodURL {
-  const error = `Use an address that starts with ${protocols.map((name) => `${name}://`).join(' or ')}`;
+  const error = `Use an address that starts with ${protocols.map((name) => `${name}://`).join(' or ')}, with any #, / or ? in its password percent-encoded`;
   return z.url({ protocol: new RegExp(`^(${protocols.join('|')})$`), error });
 }
 
