@@ -1,7 +1,6 @@
-import { between } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { StartupError } from '../../platform/settings';
-import { voiceNodes } from '../rooms/tables';
+import { anyNodeSeen } from '../rooms/nodes';
 
 /** A node counts as running for this long after its last sign of life. */
 const RUNNING_FOR_MS = 10_000;
@@ -15,9 +14,7 @@ const howToChange = `To change that, stop every node and wait ${RUNNING_FOR_MS /
  */
 export async function checkJoining({ redis, db, clock, hash, jobs }: Context): Promise<void> {
   if (!redis) {
-    const now = clock.now().getTime();
-    const lately = between(voiceNodes.seenAt, new Date(now - RUNNING_FOR_MS), new Date(now + RUNNING_FOR_MS));
-    if ((await db.$count(voiceNodes, lately)) === 0) return;
+    if (!(await anyNodeSeen(db, clock.now(), RUNNING_FOR_MS))) return;
     throw new StartupError(
       `REDIS_URL: The nodes that are running on this database use Redis. ${howToChange}`,
     );

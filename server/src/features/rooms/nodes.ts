@@ -1,4 +1,4 @@
-import { eq, gt, lt } from 'drizzle-orm';
+import { between, eq, gt, lt } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import type { Database } from '../../platform/db';
 import { voiceNodes } from './tables';
@@ -19,6 +19,12 @@ export async function readLiveNodes(context: Context, db: Database): Promise<Set
   const since = ownBeats.get(context)?.[0];
   const seen = since ? await db.select().from(voiceNodes).where(gt(voiceNodes.seenAt, since)) : [];
   return new Set([context.bus.nodeId, ...seen.map(({ id }) => id)]);
+}
+
+/** Whether a node of a cluster has shown that it is running within this long of `now`, by its own clock. */
+export async function anyNodeSeen(db: Database, now: Date, withinMs: number): Promise<boolean> {
+  const [from, to] = [new Date(now.getTime() - withinMs), new Date(now.getTime() + withinMs)];
+  return (await db.$count(voiceNodes, between(voiceNodes.seenAt, from, to))) > 0;
 }
 
 export async function forgetNodes({ db }: Context, silentSince: Date): Promise<void> {
