@@ -1,7 +1,9 @@
+import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { INDEX_JOB } from '../../server/src/features/discover';
 import { addSampleProfiles } from '../../server/src/features/discover/samples';
+import { profiles } from '../../server/src/features/people/tables';
 import { startTestServer } from '../../server/src/testing/server';
 import { button, screenshot, shown, startBrowser } from '../support/browser';
 import { openTab } from '../support/joining';
@@ -210,6 +212,9 @@ test('pressing the tab reloads the list, which takes a hidden bio off the screen
 test('scrolling reaches the last page', async () => {
   const viewer = await server.signUp({ displayName: 'Dana', speaks: ['de'], learning: ['fr'] });
   await addSampleProfiles(server.context.db, { count: 22, ageGroup: 'adult' }, server.clock.now());
+  // Samples are random, and those that match in nothing come after everyone else, where no card is drawn yet.
+  const languages = [{ langCode: 'fr', kind: 'speaks', level: 'native' }];
+  await server.context.db.update(profiles).set({ languages }).where(eq(profiles.sample, true));
   await server.context.jobs.run(INDEX_JOB);
   const last = await server.signUp({ displayName: 'Last in line', speaks: ['de'], interests: ['chess'] });
   await last.patch('/me/preferences', { hidesPresence: true });
