@@ -262,6 +262,8 @@ test('offline, a chat opens at its unread message above 60 queued ones, which fa
   await expect.poll(() => inView(page, 'Buenas noches')).toBe(true);
   await page.clock.fastForward(chatLimits.pendingMs);
   await bubble(page, 'Queued 0').getByText('Not sent', { exact: true }).waitFor();
+  // Every bubble has grown, and the lowest of those that were in view still are.
+  await expect.poll(() => inView(page, 'Queued 8')).toBe(true);
   await shown(page, 'Today').waitFor({ state: 'detached' });
   expect(await shown(page, 'New messages').count()).toBe(1);
   await screenshot(page, 'chat-expired');

@@ -1,7 +1,7 @@
 import type { Partner } from '@sle/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useMessageLanguages } from '../../hooks/chat/languages';
 import type { TimelineItem } from '../../lib/chat/timeline';
 import { formatTime } from '../../lib/dates';
@@ -49,7 +49,7 @@ export function MessageBubble({
     !startsRun && (own ? styles.ownJoined : styles.theirJoined),
   ];
   return (
-    <View id={key}>
+    <View id={key} style={styles.whole}>
       {startsDay && <DaySeparator time={time} />}
       {startsUnread && (
         <Row style={styles.divider}>
@@ -108,6 +108,8 @@ export function MessageBubble({
 
 const useStyles = themed(({ colors, tones }) =>
   StyleSheet.create({
+    // A browser then holds its place by the row. It gives up on an element whose padding changes, as a bubble's does.
+    whole: { alignSelf: 'stretch', ...(Platform.OS === 'web' && { overflowAnchor: 'none' }) },
     divider: { paddingVertical: 12, paddingHorizontal: space.md },
     rule: { flex: 1, height: 1, backgroundColor: colors.brand },
     item: { alignItems: 'flex-start', paddingHorizontal: 12, paddingVertical: 1.5 },
